@@ -1,0 +1,17 @@
+import { dropWaitingPictures } from "../services/pictures-waiting";
+import { keysStartingWith, removeKeys } from "../storage/device-store";
+import { draftKey, keptTextKey, versionKeysOf } from "../storage/device-store-keys";
+import { liveTexts } from "./autosaved";
+
+/** Stores every open draft and unsent comment now. One that fails stays in memory and is tried again. */
+export async function saveOpenDrafts(): Promise<void> {
+  await Promise.all(liveTexts().map((text) => text.save()));
+}
+
+/** Removes an account's drafts, their versions and waiting pictures, and its unsent comments. */
+export async function eraseDraftsOf(userId: string): Promise<void> {
+  const open = liveTexts().filter((text) => text.ownerId === userId);
+  await Promise.all(open.map((text) => text.end()));
+  await removeKeys(await keysStartingWith(draftKey(userId), versionKeysOf(userId), keptTextKey(userId)));
+  await dropWaitingPictures(userId);
+}

@@ -1,0 +1,42 @@
+/** Every key that shares the device's store with the drafts starts with one of these. */
+export const QUERY_KEYS = "query:";
+export const VERSION_KEYS = "version:";
+const DRAFT_KEYS = "draft:";
+const KEPT_TEXT_KEYS = "kept-text:";
+
+export function draftKey(ownerId: string, draftId = ""): string {
+  return `${DRAFT_KEYS}${ownerId}:${draftId}`;
+}
+
+export function keptTextKey(ownerId: string, slot = ""): string {
+  return `${KEPT_TEXT_KEYS}${ownerId}:${slot}`;
+}
+
+export function versionKeysOf(ownerId: string, draftId?: string): string {
+  return `${VERSION_KEYS}${ownerId}:${draftId === undefined ? "" : `${draftId}:`}`;
+}
+
+/** Why a version was taken: as time passed, or just before its text was deleted or replaced. */
+export type VersionReason = "routine" | "deletion" | "replaced" | "published";
+
+/** All that pruning needs is in the key, so that making room reads no text. */
+export interface VersionLabel {
+  key: string;
+  takenAt: number;
+  reason: VersionReason;
+  size: number;
+}
+
+export function versionKey(ownerId: string, draftId: string, label: Omit<VersionLabel, "key">): string {
+  return `${versionKeysOf(ownerId, draftId)}${label.takenAt}:${label.reason}:${label.size}`;
+}
+
+export function versionLabelOf(key: string): VersionLabel {
+  const [takenAt, reason, size] = key.split(":").slice(-3);
+  return { key, takenAt: Number(takenAt) || 0, reason: reason as VersionReason, size: Number(size) || 0 };
+}
+
+/** Routine versions go before those that guard against a loss, and older ones before newer. */
+export function leastValuableFirst(one: VersionLabel, other: VersionLabel): number {
+  return Number(other.reason === "routine") - Number(one.reason === "routine") || one.takenAt - other.takenAt;
+}
