@@ -6,6 +6,7 @@ const FIELD_PROBLEMS = {
   required: { en: "Fill this in.", ru: "Заполните это поле." },
   not_valid: { en: "This value is not valid.", ru: "Недопустимое значение." },
   unknown_field: { en: "This field is not known.", ru: "Неизвестное поле." },
+  is_oneself: { en: "Choose someone other than yourself.", ru: "Выберите кого-нибудь, кроме себя." },
   has_nul: {
     en: "The text contains a NUL character. Remove it.",
     ru: "В тексте есть символ NUL. Удалите его.",

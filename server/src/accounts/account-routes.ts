@@ -1,0 +1,69 @@
+import { mailedTokenSchema, meSchema, passwordChangeSchema, settingsChangeSchema } from "@tenvotes/contract";
+import * as z from "zod";
+
+import type { Context } from "../context";
+import { viewerOf } from "../http/access";
+import { NO_CONTENT, noContent, type Api } from "../http/api";
+import { deleteAccount } from "./delete-account";
+import { meOf } from "./me";
+import { changeSettings, unsubscribe, verifyAddress } from "./notification-address";
+import { changePassword } from "./password-sign-in";
+import { selectUser } from "./users";
+
+const tokenQuery = z.object({ token: z.string() });
+
+export function accountRoutes(api: Api, context: Context): void {
+  api.get("/me", { schema: { summary: "The caller's account", response: { 200: meSchema } } }, async (request) =>
+    meOf(await selectUser.first(context.db, { id: viewerOf(request).id }), context.clock.now()),
+  );
+
+  api.patch(
+    "/me",
+    { schema: { summary: "Change settings", body: settingsChangeSchema, response: { 200: meSchema } } },
+    (request) => changeSettings(context, viewerOf(request), request.body),
+  );
+
+  api.delete("/me", { schema: { summary: "Delete the account", response: NO_CONTENT } }, (request, reply) =>
+    noContent(reply, deleteAccount(context, viewerOf(request))),
+  );
+
+  api.put(
+    "/me/password",
+    {
+      schema: { summary: "Set the password and end other sessions", body: passwordChangeSchema, response: NO_CONTENT },
+    },
+    (request, reply) => noContent(reply, changePassword(context, viewerOf(request), request.body)),
+  );
+
+  api.post(
+    "/me/email/verify",
+    {
+      config: { access: "anyone" },
+      schema: { summary: "Verify the notification address", body: mailedTokenSchema, response: NO_CONTENT },
+    },
+    (request, reply) => noContent(reply, verifyAddress(context, request.body.token)),
+  );
+
+  api.post(
+    "/unsubscribe",
+    {
+      config: { access: "anyone" },
+      schema: { summary: "Turn mention mail off (RFC 8058)", querystring: tokenQuery, response: { 200: z.object({}) } },
+    },
+    async (request) => {
+      await unsubscribe(context, request.query.token);
+      return {};
+    },
+  );
+
+  // Mail scanners open links, so a GET only leads to the page with the button.
+  api.get(
+    "/unsubscribe",
+    {
+      config: { access: "anyone" },
+      schema: { summary: "Go to the unsubscribe page", querystring: tokenQuery, response: { 302: z.null() } },
+    },
+    async (request, reply) =>
+      reply.redirect(`${context.settings.publicUrl}/unsubscribe?${new URLSearchParams(request.query)}`),
+  );
+}

@@ -1,0 +1,28 @@
+import type { Me } from "@tenvotes/contract";
+
+import type { UserRow } from "../db/tables";
+import { Refusal } from "../http/refusal";
+import { isoTime, secondsUntil } from "../time";
+import { voteBudget } from "../writes/daily-budgets";
+import { activeBanEnd } from "../writes/write-as";
+
+export function meOf(user: UserRow | undefined, now: number): Me {
+  if (!user?.username || !user.sign_in_email) throw new Refusal("unauthenticated");
+  return {
+    id: user.id,
+    username: user.username,
+    monsterSeed: user.monster_seed,
+    role: user.role,
+    signInEmail: user.sign_in_email,
+    hasPassword: user.password_hash !== null,
+    email: user.email,
+    emailVerified: Boolean(user.email_verified),
+    emailMentions: Boolean(user.email_mentions),
+    language: user.language,
+    bannedUntil: activeBanEnd(user, now),
+    votesLeft: voteBudget.left(user, now),
+    publishWaitSeconds: secondsUntil(user.next_article_at, now),
+    commentWaitSeconds: secondsUntil(user.next_comment_at, now),
+    createdAt: isoTime(user.created_at),
+  };
+}

@@ -1,0 +1,62 @@
+import type { Context } from "../context";
+import { prepared, preparedInsert } from "../db/prepared";
+import type { Db, UserRow } from "../db/tables";
+import type { Write } from "../db/transaction";
+import { DAY, MINUTE } from "../time";
+import { digest, newToken } from "./secrets";
+
+export const SESSION_IDLE_LIFE = 90 * DAY;
+/** Use is recorded this coarsely, so that reading seldom writes. */
+const USE_PRECISION = MINUTE;
+
+/** The signed-in caller. */
+export interface Viewer extends Pick<UserRow, "id" | "role" | "banned_until"> {
+  tokenHash: string;
+  /** When a mailed link made this session, if one did. */
+  linkedAt: number | null;
+}
+
+const insertSession = preparedInsert("sessions");
+
+const selectSession = prepared((db, { tokenHash }: { tokenHash: string }) =>
+  db
+    .selectFrom("sessions")
+    .innerJoin("users", "users.id", "sessions.user_id")
+    .where("token_hash", "=", tokenHash)
+    .select(["users.id", "role", "banned_until", "linked_at as linkedAt", "last_used_at"]),
+);
+
+const recordUse = prepared((db, { tokenHash, now }: { tokenHash: string; now: number }) =>
+  db.updateTable("sessions").set({ last_used_at: now }).where("token_hash", "=", tokenHash),
+);
+
+export async function startSession({ db, now }: Write, userId: string, by: "password" | "link"): Promise<string> {
+  const token = newToken();
+  const linkedAt = by === "link" ? now : null;
+  await insertSession.run(db, { token_hash: digest(token), user_id: userId, last_used_at: now, linked_at: linkedAt });
+  return token;
+}
+
+export async function findViewer({ db, clock }: Context, token: string): Promise<Viewer | null> {
+  const tokenHash = digest(token);
+  const session = await selectSession.first(db, { tokenHash });
+  if (!session) return null;
+  const now = clock.now();
+  const idle = now - session.last_used_at;
+  if (idle >= SESSION_IDLE_LIFE) return null;
+  // Reading must go on when the disk is full; the next call tries again.
+  if (idle >= USE_PRECISION) await recordUse.run(db, { tokenHash, now }).catch(() => {});
+  return { ...session, tokenHash };
+}
+
+export async function endSession(db: Db, viewer: Viewer): Promise<void> {
+  await db.deleteFrom("sessions").where("token_hash", "=", viewer.tokenHash).execute();
+}
+
+export async function endSessionsOf(db: Db, userId: string, except?: Viewer): Promise<void> {
+  await db
+    .deleteFrom("sessions")
+    .where("user_id", "=", userId)
+    .where("token_hash", "!=", except?.tokenHash ?? "")
+    .execute();
+}

@@ -1,0 +1,61 @@
+import {
+  credentialsSchema,
+  linkRedemptionSchema,
+  linkRequestSchema,
+  redeemedLinkSchema,
+  signedInSchema,
+  signUpSchema,
+} from "@tenvotes/contract";
+import * as z from "zod";
+
+import type { Context } from "../context";
+import { identify, viewerOf } from "../http/access";
+import { NO_CONTENT, noContent, type Api } from "../http/api";
+import { languageOf } from "../http/language";
+import { limitClients } from "./client-limit";
+import { redeemLink, requestLink } from "./link-sign-in";
+import { signIn, signUp } from "./password-sign-in";
+import { endSession } from "./sessions";
+
+export function signInRoutes(api: Api, context: Context): void {
+  const limited = { config: { access: "anyone" as const }, onRequest: limitClients(context) };
+
+  api.post(
+    "/auth/signup",
+    { ...limited, schema: { summary: "Sign up", body: signUpSchema, response: { 201: signedInSchema } } },
+    async (request, reply) =>
+      reply.code(201).send(await signUp(context, { language: languageOf(request), ...request.body })),
+  );
+
+  api.post(
+    "/auth/login",
+    { ...limited, schema: { summary: "Sign in", body: credentialsSchema, response: { 200: signedInSchema } } },
+    (request) => signIn(context, request.body),
+  );
+
+  api.post(
+    "/auth/link",
+    {
+      ...limited,
+      schema: { summary: "Mail a sign-in link", body: linkRequestSchema, response: { 202: z.object({}) } },
+    },
+    async (request, reply) => {
+      await requestLink(context, request.body.email, languageOf(request));
+      return reply.code(202).send({});
+    },
+  );
+
+  api.post(
+    "/auth/link/redeem",
+    {
+      ...limited,
+      schema: { summary: "Sign in or up by a link", body: linkRedemptionSchema, response: { 200: redeemedLinkSchema } },
+    },
+    async (request) =>
+      redeemLink(context, request.body, { viewer: await identify(context, request), language: languageOf(request) }),
+  );
+
+  api.post("/auth/logout", { schema: { summary: "End this session", response: NO_CONTENT } }, (request, reply) =>
+    noContent(reply, endSession(context.db, viewerOf(request))),
+  );
+}

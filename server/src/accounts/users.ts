@@ -1,0 +1,77 @@
+import type { Language } from "@tenvotes/contract";
+import type { Updateable } from "kysely";
+
+import { newId } from "../db/ids";
+import { prepared, preparedInsertIfNew } from "../db/prepared";
+import { flag, type Db, type UserRow } from "../db/tables";
+import type { Write } from "../db/transaction";
+import { Refusal } from "../http/refusal";
+import { digest } from "./secrets";
+
+const insertUser = preparedInsertIfNew("users");
+
+/** Finds deleted accounts too. */
+export const selectUser = prepared((db, { id }: { id: string }) =>
+  db.selectFrom("users").selectAll().where("id", "=", id),
+);
+
+export const selectUserByAddress = prepared((db, { address }: { address: string }) =>
+  db.selectFrom("users").selectAll().where("sign_in_email", "=", address),
+);
+
+export const lockUserByAddress = prepared((db, { address }: { address: string }) =>
+  db.selectFrom("users").selectAll().where("sign_in_email", "=", address).forNoKeyUpdate(),
+);
+
+export async function findLivingUser(db: Db, id: string): Promise<UserRow | undefined> {
+  const user = await selectUser.first(db, { id });
+  return user?.username ? user : undefined;
+}
+
+export async function updateUser(db: Db, user: UserRow, change: Updateable<UserRow>): Promise<UserRow> {
+  await db.updateTable("users").set(change).where("id", "=", user.id).execute();
+  return { ...user, ...change };
+}
+
+interface NewUser {
+  address: string;
+  username: string;
+  language: Language;
+  /** Null for someone who came by a mailed link, which also proves their address. */
+  passwordHash: string | null;
+}
+
+export async function createUser(
+  { db, now }: Write,
+  { address, username, language, passwordHash }: NewUser,
+): Promise<UserRow> {
+  const id = newId(now);
+  const user: UserRow = {
+    id,
+    username,
+    username_key: username.toLowerCase(),
+    monster_seed: Buffer.from(digest(id), "base64url").toString("hex", 0, 16),
+    role: "user",
+    language,
+    sign_in_email: address,
+    sign_in_email_proven: flag(passwordHash === null),
+    password_hash: passwordHash,
+    email: null,
+    email_verified: 0,
+    email_mentions: 1,
+    banned_until: 0,
+    next_article_at: 0,
+    next_comment_at: 0,
+    votes_day: 0,
+    votes_used: 0,
+    uploads_day: 0,
+    uploads_used: 0,
+    reports_day: 0,
+    reports_used: 0,
+    follower_count: 0,
+    latest_article_at: 0,
+    created_at: now,
+  };
+  if (await insertUser.run(db, user)) return user;
+  throw new Refusal((await selectUserByAddress.first(db, { address })) ? "email_taken" : "username_taken");
+}

@@ -1,0 +1,37 @@
+import { isDeepStrictEqual } from "node:util";
+
+import type { Article, ArticleEdit } from "@tenvotes/contract";
+
+import type { Viewer } from "../accounts/sessions";
+import type { Context } from "../context";
+import { Refusal } from "../http/refusal";
+import { acceptPictures, attachPictures } from "../images/usage";
+import { refuseIfBanned, writeAs } from "../writes/write-as";
+import { lockOwnArticle } from "./lookup";
+import { readArticle } from "./read";
+import { replaceTags } from "./tags";
+
+export function editArticle(context: Context, viewer: Viewer, id: string, edit: ArticleEdit): Promise<Article> {
+  return writeAs(context, viewer, async (write) => {
+    const { db, user, now } = write;
+    refuseIfBanned(user, now);
+    const article = await lockOwnArticle(write, id);
+    const current = await readArticle(db, user.id, id);
+
+    const { title = current.title, body = current.body, tags = current.tags, revision = current.revision } = edit;
+    // A retry of an edit that did arrive is no conflict.
+    if (isDeepStrictEqual([title, body, tags], [current.title, current.body, current.tags])) return current;
+    const imageIds = await acceptPictures(write, body);
+    if (revision !== current.revision) throw new Refusal("edit_conflict");
+
+    await db
+      .updateTable("articles")
+      .set({ title, tags: JSON.stringify(tags), revision: revision + 1, edited_at: now })
+      .where("id", "=", id)
+      .execute();
+    await db.updateTable("article_bodies").set({ body }).where("article_id", "=", id).execute();
+    await replaceTags(db, article, tags);
+    await attachPictures(db, id, imageIds);
+    return readArticle(db, user.id, id);
+  });
+}

@@ -1,0 +1,72 @@
+import { MID_HOURS, SECTION_VOTES, type Card, type FeedQuery, type Page } from "@tenvotes/contract";
+import { sql } from "kysely";
+import * as z from "zod";
+
+import type { Context } from "../context";
+import { firstIdAt, PAST_EVERY_KEY } from "../db/ids";
+import { prepared, type Statement } from "../db/prepared";
+import { PAGE_LIMIT, pageOf, readCursor } from "../http/paging";
+import { HOUR } from "../time";
+import { cardOf, selectCards, type CardRow } from "./cards";
+
+const TALLY_OF_SECTION = { mid: null, top: "plus", btm: "minus" } as const;
+const PAST_EVERY_TALLY = 2 ** 31 - 1;
+const feedPosition = z.tuple([z.int32(), z.string()]);
+
+interface FeedKind {
+  tally: "plus" | "minus" | null;
+  byTag: boolean;
+  byAuthor: boolean;
+}
+
+interface FeedArgs {
+  tag: string;
+  authorId: string;
+  oldestId: string;
+  beforeTally: number;
+  beforeId: string;
+}
+
+/** Each kind of feed walks one index in its own order, so a page costs the same at any depth. */
+function prepareFeed({ tally, byTag, byAuthor }: FeedKind): Statement<FeedArgs, CardRow> {
+  return prepared((db, { tag, authorId, oldestId, beforeTally, beforeId }: FeedArgs) => {
+    const walksTags = byTag && !byAuthor;
+    const id = sql.ref<string>(walksTags ? "article_tags.article_id" : "articles.id");
+    const cards = selectCards(db)
+      .$if(byAuthor, (query) => query.where("articles.author_id", "=", authorId).where("username", "is not", null))
+      .$if(byTag, (query) =>
+        query.innerJoin("article_tags", "article_tags.article_id", "articles.id").where("tag", "=", tag),
+      )
+      .limit(PAGE_LIMIT);
+    if (!tally) return cards.where(id, ">=", oldestId).where(id, "<", beforeId).orderBy(id, "desc");
+
+    // Votes only add, so a card moves towards pages already read and is never shown twice.
+    const votes = sql.ref<number>(`${walksTags ? "article_tags" : "articles"}.${tally}`);
+    return cards
+      .where(votes, ">=", sql.lit(SECTION_VOTES))
+      .where(sql<boolean>`(${votes}, ${id}) < (${beforeTally}, ${beforeId})`)
+      .orderBy(votes, "desc")
+      .orderBy(id, "desc");
+  });
+}
+
+const feeds = new Map<string, Statement<FeedArgs, CardRow>>();
+
+function feedOf(kind: FeedKind): Statement<FeedArgs, CardRow> {
+  const name = Object.values(kind).join();
+  const feed = feeds.get(name) ?? prepareFeed(kind);
+  feeds.set(name, feed);
+  return feed;
+}
+
+export async function listArticles({ db, clock }: Context, query: FeedQuery): Promise<Page<Card>> {
+  const { section, tag = "", authorId = "", cursor } = query;
+  const tally = section ? TALLY_OF_SECTION[section] : null;
+  const list = tally ?? "newest";
+  const [beforeTally, beforeId] = readCursor(list, feedPosition, cursor) ?? [PAST_EVERY_TALLY, PAST_EVERY_KEY];
+  const oldestId = section === "mid" ? firstIdAt(clock.now() - MID_HOURS * HOUR + 1) : "";
+
+  const feed = feedOf({ tally, byTag: tag !== "", byAuthor: authorId !== "" });
+  const rows = await feed.all(db, { tag, authorId, oldestId, beforeTally, beforeId });
+  return pageOf(list, rows, cardOf, (row) => [tally ? row[tally] : 0, row.id]);
+}

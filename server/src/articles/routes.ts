@@ -1,0 +1,62 @@
+import {
+  articleEditSchema,
+  articleSchema,
+  cardSchema,
+  feedQuerySchema,
+  newArticleSchema,
+  pageSchema,
+} from "@tenvotes/contract";
+
+import type { Context } from "../context";
+import { posterOf, viewerIdOf, viewerOf } from "../http/access";
+import { idParams, NO_CONTENT, noContent, retryHeaders, type Api } from "../http/api";
+import { editArticle } from "./edit";
+import { listArticles } from "./feed";
+import { publishArticle } from "./publish";
+import { readArticle } from "./read";
+import { deleteArticle } from "./withdraw";
+
+export function articleRoutes(api: Api, context: Context): void {
+  api.get(
+    "/articles",
+    {
+      config: { access: "guest" },
+      schema: { summary: "List articles", querystring: feedQuerySchema, response: { 200: pageSchema(cardSchema) } },
+    },
+    (request) => listArticles(context, request.query),
+  );
+
+  api.get(
+    "/articles/:id",
+    {
+      config: { access: "guest" },
+      schema: { summary: "An article", params: idParams, response: { 200: articleSchema } },
+    },
+    (request) => readArticle(context.db, viewerIdOf(request), request.params.id),
+  );
+
+  api.post(
+    "/articles",
+    { schema: { summary: "Publish", headers: retryHeaders, body: newArticleSchema, response: { 201: articleSchema } } },
+    async (request, reply) => reply.code(201).send(await publishArticle(context, posterOf(request), request.body)),
+  );
+
+  api.patch(
+    "/articles/:id",
+    {
+      schema: {
+        summary: "Edit an article",
+        params: idParams,
+        body: articleEditSchema,
+        response: { 200: articleSchema },
+      },
+    },
+    (request) => editArticle(context, viewerOf(request), request.params.id, request.body),
+  );
+
+  api.delete(
+    "/articles/:id",
+    { schema: { summary: "Delete an article", params: idParams, response: NO_CONTENT } },
+    (request, reply) => noContent(reply, deleteArticle(context, viewerOf(request), request.params.id)),
+  );
+}

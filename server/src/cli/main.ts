@@ -1,0 +1,52 @@
+#!/usr/bin/env node
+import { fileURLToPath } from "node:url";
+
+import { OperatorError } from "../operator-error";
+import { readSettings, SETTING_MEANINGS, type Settings } from "../settings";
+import { demo } from "./demo";
+import { moderator } from "./moderator";
+import { serve } from "./serve";
+
+interface Command {
+  usage: string;
+  purpose: string;
+  run(settings: Settings, words: string[]): Promise<void>;
+}
+
+const COMMANDS: Record<string, Command> = {
+  serve: {
+    usage: "serve",
+    purpose: "Update the database, then serve the API and the web app",
+    run: (settings) => serve(settings, fileURLToPath(new URL("./web", import.meta.url))),
+  },
+  moderator: { usage: "moderator add|remove <username>", purpose: "Grant or take the moderator role", run: moderator },
+  demo: { usage: "demo", purpose: "Fill an empty database with sample authors and articles", run: demo },
+};
+
+function helpText(): string {
+  return [
+    "Usage: tenvotes <command>",
+    "\nCommands:",
+    ...Object.values(COMMANDS).map(({ usage, purpose }) => `  ${usage.padEnd(33)}${purpose}`),
+    "\nSettings, read from the environment:",
+    ...[...SETTING_MEANINGS].map(([name, meaning]) => `  ${name.padEnd(23)}${meaning}`),
+  ].join("\n");
+}
+
+async function run([name = "help", ...words]: string[]): Promise<void> {
+  if (name === "help" || [name, ...words].some((word) => word === "--help" || word === "-h")) {
+    console.log(helpText());
+    return;
+  }
+  const command = Object.hasOwn(COMMANDS, name) ? COMMANDS[name] : undefined;
+  if (!command) throw new OperatorError(`There is no command "${name}"; tenvotes --help lists them.`);
+  if (words.length !== command.usage.split(" ").length - 1) throw new OperatorError(`Usage: tenvotes ${command.usage}`);
+  await command.run(readSettings(process.env), words);
+}
+
+try {
+  await run(process.argv.slice(2));
+} catch (error) {
+  console.error(error instanceof OperatorError ? error.message : error);
+  process.exitCode = 1;
+}

@@ -1,0 +1,51 @@
+import { existsSync } from "node:fs";
+
+import { PRODUCT_NAME } from "@tenvotes/contract";
+
+import { mailDir } from "../data-dir";
+import { folderTransport, smtpTransport } from "../mail/transports";
+import { codeOf, OperatorError, reasonOf } from "../operator-error";
+import { assembleServer, type Server } from "../server";
+import type { Settings } from "../settings";
+import { SECOND, systemClock } from "../time";
+
+const STOP_DEADLINE = 4.5 * SECOND;
+
+async function listen(server: Server, { host, port }: Settings): Promise<string> {
+  await server.app.ready();
+  try {
+    return await server.app.listen({ host, port });
+  } catch (error) {
+    await server.stop();
+    if (codeOf(error) === "EADDRINUSE") throw new OperatorError(`PORT ${port} is already in use on ${host}.`);
+    throw new OperatorError(`Cannot listen on HOST ${host} and PORT ${port}: ${reasonOf(error)}.`);
+  }
+}
+
+function stopSignal(): Promise<unknown> {
+  return new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
+}
+
+export async function serve(settings: Settings, webRoot: string): Promise<void> {
+  const hasWeb = existsSync(webRoot);
+  const transport = settings.smtpUrl
+    ? smtpTransport(settings)
+    : folderTransport(settings, (path) => console.log(`Mail written to ${path}`));
+  const server = await assembleServer({
+    settings,
+    clock: systemClock,
+    transport,
+    webRoot: hasWeb ? webRoot : undefined,
+  });
+  const stopping = stopSignal();
+  const address = await listen(server, settings);
+
+  if (!settings.smtpUrl) console.log(`SMTP_URL is not set, so mail is written to ${mailDir(settings)}`);
+  if (!hasWeb) console.log("There is no web build beside this program, so only the API is served");
+  console.log(`${PRODUCT_NAME} is at ${settings.publicUrl} (listening on ${address})`);
+
+  await stopping;
+  // A silent mail server or database would otherwise keep the process alive through its socket.
+  setTimeout(() => process.exit(), STOP_DEADLINE).unref();
+  await server.stop();
+}

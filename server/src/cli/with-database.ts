@@ -1,0 +1,18 @@
+import { prepareDataDir } from "../data-dir";
+import type { Engine } from "../db/engine";
+import { openDatabase } from "../db/open";
+import type { Settings } from "../settings";
+
+/** For a command that works beside a running server, and so starts no background work of its own. */
+export async function withDatabase<Result>(
+  settings: Settings,
+  work: (engine: Engine) => Promise<Result>,
+): Promise<Result> {
+  await prepareDataDir(settings);
+  const engine = await openDatabase(settings);
+  try {
+    return await work(engine);
+  } finally {
+    await engine.close();
+  }
+}

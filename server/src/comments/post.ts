@@ -1,0 +1,57 @@
+import type { Comment, NewComment } from "@tenvotes/contract";
+
+import { lockVisibleArticle } from "../articles/lookup";
+import type { Context } from "../context";
+import { newId } from "../db/ids";
+import { prepared, preparedInsert } from "../db/prepared";
+import type { CommentRow } from "../db/tables";
+import { found } from "../http/refusal";
+import { findMentioned, recordMentions } from "../mentions/notify";
+import { joinArticlePeople } from "../people/suggestions";
+import { startCommentCooldown } from "../writes/cooldowns";
+import { postOnce, type Poster } from "../writes/post-once";
+import { commentOf, findComment, withMentions } from "./read";
+
+const insertComment = preparedInsert("comments");
+
+export const changeCommentCount = prepared((db, { articleId, by }: { articleId: string; by: number }) =>
+  db
+    .updateTable("articles")
+    .set((eb) => ({ comment_count: eb("comment_count", "+", by) }))
+    .where("id", "=", articleId),
+);
+
+/** The comment, its notifications and their waiting mail commit together. */
+export function postComment(context: Context, poster: Poster, { articleId, text }: NewComment): Promise<Comment> {
+  return postOnce(context, poster, {
+    content: ["comment", articleId, text],
+    async recall({ db, user }, id) {
+      const [comment] = await withMentions(db, [await findComment(db, user.id, id)]);
+      return found(comment);
+    },
+    async perform(write) {
+      const { db, user, now } = write;
+      await lockVisibleArticle(db, articleId);
+      const mentioned = await findMentioned(write, text);
+      await startCommentCooldown(write);
+
+      const comment: CommentRow = {
+        id: newId(now),
+        article_id: articleId,
+        author_id: user.id,
+        text,
+        score: 0,
+        status: "visible",
+        created_at: now,
+      };
+      await insertComment.run(db, comment);
+      await changeCommentCount.run(db, { articleId, by: 1 });
+      await joinArticlePeople(write, articleId);
+      await recordMentions(write, comment, mentioned);
+
+      const shown = { ...comment, username: user.username, monster_seed: user.monster_seed, voted: false };
+      const mentions = mentioned.map(({ id, username }) => ({ id, username }));
+      return { targetId: comment.id, result: commentOf(shown, mentions) };
+    },
+  });
+}

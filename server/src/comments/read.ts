@@ -1,0 +1,85 @@
+import type { Comment } from "@tenvotes/contract";
+import { sql, type SelectQueryBuilder } from "kysely";
+
+import { findVisibleArticle } from "../articles/lookup";
+import { prepared } from "../db/prepared";
+import type { CommentRow, Db, Tables } from "../db/tables";
+import { found } from "../http/refusal";
+import { AUTHOR_COLUMNS, authorOf, type AuthorColumns } from "../people/authors";
+import { isoTime } from "../time";
+
+export type ShownComment = CommentRow & AuthorColumns & { voted: number | boolean };
+
+export function selectComments(
+  db: Db,
+  viewerId: string,
+): SelectQueryBuilder<Tables, "comments" | "users", ShownComment> {
+  const voted = sql<number | boolean>`exists (
+    select 1 from votes where target_type = 'comment' and user_id = ${viewerId} and target_id = comments.id
+  )`;
+  return db
+    .selectFrom("comments")
+    .innerJoin("users", "users.id", "comments.author_id")
+    .select(["comments.id", "article_id", "text", "score", "status", "comments.created_at"])
+    .select([...AUTHOR_COLUMNS, voted.as("voted")]);
+}
+
+const selectOne = prepared((db, { id, viewerId }: { id: string; viewerId: string }) =>
+  selectComments(db, viewerId).where("comments.id", "=", id),
+);
+
+const selectMentions = prepared((db, range: { articleId: string; firstId: string; lastId: string }) =>
+  db
+    .selectFrom("comment_mentions")
+    .innerJoin("users", "users.id", "comment_mentions.user_id")
+    .where("article_id", "=", range.articleId)
+    .where("comment_id", ">=", range.firstId)
+    .where("comment_id", "<=", range.lastId)
+    .where("username", "is not", null)
+    .orderBy("comment_id")
+    .orderBy("position")
+    .select(["comment_id", "users.id", "username"])
+    .$narrowType<{ username: string }>(),
+);
+
+export function commentOf(row: ShownComment, mentions: Comment["mentions"]): Comment {
+  return {
+    id: row.id,
+    articleId: row.article_id,
+    author: authorOf(row),
+    text: row.text,
+    mentions,
+    score: row.score,
+    status: row.status,
+    voted: Boolean(row.voted),
+    createdAt: isoTime(row.created_at),
+  };
+}
+
+/** Takes comments of one article, oldest first. */
+export async function withMentions(db: Db, rows: ShownComment[]): Promise<Comment[]> {
+  const naming = rows.filter((row) => row.text.includes("@"));
+  const [first, last] = [naming[0], naming.at(-1)];
+  const mentions =
+    first && last
+      ? await selectMentions.all(db, { articleId: first.article_id, firstId: first.id, lastId: last.id })
+      : [];
+  return rows.map((row) =>
+    commentOf(
+      row,
+      mentions.filter((mention) => mention.comment_id === row.id).map(({ id, username }) => ({ id, username })),
+    ),
+  );
+}
+
+/** A comment of a visible article, even if the comment itself was deleted. */
+export async function findComment(db: Db, viewerId: string, id: string): Promise<ShownComment> {
+  const row = found(await selectOne.first(db, { id, viewerId }));
+  await findVisibleArticle(db, row.article_id);
+  return row;
+}
+
+export async function findVisibleComment(db: Db, viewerId: string, id: string): Promise<ShownComment> {
+  const row = await findComment(db, viewerId, id);
+  return found(row.status === "visible" ? row : undefined);
+}

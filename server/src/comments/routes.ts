@@ -1,0 +1,36 @@
+import { commentSchema, newCommentSchema, threadPageSchema, threadQuerySchema } from "@tenvotes/contract";
+
+import type { Context } from "../context";
+import { posterOf, viewerIdOf, viewerOf } from "../http/access";
+import { idParams, NO_CONTENT, noContent, retryHeaders, type Api } from "../http/api";
+import { postComment } from "./post";
+import { listComments } from "./thread";
+import { deleteComment } from "./withdraw";
+
+export function commentRoutes(api: Api, context: Context): void {
+  api.get(
+    "/articles/:id/comments",
+    {
+      config: { access: "guest" },
+      schema: {
+        summary: "An article's comments, oldest first",
+        params: idParams,
+        querystring: threadQuerySchema,
+        response: { 200: threadPageSchema },
+      },
+    },
+    (request) => listComments(context.db, viewerIdOf(request), request.params.id, request.query),
+  );
+
+  api.post(
+    "/comments",
+    { schema: { summary: "Comment", headers: retryHeaders, body: newCommentSchema, response: { 201: commentSchema } } },
+    async (request, reply) => reply.code(201).send(await postComment(context, posterOf(request), request.body)),
+  );
+
+  api.delete(
+    "/comments/:id",
+    { schema: { summary: "Delete one's comment, or one under one's article", params: idParams, response: NO_CONTENT } },
+    (request, reply) => noContent(reply, deleteComment(context, viewerOf(request), request.params.id)),
+  );
+}

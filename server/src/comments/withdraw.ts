@@ -1,0 +1,42 @@
+import type { Viewer } from "../accounts/sessions";
+import { lockVisibleArticle } from "../articles/lookup";
+import type { Context } from "../context";
+import { prepared } from "../db/prepared";
+import type { CommentRow } from "../db/tables";
+import type { Write } from "../db/transaction";
+import { found, Refusal } from "../http/refusal";
+import { withdrawNotifications } from "../mentions/notify";
+import { writeAs } from "../writes/write-as";
+import { changeCommentCount } from "./post";
+
+export const selectComment = prepared((db, { id }: { id: string }) =>
+  db.selectFrom("comments").selectAll().where("id", "=", id),
+);
+
+/** Erases the text and leaves its place in the thread. A comment that is already gone stays as it is. */
+export async function withdrawComment(
+  write: Write,
+  { id, article_id }: CommentRow,
+  status: "deleted_by_author" | "removed",
+): Promise<void> {
+  const { db } = write;
+  const { numUpdatedRows } = await db
+    .updateTable("comments")
+    .set({ status, text: "" })
+    .where("id", "=", id)
+    .where("status", "=", "visible")
+    .executeTakeFirst();
+  if (!numUpdatedRows) return;
+  await changeCommentCount.run(db, { articleId: article_id, by: -1 });
+  await db.deleteFrom("comment_mentions").where("article_id", "=", article_id).where("comment_id", "=", id).execute();
+  await withdrawNotifications(write, "comment_id", id);
+}
+
+export function deleteComment(context: Context, viewer: Viewer, id: string): Promise<void> {
+  return writeAs(context, viewer, async (write) => {
+    const comment = found(await selectComment.first(write.db, { id }));
+    const article = await lockVisibleArticle(write.db, comment.article_id);
+    if (viewer.id !== comment.author_id && viewer.id !== article.author_id) throw new Refusal("forbidden");
+    await withdrawComment(write, comment, "deleted_by_author");
+  });
+}

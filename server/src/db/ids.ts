@@ -1,0 +1,25 @@
+import { randomInt } from "node:crypto";
+
+const RADIX = 36;
+
+/** Sorts after every id and every username key. */
+export const PAST_EVERY_KEY = "~";
+
+let latestTime = 0;
+let madeAtLatestTime = 0;
+
+function digits(value: number, length: number): string {
+  return value.toString(RADIX).padStart(length, "0");
+}
+
+/** Sorts before every id made at this time or later, and after every earlier one. */
+export function firstIdAt(time: number): string {
+  return digits(Math.floor(time), 9);
+}
+
+/** Ids sort by the time of their making, then by its order, so one column orders and pages a list. */
+export function newId(now: number): string {
+  madeAtLatestTime = now === latestTime ? madeAtLatestTime + 1 : 0;
+  latestTime = now;
+  return firstIdAt(now) + digits(madeAtLatestTime, 4) + digits(randomInt(RADIX ** 7), 7);
+}

@@ -1,0 +1,45 @@
+import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Migration } from "kysely";
+
+import { OperatorError } from "../operator-error";
+import type { Engine, SchemaWords } from "./engine";
+import { accounts } from "./migrations/001-accounts";
+import { articles } from "./migrations/002-articles";
+import { comments } from "./migrations/003-comments";
+import { community } from "./migrations/004-community";
+import type { Db } from "./tables";
+
+/** Forward only: a released step never changes. Each gives SQL statements, with semicolons between them. */
+const STEPS: Record<string, (words: SchemaWords) => string> = {
+  "001-accounts": accounts,
+  "002-articles": articles,
+  "003-comments": comments,
+  "004-community": community,
+};
+
+function migrationOf(script: string): Migration {
+  return {
+    async up(db) {
+      for (const statement of script.split(";")) {
+        if (statement.trim()) await sql.raw(statement).execute(db);
+      }
+    },
+  };
+}
+
+async function hasUnknownStep(db: Db): Promise<boolean> {
+  const { rows } = await sql<{ name: string }>`select name from ${sql.table(DEFAULT_MIGRATION_TABLE)}`.execute(db);
+  return rows.some(({ name }) => !(name in STEPS));
+}
+
+/** Runs in one transaction under a lock, so processes that start together migrate once. */
+export async function migrate({ db, schemaWords }: Engine): Promise<void> {
+  const migrations = Object.fromEntries(
+    Object.entries(STEPS).map(([name, step]) => [name, migrationOf(step(schemaWords))]),
+  );
+  const { error } = await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
+  if (!error) return;
+  if (await hasUnknownStep(db).catch(() => false)) {
+    throw new OperatorError("The database was written by a newer release; upgrade this one to open it.");
+  }
+  throw error;
+}

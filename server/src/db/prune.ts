@@ -1,0 +1,14 @@
+import { SESSION_IDLE_LIFE } from "../accounts/sessions";
+import type { Context } from "../context";
+
+/** Deletes what has expired. Every rule checks expiry itself, so this only frees space. */
+export async function prune({ db, clock }: Context): Promise<void> {
+  const now = clock.now();
+  await db
+    .deleteFrom("sessions")
+    .where("last_used_at", "<=", now - SESSION_IDLE_LIFE)
+    .execute();
+  for (const table of ["mailed_tokens", "throttles"] as const) {
+    await db.deleteFrom(table).where("expires_at", "<=", now).execute();
+  }
+}

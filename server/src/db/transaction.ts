@@ -1,0 +1,30 @@
+import type { Context } from "../context";
+import { codeOf } from "../operator-error";
+import type { Db } from "./tables";
+
+const DEADLOCK = "40P01";
+const TRIES = 3;
+
+/** One open transaction. On SQLite, using the context's `db` inside it would wait forever. */
+export interface Write {
+  db: Db;
+  now: number;
+  /** Sends a signal once the transaction has committed. */
+  announce(topic: string): void;
+}
+
+/** `work` must touch nothing but the database: it runs again if PostgreSQL ends it to break a deadlock. */
+export async function transact<Result>(context: Context, work: (write: Write) => Promise<Result>): Promise<Result> {
+  for (let attempt = 1; ; attempt++) {
+    const topics = new Set<string>();
+    try {
+      const result = await context.db
+        .transaction()
+        .execute((db) => work({ db, now: context.clock.now(), announce: (topic) => topics.add(topic) }));
+      topics.forEach((topic) => context.signals.send(topic));
+      return result;
+    } catch (error) {
+      if (codeOf(error) !== DEADLOCK || attempt === TRIES) throw error;
+    }
+  }
+}

@@ -1,0 +1,47 @@
+import type { Card, Page } from "@tenvotes/contract";
+
+import type { Viewer } from "../accounts/sessions";
+import { cardOf, selectCards } from "../articles/cards";
+import { findVisibleArticle, selectArticle } from "../articles/lookup";
+import type { Context } from "../context";
+import { newId, PAST_EVERY_KEY } from "../db/ids";
+import { prepared, preparedInsertIfNew } from "../db/prepared";
+import type { Db } from "../db/tables";
+import { idPosition, PAGE_LIMIT, pageOf, readCursor } from "../http/paging";
+import { found } from "../http/refusal";
+import { writeAs } from "../writes/write-as";
+
+const LIST = "favorites";
+
+const insertFavorite = preparedInsertIfNew("favorites");
+
+const deleteFavorite = prepared((db, { userId, articleId }: { userId: string; articleId: string }) =>
+  db.deleteFrom("favorites").where("user_id", "=", userId).where("article_id", "=", articleId),
+);
+
+const selectFavorites = prepared((db, { userId, beforeId }: { userId: string; beforeId: string }) =>
+  selectCards(db)
+    .innerJoin("favorites", "favorites.article_id", "articles.id")
+    .where("favorites.user_id", "=", userId)
+    .where("favorites.id", "<", beforeId)
+    .orderBy("favorites.id", "desc")
+    .limit(PAGE_LIMIT)
+    .select("favorites.id as favorite_id"),
+);
+
+export function addFavorite(context: Context, viewer: Viewer, articleId: string): Promise<void> {
+  return writeAs(context, viewer, async ({ db, now }) => {
+    await findVisibleArticle(db, articleId);
+    await insertFavorite.run(db, { user_id: viewer.id, article_id: articleId, id: newId(now) });
+  });
+}
+
+export async function removeFavorite(db: Db, userId: string, articleId: string): Promise<void> {
+  found(await selectArticle.first(db, { id: articleId }));
+  await deleteFavorite.run(db, { userId, articleId });
+}
+
+export async function listFavorites(db: Db, userId: string, cursor?: string): Promise<Page<Card>> {
+  const [beforeId] = readCursor(LIST, idPosition, cursor) ?? [PAST_EVERY_KEY];
+  return pageOf(LIST, await selectFavorites.all(db, { userId, beforeId }), cardOf, (row) => [row.favorite_id]);
+}

@@ -1,0 +1,66 @@
+import type { Viewer } from "../accounts/sessions";
+import { findLivingUser, selectUser } from "../accounts/users";
+import { findVisibleArticle } from "../articles/lookup";
+import type { Context } from "../context";
+import { prepared, preparedInsertIfNew } from "../db/prepared";
+import type { Db } from "../db/tables";
+import { found, invalidField } from "../http/refusal";
+import { writeAs } from "../writes/write-as";
+
+interface Pair {
+  followerId: string;
+  authorId: string;
+}
+
+const insertFollow = preparedInsertIfNew("follows");
+
+const deleteFollow = prepared((db, { followerId, authorId }: Pair) =>
+  db.deleteFrom("follows").where("follower_id", "=", followerId).where("author_id", "=", authorId),
+);
+
+const changeFollowerCount = prepared((db, { authorId, by }: { authorId: string; by: number }) =>
+  db
+    .updateTable("users")
+    .set((eb) => ({ follower_count: eb("follower_count", "+", by) }))
+    .where("id", "=", authorId),
+);
+
+const moveMarkerOn = prepared((db, { followerId, authorId, to }: Pair & { to: number }) =>
+  db
+    .updateTable("follows")
+    .set({ last_read_at: to })
+    .where("follower_id", "=", followerId)
+    .where("author_id", "=", authorId)
+    .where("last_read_at", "<", to),
+);
+
+/** Only later articles count as unread. Following again keeps the marker. */
+export async function follow(context: Context, viewer: Viewer, authorId: string): Promise<void> {
+  if (authorId === viewer.id) throw invalidField("authorId", "is_oneself");
+  await writeAs(context, viewer, async ({ db, now }) => {
+    found(await findLivingUser(db, authorId));
+    const row = { follower_id: viewer.id, author_id: authorId, last_read_at: now, created_at: now };
+    if (await insertFollow.run(db, row)) await changeFollowerCount.run(db, { authorId, by: 1 });
+  });
+}
+
+export function unfollow(context: Context, viewer: Viewer, authorId: string): Promise<void> {
+  return writeAs(context, viewer, async ({ db }) => {
+    found(await selectUser.first(db, { id: authorId }));
+    if (await deleteFollow.run(db, { followerId: viewer.id, authorId })) {
+      await changeFollowerCount.run(db, { authorId, by: -1 });
+    }
+  });
+}
+
+export async function markArticleRead(db: Db, followerId: string, articleId: string): Promise<void> {
+  const article = await findVisibleArticle(db, articleId);
+  await moveMarkerOn.run(db, { followerId, authorId: article.author_id, to: article.created_at });
+}
+
+/** In both directions. */
+export async function dropFollowsOf(db: Db, userId: string): Promise<void> {
+  const followed = await db.deleteFrom("follows").where("follower_id", "=", userId).returning("author_id").execute();
+  for (const { author_id } of followed) await changeFollowerCount.run(db, { authorId: author_id, by: -1 });
+  await db.deleteFrom("follows").where("author_id", "=", userId).execute();
+}

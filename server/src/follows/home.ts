@@ -1,0 +1,72 @@
+import type { FollowedAuthor, Page } from "@tenvotes/contract";
+import { sql } from "kysely";
+import * as z from "zod";
+
+import { IS_PUBLISHED } from "../articles/cards";
+import { prepared } from "../db/prepared";
+import type { Db } from "../db/tables";
+import { PAGE_LIMIT, pageOf, readCursor } from "../http/paging";
+import { AUTHOR_COLUMNS, livingAuthorOf } from "../people/authors";
+import { isoTime } from "../time";
+
+const LIST = "home";
+const homePosition = z.tuple([z.int32(), z.int(), z.string()]);
+const BEFORE_THE_FIRST: z.infer<typeof homePosition> = [2, 0, ""];
+
+const HAS_UNREAD = sql<number>`case when users.latest_article_at > follows.last_read_at then 1 else 0 end`;
+
+interface HomeArgs {
+  userId: string;
+  hasUnread: number;
+  latestAt: number;
+  authorId: string;
+}
+
+// The page is chosen from the authors' rows alone; only its twenty authors have their articles counted.
+const selectHome = prepared((db, { userId, hasUnread, latestAt, authorId }: HomeArgs) =>
+  db
+    .selectFrom(
+      db
+        .selectFrom("follows")
+        .innerJoin("users", "users.id", "follows.author_id")
+        .where("follower_id", "=", userId)
+        .where("username", "is not", null)
+        .where(sql<boolean>`(${HAS_UNREAD}, latest_article_at, users.id) < (${hasUnread}, ${latestAt}, ${authorId})`)
+        .select([...AUTHOR_COLUMNS, "latest_article_at", "last_read_at", HAS_UNREAD.as("has_unread")])
+        .orderBy("has_unread", "desc")
+        .orderBy("latest_article_at", "desc")
+        .orderBy("users.id", "desc")
+        .limit(PAGE_LIMIT)
+        .as("page"),
+    )
+    .selectAll("page")
+    .select((eb) => {
+      const unread = eb
+        .selectFrom("articles")
+        .whereRef("articles.author_id", "=", "page.author_id")
+        .whereRef("articles.created_at", ">", "page.last_read_at")
+        .where(IS_PUBLISHED);
+      return [
+        unread.select(eb.fn.countAll<number>().as("count")).as("unread_count"),
+        unread.select("articles.id").orderBy("articles.created_at").limit(sql.lit(1)).as("first_unread_id"),
+      ];
+    })
+    .orderBy("has_unread", "desc")
+    .orderBy("latest_article_at", "desc")
+    .orderBy("author_id", "desc"),
+);
+
+export async function listFollowed(db: Db, userId: string, cursor?: string): Promise<Page<FollowedAuthor>> {
+  const [hasUnread, latestAt, authorId] = readCursor(LIST, homePosition, cursor) ?? BEFORE_THE_FIRST;
+  return pageOf(
+    LIST,
+    await selectHome.all(db, { userId, hasUnread, latestAt, authorId }),
+    (row) => ({
+      author: livingAuthorOf(row),
+      unreadCount: row.unread_count ?? 0,
+      firstUnreadId: row.first_unread_id,
+      latestAt: row.latest_article_at ? isoTime(row.latest_article_at) : null,
+    }),
+    (row) => [row.has_unread, row.latest_article_at, row.author_id],
+  );
+}

@@ -1,0 +1,82 @@
+import Fastify, { type FastifyInstance } from "fastify";
+import { serializerCompiler } from "fastify-type-provider-zod";
+
+import { accountRoutes } from "../accounts/account-routes";
+import { signInRoutes } from "../accounts/sign-in-routes";
+import { articleRoutes } from "../articles/routes";
+import { commentRoutes } from "../comments/routes";
+import type { Context } from "../context";
+import { favoriteRoutes } from "../favorites/routes";
+import { followRoutes } from "../follows/routes";
+import { mediaRoutes } from "../images/media-routes";
+import { uploadRoutes } from "../images/upload-routes";
+import { mentionRoutes } from "../mentions/routes";
+import { moderationRoutes } from "../moderation/routes";
+import { peopleRoutes } from "../people/routes";
+import { MINUTE } from "../time";
+import { voteRoutes } from "../votes/routes";
+import { guardAccess } from "./access";
+import { API_PATH, type Api } from "./api";
+import { answerError, answerNotFound } from "./errors";
+import { healthRoutes } from "./health";
+import { readInput } from "./input";
+import { logOptions, type LogStream } from "./log";
+import { describeApi } from "./openapi";
+import { secure } from "./security";
+import { serveWeb } from "./web";
+
+const FEATURES = [
+  healthRoutes,
+  signInRoutes,
+  accountRoutes,
+  peopleRoutes,
+  articleRoutes,
+  uploadRoutes,
+  commentRoutes,
+  mentionRoutes,
+  voteRoutes,
+  followRoutes,
+  favoriteRoutes,
+  moderationRoutes,
+];
+
+export interface AppOptions {
+  /** The folder of the app's web build. */
+  webRoot?: string;
+  log?: LogStream;
+}
+
+/** The whole HTTP side, not yet listening. */
+export function buildApp(context: Context, { webRoot, log = process.stderr }: AppOptions = {}): FastifyInstance {
+  const { trustedProxies } = context.settings;
+  const app = Fastify({
+    logger: logOptions(log),
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    bodyLimit: 1024 * 1024,
+    // Enough for a 10 MB picture on a slow mobile connection.
+    requestTimeout: 5 * MINUTE,
+    connectionTimeout: MINUTE,
+    return503OnClosing: false,
+    // An address that the router cannot read names nothing.
+    frameworkErrors: (_error, request, reply) => answerNotFound(request, reply),
+  });
+
+  app.setErrorHandler(answerError);
+  app.setSerializerCompiler(serializerCompiler);
+  readInput(app);
+  secure(app, context.settings);
+
+  app.register(
+    async (api: Api) => {
+      guardAccess(api, context);
+      await describeApi(api);
+      for (const addRoutes of FEATURES) api.register(async (scope: Api) => addRoutes(scope, context));
+    },
+    { prefix: API_PATH },
+  );
+  app.register(async (scope) => mediaRoutes(scope, context));
+
+  if (webRoot) app.register(serveWeb, { root: webRoot, prefix: "/" });
+  else app.setNotFoundHandler(answerNotFound);
+  return app;
+}

@@ -1,0 +1,14 @@
+import { LANGUAGES, type Language } from "@tenvotes/contract";
+import type { FastifyRequest } from "fastify";
+
+/** The one of our languages that `Accept-Language` weighs highest; English if it names neither. */
+export function languageOf(request: FastifyRequest): Language {
+  let best = { language: "en" as Language, weight: 0 };
+  for (const range of (request.headers["accept-language"] ?? "").toLowerCase().split(",")) {
+    const [tag = "", quality = "q=1"] = range.split(";").map((part) => part.trim());
+    const language = LANGUAGES.find((known) => known === tag.split("-")[0]);
+    const weight = Number(quality.slice("q=".length));
+    if (language && weight > best.weight) best = { language, weight };
+  }
+  return best.language;
+}

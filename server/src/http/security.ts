@@ -1,0 +1,40 @@
+import cors from "@fastify/cors";
+import helmet from "@fastify/helmet";
+import type { FastifyInstance } from "fastify";
+
+import type { Settings } from "../settings";
+
+const SELF = "'self'";
+
+export function secure(app: FastifyInstance, { publicUrl }: Settings): void {
+  app.register(helmet, {
+    contentSecurityPolicy: {
+      // The defaults would upgrade requests to https, which breaks a server on a home network.
+      useDefaults: false,
+      directives: {
+        defaultSrc: [SELF],
+        // react-native-web writes its styles inline.
+        styleSrc: [SELF, "'unsafe-inline'"],
+        // A picked picture is read from memory before it is uploaded.
+        imgSrc: [SELF, "blob:", "data:"],
+        connectSrc: [SELF, "blob:", "data:"],
+        objectSrc: ["'none'"],
+        baseUri: [SELF],
+        formAction: [SELF],
+        frameAncestors: ["'none'"],
+      },
+    },
+    strictTransportSecurity: publicUrl.startsWith("https:") && { includeSubDomains: false },
+    crossOriginResourcePolicy: { policy: "cross-origin" },
+    xFrameOptions: { action: "deny" },
+  });
+
+  // Any origin may call: there are no cookies, so a page acts only with a token that it was given.
+  app.register(cors, {
+    origin: "*",
+    methods: ["GET", "HEAD", "POST", "PUT", "PATCH", "DELETE"],
+    exposedHeaders: ["Retry-After"],
+    maxAge: 7200,
+    strictPreflight: false,
+  });
+}

@@ -1,0 +1,44 @@
+import type { Picture } from "@tenvotes/contract";
+
+import type { Viewer } from "../accounts/sessions";
+import type { Context } from "../context";
+import { preparedInsert } from "../db/prepared";
+import { flag, type ImageRow } from "../db/tables";
+import { Refusal } from "../http/refusal";
+import { uploadBudget } from "../writes/daily-budgets";
+import { refuseIfBanned, writeAs } from "../writes/write-as";
+import { convertPicture } from "./convert";
+import { deletePictureFiles, savePictureFiles } from "./files";
+import { newImageId, pictureOf } from "./names";
+
+const insertImage = preparedInsert("images");
+
+export async function storePicture(context: Context, viewer: Viewer, upload: Buffer): Promise<Picture> {
+  refuseIfBanned(viewer, context.clock.now());
+  const picture = await convertPicture(upload);
+  const image: ImageRow = {
+    id: newImageId(),
+    owner_id: viewer.id,
+    format: picture.format,
+    width: picture.width,
+    height: picture.height,
+    bytes: upload.length,
+    is_large: flag(picture.isLarge),
+    created_at: context.clock.now(),
+  };
+
+  // Files first: a crash may leave a file with no row, but never a row with no file.
+  await savePictureFiles(context.settings, image, picture);
+  try {
+    await writeAs(context, viewer, async (write) => {
+      refuseIfBanned(write.user, write.now);
+      await uploadBudget.spend(write);
+      await insertImage.run(write.db, image);
+    });
+  } catch (error) {
+    // After any other failure the row may have been committed.
+    if (error instanceof Refusal) await deletePictureFiles(context.settings, image);
+    throw error;
+  }
+  return pictureOf(image);
+}

@@ -1,0 +1,69 @@
+import { mkdir, rename, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+
+import { createTransport, type SendMailOptions } from "nodemailer";
+
+import { mailDir } from "../data-dir";
+import type { Settings } from "../settings";
+import { SECOND } from "../time";
+
+export interface Letter {
+  id: string;
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+  unsubscribeUrl?: string;
+}
+
+/** Resolves once the letter has been accepted. */
+export type MailTransport = (letter: Letter) => Promise<void>;
+
+function messageOf(
+  { mailFrom, publicUrl }: Settings,
+  { id, to, subject, text, html, unsubscribeUrl }: Letter,
+): SendMailOptions {
+  return {
+    from: mailFrom,
+    to: { name: "", address: to },
+    subject,
+    text,
+    html,
+    // The same on every try, so that a mailbox can drop the copy sent after a crash.
+    messageId: `<${id}@${new URL(publicUrl).hostname}>`,
+    headers: {
+      "Auto-Submitted": "auto-generated",
+      ...(unsubscribeUrl && {
+        "List-Unsubscribe": { prepared: true, value: `<${unsubscribeUrl}>` },
+        "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
+      }),
+    },
+  };
+}
+
+export function smtpTransport(settings: Settings): MailTransport {
+  // nodemailer's own time-outs run to ten minutes.
+  const smtp = createTransport({
+    url: settings.smtpUrl,
+    connectionTimeout: 15 * SECOND,
+    greetingTimeout: 15 * SECOND,
+    socketTimeout: 60 * SECOND,
+  });
+  return async (letter) => {
+    await smtp.sendMail(messageOf(settings, letter));
+  };
+}
+
+/** Writes each letter as an .eml file, for a server with no mail server. */
+export function folderTransport(settings: Settings, onWritten: (path: string) => void): MailTransport {
+  const composer = createTransport({ streamTransport: true, buffer: true, newline: "windows" });
+  return async (letter) => {
+    const { message } = await composer.sendMail(messageOf(settings, letter));
+    const path = join(mailDir(settings), `${letter.id}.eml`);
+    await mkdir(mailDir(settings), { recursive: true, mode: 0o700 });
+    // Renamed into place, so that whoever watches the folder never reads half a mail.
+    await writeFile(`${path}.part`, message, { flush: true });
+    await rename(`${path}.part`, path);
+    onWritten(path);
+  };
+}

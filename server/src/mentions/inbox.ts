@@ -1,0 +1,99 @@
+import type { Notification, NotificationPage } from "@tenvotes/contract";
+import { sql, type SelectQueryBuilder } from "kysely";
+
+import type { Context } from "../context";
+import { PAST_EVERY_KEY } from "../db/ids";
+import { prepared } from "../db/prepared";
+import type { Db, NotificationRow, Tables } from "../db/tables";
+import { transact } from "../db/transaction";
+import { idPosition, PAGE_LIMIT, pageOf, readCursor } from "../http/paging";
+import { found } from "../http/refusal";
+import { AUTHOR_COLUMNS, authorOf, type AuthorColumns } from "../people/authors";
+import { isoTime } from "../time";
+import { touchInboxes } from "./inbox-version";
+
+const LIST = "notifications";
+const IS_UNREAD = sql<boolean>`is_read = 0`;
+
+type InboxRow = NotificationRow & AuthorColumns & { title: string };
+
+function selectInbox(
+  db: Db,
+  userId: string,
+): SelectQueryBuilder<Tables, "notifications" | "users" | "articles", InboxRow> {
+  return db
+    .selectFrom("notifications")
+    .innerJoin("users", "users.id", "notifications.from_user_id")
+    .innerJoin("articles", "articles.id", "notifications.article_id")
+    .where("notifications.user_id", "=", userId)
+    .orderBy("notifications.id", "desc")
+    .selectAll("notifications")
+    .select([...AUTHOR_COLUMNS, "articles.title"]);
+}
+
+const selectPage = prepared((db, { userId, beforeId }: { userId: string; beforeId: string }) =>
+  selectInbox(db, userId).where("notifications.id", "<", beforeId).limit(PAGE_LIMIT),
+);
+const selectOne = prepared((db, { userId, id }: { userId: string; id: string }) =>
+  selectInbox(db, userId).where("notifications.id", "=", id),
+);
+const selectLatestUnread = prepared((db, { userId }: { userId: string }) =>
+  selectInbox(db, userId).where(IS_UNREAD).limit(sql.lit(1)),
+);
+const selectUnreadCount = prepared((db, { userId }: { userId: string }) =>
+  db
+    .selectFrom("notifications")
+    .select(db.fn.countAll<number>().as("count"))
+    .where("user_id", "=", userId)
+    .where(IS_UNREAD),
+);
+
+function notificationOf(row: InboxRow): Notification {
+  return {
+    id: row.id,
+    commentId: row.comment_id,
+    articleId: row.article_id,
+    articleTitle: row.title,
+    from: authorOf(row),
+    excerpt: row.excerpt,
+    read: Boolean(row.is_read),
+    emailed: Boolean(row.emailed),
+    createdAt: isoTime(row.created_at),
+  };
+}
+
+export async function countUnread(db: Db, userId: string): Promise<number> {
+  return (await selectUnreadCount.first(db, { userId }))?.count ?? 0;
+}
+
+export async function findNotification(db: Db, userId: string, id: string): Promise<Notification | undefined> {
+  const row = await selectOne.first(db, { userId, id });
+  return row && notificationOf(row);
+}
+
+export async function findLatestUnread(db: Db, userId: string): Promise<Notification | undefined> {
+  const row = await selectLatestUnread.first(db, { userId });
+  return row && notificationOf(row);
+}
+
+export async function listNotifications(db: Db, userId: string, cursor?: string): Promise<NotificationPage> {
+  const [beforeId] = readCursor(LIST, idPosition, cursor) ?? [PAST_EVERY_KEY];
+  const rows = await selectPage.all(db, { userId, beforeId });
+  return { ...pageOf(LIST, rows, notificationOf, (row) => [row.id]), unreadCount: await countUnread(db, userId) };
+}
+
+/** Marks one notification, or with no id all of them. */
+export function markNotificationsRead(context: Context, userId: string, id?: string): Promise<void> {
+  return transact(context, async (write) => {
+    let update = write.db
+      .updateTable("notifications")
+      .set({ is_read: 1 })
+      .where("user_id", "=", userId)
+      .where(IS_UNREAD);
+    if (id !== undefined) {
+      found(await findNotification(write.db, userId, id));
+      update = update.where("id", "=", id);
+    }
+    if ((await update.executeTakeFirst()).numUpdatedRows) await touchInboxes(write, [userId]);
+  });
+}

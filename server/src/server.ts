@@ -1,0 +1,70 @@
+import type { FastifyInstance } from "fastify";
+
+import type { Context } from "./context";
+import { prepareDataDir } from "./data-dir";
+import { openDatabase } from "./db/open";
+import { prune } from "./db/prune";
+import { buildApp, type AppOptions } from "./http/app";
+import { startMailSender, type MailSender } from "./mail/sender";
+import type { MailTransport } from "./mail/transports";
+import type { Settings } from "./settings";
+import { HOUR, SECOND, type Clock } from "./time";
+
+/** How long open calls get to finish when the server stops. */
+const STOP_WAIT = 3.5 * SECOND;
+
+export interface ServerParts extends AppOptions {
+  settings: Settings;
+  clock: Clock;
+  transport: MailTransport;
+  /** In place of the file in `DATA_DIR`. */
+  sqliteFile?: string;
+}
+
+export interface Server {
+  app: FastifyInstance;
+  context: Context;
+  mailSender: MailSender;
+  stop(): Promise<void>;
+}
+
+async function closeHttp(app: FastifyInstance): Promise<void> {
+  // A kept-alive connection would hold the server open after its last answer.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), STOP_WAIT);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+/** Opens the storage and starts the background work. The caller makes the app listen. */
+export async function assembleServer({
+  settings,
+  clock,
+  transport,
+  sqliteFile,
+  ...options
+}: ServerParts): Promise<Server> {
+  await prepareDataDir(settings);
+  const engine = await openDatabase(settings, sqliteFile);
+  const context = { db: engine.db, signals: engine.signals, clock, settings };
+  const app = buildApp(context, options);
+  const mailSender = startMailSender({ context, transport, log: app.log });
+
+  function pruneNow(): Promise<void> {
+    return prune(context).catch((error: unknown) => app.log.error({ err: error }, "Pruning failed"));
+  }
+  await pruneNow();
+  const pruning = setInterval(pruneNow, HOUR).unref();
+
+  return {
+    app,
+    context,
+    mailSender,
+    async stop() {
+      clearInterval(pruning);
+      await Promise.all([closeHttp(app), mailSender.stop()]);
+      await engine.close();
+    },
+  };
+}

@@ -1,0 +1,18 @@
+import { COMMENT_COOLDOWN_SECONDS, PUBLISH_COOLDOWN_SECONDS } from "@tenvotes/contract";
+
+import { prepared } from "../db/prepared";
+import { tooSoon } from "../http/refusal";
+import { SECOND } from "../time";
+import type { UserWrite } from "./write-as";
+
+function cooldown(column: "next_article_at" | "next_comment_at", seconds: number): (write: UserWrite) => Promise<void> {
+  const start = prepared((db, { id, now, until }: { id: string; now: number; until: number }) =>
+    db.updateTable("users").set(column, until).where("id", "=", id).where(column, "<=", now),
+  );
+  return async ({ db, user, now }) => {
+    if (!(await start.run(db, { id: user.id, now, until: now + seconds * SECOND }))) throw tooSoon(user[column], now);
+  };
+}
+
+export const startPublishCooldown = cooldown("next_article_at", PUBLISH_COOLDOWN_SECONDS);
+export const startCommentCooldown = cooldown("next_comment_at", COMMENT_COOLDOWN_SECONDS);

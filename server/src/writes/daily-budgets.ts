@@ -1,0 +1,52 @@
+import { VOTES_PER_DAY } from "@tenvotes/contract";
+import { sql } from "kysely";
+
+import { prepared } from "../db/prepared";
+import type { UserRow } from "../db/tables";
+import { Refusal, tooSoon } from "../http/refusal";
+import { DAY, startOfUtcDay } from "../time";
+import type { UserWrite } from "./write-as";
+
+const UPLOADS_PER_DAY = 100;
+const REPORTS_PER_DAY = 30;
+
+interface DailyBudget {
+  left(user: UserRow, now: number): number;
+  /** Spends one and gives what is left, or refuses. */
+  spend(write: UserWrite): Promise<number>;
+}
+
+function dailyBudget(
+  name: "votes" | "uploads" | "reports",
+  size: number,
+  refusal: (now: number) => Refusal,
+): DailyBudget {
+  const day = `${name}_day` as const;
+  const used = `${name}_used` as const;
+  const spendOne = prepared((db, { id, today }: { id: string; today: number }) => {
+    const usedToday = sql<number>`case when ${sql.ref(day)} = ${today} then ${sql.ref(used)} else 0 end`;
+    return db
+      .updateTable("users")
+      .set(used, sql`${usedToday} + 1`)
+      .set(day, today)
+      .where("id", "=", id)
+      .where(usedToday, "<", size)
+      .returning(used);
+  });
+  return {
+    left: (user, now) => size - (user[day] === startOfUtcDay(now) ? user[used] : 0),
+    async spend({ db, user, now }) {
+      const row = await spendOne.first(db, { id: user.id, today: startOfUtcDay(now) });
+      if (!row) throw refusal(now);
+      return size - row[used];
+    },
+  };
+}
+
+function untilTomorrow(now: number): Refusal {
+  return tooSoon(startOfUtcDay(now) + DAY, now);
+}
+
+export const voteBudget = dailyBudget("votes", VOTES_PER_DAY, () => new Refusal("no_votes_left"));
+export const uploadBudget = dailyBudget("uploads", UPLOADS_PER_DAY, untilTomorrow);
+export const reportBudget = dailyBudget("reports", REPORTS_PER_DAY, untilTomorrow);

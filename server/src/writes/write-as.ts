@@ -1,0 +1,45 @@
+import type { Viewer } from "../accounts/sessions";
+import type { Context } from "../context";
+import { prepared } from "../db/prepared";
+import type { UserRow } from "../db/tables";
+import { transact, type Write } from "../db/transaction";
+import { Refusal } from "../http/refusal";
+import { isoTime } from "../time";
+
+export interface UserWrite extends Write {
+  user: UserRow;
+}
+
+const lockSessionUser = prepared((db, { tokenHash }: { tokenHash: string }) =>
+  db
+    .selectFrom("users")
+    .innerJoin("sessions", "sessions.user_id", "users.id")
+    .where("sessions.token_hash", "=", tokenHash)
+    .selectAll("users")
+    .forNoKeyUpdate(),
+);
+
+/**
+ * One action of one user, as one transaction. It starts by locking their row, so their actions run one after another
+ * in every process, and none slips past a ban, a sign-out or the deletion of the account.
+ */
+export function writeAs<Result>(
+  context: Context,
+  viewer: Viewer,
+  work: (write: UserWrite) => Promise<Result>,
+): Promise<Result> {
+  return transact(context, async (write) => {
+    const user = await lockSessionUser.first(write.db, { tokenHash: viewer.tokenHash });
+    if (!user) throw new Refusal("unauthenticated");
+    return work({ ...write, user, now: context.clock.now() });
+  });
+}
+
+export function activeBanEnd(user: Pick<UserRow, "banned_until">, now: number): string | null {
+  return user.banned_until > now ? isoTime(user.banned_until) : null;
+}
+
+export function refuseIfBanned(user: Pick<UserRow, "banned_until">, now: number): void {
+  const bannedUntil = activeBanEnd(user, now);
+  if (bannedUntil) throw new Refusal("banned", { bannedUntil });
+}
