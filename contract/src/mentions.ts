@@ -29,7 +29,7 @@ function findCandidates(text: string): MentionSpan[] {
   for (const match of text.matchAll(AT_RUN)) {
     const span = { start: match.index, end: match.index + match[0].length, name: match[1] ?? "" };
     while ((urls[nextUrl]?.end ?? Infinity) <= span.start) nextUrl++;
-    const insideUrl = (urls[nextUrl]?.start ?? Infinity) <= span.start;
+    const insideUrl = (urls[nextUrl]?.start ?? Infinity) < span.end;
     if (!insideUrl && span.name.length <= LIMITS.usernameMax && standsAlone(text, span)) {
       candidates.push(span);
     }

@@ -1,0 +1,29 @@
+import fc from "fast-check";
+import { expect, test } from "vitest";
+
+import { cleanSingleLine, cleanText, cleanTrimmedText, countCodePoints } from "./text";
+
+const SEEDED = { seed: 20_260_110, numRuns: 3000 };
+const text = fc.string({ unit: fc.constantFrom("a", "я", "😀", "\uD83D", "\uDE00", "\r", "\n", " ", "\uFEFF") });
+
+test("length counts code points", () => {
+  fc.assert(
+    fc.property(text, (typed) => countCodePoints(typed) === [...typed].length),
+    SEEDED,
+  );
+});
+
+test.each([cleanText, cleanTrimmedText, cleanSingleLine])("%o gives final text that UTF-8 holds", (clean) => {
+  const property = fc.property(text, (typed) => {
+    const cleaned = clean(typed);
+    expect(clean(cleaned)).toBe(cleaned);
+    expect(Buffer.from(cleaned).toString()).toBe(cleaned);
+    expect(cleaned).not.toContain("\r");
+  });
+  fc.assert(property, SEEDED);
+});
+
+test("a body keeps its spaces and blank lines, while a title becomes one line", () => {
+  expect(cleanText("\uFEFF    a  \r\n\r\nb\r")).toBe("    a  \n\nb\n");
+  expect(cleanSingleLine(" a\r\n\r\nb ")).toBe("a b");
+});
