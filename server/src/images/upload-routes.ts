@@ -1,7 +1,8 @@
 import multipart from "@fastify/multipart";
 import { LIMITS, pictureSchema } from "@tenvotes/contract";
 import type { FastifyRequest } from "fastify";
-import pLimit from "p-limit";
+import { LRUCache } from "lru-cache";
+import pLimit, { type LimitFunction } from "p-limit";
 import * as z from "zod";
 
 import type { Context } from "../context";
@@ -12,6 +13,8 @@ import { storePicture } from "./upload";
 
 /** Each upload is held in memory until its turn to be converted. Further ones wait unread on their sockets. */
 const UPLOADS_IN_MEMORY = 16;
+/** So that one person's slow connections cannot take every place. */
+const UPLOADS_OF_ONE_USER = 2;
 
 async function readUpload(request: FastifyRequest): Promise<Buffer> {
   try {
@@ -27,6 +30,7 @@ async function readUpload(request: FastifyRequest): Promise<Buffer> {
 
 export function uploadRoutes(api: Api, context: Context): void {
   const receiving = pLimit(UPLOADS_IN_MEMORY);
+  const turns = new LRUCache<string, LimitFunction>({ max: 1000, memoMethod: () => pLimit(UPLOADS_OF_ONE_USER) });
   api.register(multipart, { limits: { fileSize: LIMITS.pictureBytes, parts: 10, fieldSize: 1024 } });
 
   api.post(
@@ -42,10 +46,11 @@ export function uploadRoutes(api: Api, context: Context): void {
       validatorCompiler: () => () => true,
     },
     async (request, reply) => {
-      const picture = await receiving(async () => {
+      const viewer = viewerOf(request);
+      const picture = await turns.memo(viewer.id)(receiving, async () => {
         // The form of a client that left while waiting would never end.
         if (request.raw.destroyed) throw invalidField("file", "required");
-        return storePicture(context, viewerOf(request), await readUpload(request));
+        return storePicture(context, viewer, await readUpload(request));
       });
       return reply.code(201).send(picture);
     },
