@@ -1,7 +1,7 @@
 import debounce from "lodash.debounce";
 
-import { saveProblemOf } from "../storage/device-store";
-import type { SaveProblem } from "../storage/device-store";
+import { saveProblemOf, type SaveProblem } from "@/storage/device-store";
+
 import { watchAppExits } from "./app-exits";
 
 const PAUSE_MS = 250;

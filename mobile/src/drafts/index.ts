@@ -1,6 +1,7 @@
-import { dropWaitingPictures } from "../services/pictures-waiting";
-import { keysStartingWith, removeKeys } from "../storage/device-store";
-import { draftKey, keptTextKey, versionKeysOf } from "../storage/device-store-keys";
+import { dropWaitingPictures } from "@/services/pictures-waiting";
+import { keysStartingWith, removeKeys } from "@/storage/device-store";
+import { draftKey, keptTextKey, versionKeysOf } from "@/storage/device-store-keys";
+
 import { liveTexts } from "./autosaved";
 
 /** Stores every open draft and unsent comment now. One that fails stays in memory and is tried again. */

@@ -1,8 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as z from "zod";
 
-import { parseStored, writeMakingRoom } from "../storage/device-store";
-import { keptTextKey } from "../storage/device-store-keys";
+import { parseStored, writeMakingRoom } from "@/storage/device-store";
+import { keptTextKey } from "@/storage/device-store-keys";
+
 import { Autosaved, liveTexts } from "./autosaved";
 import { randomId } from "./random-id";
 

@@ -29,10 +29,11 @@ export async function removeKeys(keys: string[]): Promise<void> {
 }
 
 /** What may be given up for a writer's words, step by step. Drafts and unsent comments never are. */
-async function expendableKeys(): Promise<string[][]> {
+async function expendableKeys(forKey: string): Promise<string[][]> {
   const cached = await keysStartingWith(QUERY_KEYS);
   const versions = (await keysStartingWith(VERSION_KEYS)).map(versionLabelOf).sort(leastValuableFirst);
-  return [cached, ...versions.map(({ key }) => [key])];
+  const forRoutine = forKey.startsWith(VERSION_KEYS) && versionLabelOf(forKey).reason === "routine";
+  return [cached, ...versions.filter(({ reason }) => !forRoutine || reason === "routine").map(({ key }) => [key])];
 }
 
 /** Stores a value. When the store is full, the query cache gives way, and then earlier versions do. */
@@ -44,7 +45,7 @@ export async function writeMakingRoom(key: string, value: string): Promise<void>
       return await AsyncStorage.setItem(key, value);
     } catch (error) {
       if (saveProblemOf(error) !== "full") throw error;
-      steps ??= await expendableKeys();
+      steps ??= await expendableKeys(key);
       const step = steps.shift();
       if (!step) throw error;
       await removeKeys(step);

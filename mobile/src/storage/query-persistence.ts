@@ -1,7 +1,14 @@
 import type { InfiniteData, Query, QueryCacheNotifyEvent, QueryClient } from "@tanstack/react-query";
 
-import { dropAllCopies, dropCopy, hasCopy, keepCopy, loadCopies, readCopy } from "./query-persistence-copies";
-import type { QueryCopy } from "./query-persistence-copies";
+import {
+  dropAllCopies,
+  dropCopy,
+  hasCopy,
+  keepCopy,
+  loadCopies,
+  readCopy,
+  type QueryCopy,
+} from "./query-persistence-copies";
 
 const KEPT_PAGES = 2;
 /** A timer may fire a little before the clock says that it is due. */

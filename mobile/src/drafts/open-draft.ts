@@ -1,0 +1,185 @@
+import type { Article } from "@tenvotes/contract";
+
+import type { Span } from "@/editing/splices";
+
+import { Autosaved, liveTexts } from "./autosaved";
+import {
+  fingerprintOf,
+  hasWords,
+  newDraft,
+  sameText,
+  textOf,
+  textOfArticle,
+  type Draft,
+  type DraftText,
+} from "./draft";
+import type { StoredDraft } from "./draft-format";
+import { DraftHistory } from "./draft-history";
+import { DraftRecord } from "./draft-record";
+import { randomId } from "./random-id";
+import type { Version } from "./versions";
+
+/** What another window did to this draft; `copied` once this window's text has gone on as a draft of its own. */
+export type Elsewhere = "continued" | "removed" | "copied";
+
+export function liveDraftsOf(ownerId: string): OpenDraft[] {
+  return liveTexts().filter((text): text is OpenDraft => text instanceof OpenDraft && text.ownerId === ownerId);
+}
+
+/** A draft in the editor. */
+export class OpenDraft extends Autosaved {
+  draft: Draft;
+  /** Kept apart from `draft`, so that moving it draws nothing anew. */
+  caret: Span;
+  elsewhere: Elsewhere | null = null;
+  /** The published article, when it has changed since this edit began. */
+  rival: Article | null = null;
+
+  private published = false;
+  private record: DraftRecord;
+  private readonly history: DraftHistory;
+  /** The published text that the edit began from. */
+  private original: DraftText | undefined;
+
+  constructor(ownerId: string, stored?: StoredDraft) {
+    super(ownerId);
+    this.draft = stored?.draft ?? newDraft();
+    this.caret = this.draft.caret;
+    this.record = new DraftRecord(ownerId, this.draft.id, stored?.stamp);
+    this.history = new DraftHistory(ownerId, this.draft.updatedAt);
+    if (stored) this.status = { phase: "saved", at: this.draft.updatedAt };
+  }
+
+  /** An edit whose text comes with the first `followArticle`. */
+  static editing(ownerId: string, articleId: string): OpenDraft {
+    const open = new OpenDraft(ownerId);
+    open.draft = { ...open.draft, articleId };
+    return open;
+  }
+
+  /** Published or deleted. */
+  get finished(): boolean {
+    return this.ended || this.published;
+  }
+
+  get storageKey(): string {
+    return this.record.key;
+  }
+
+  type(fields: Partial<DraftText>): void {
+    const typed = { ...textOf(this.draft), ...fields };
+    if (sameText(typed, this.draft)) return;
+    this.history.follow(this.draft, typed);
+    this.amend({ ...typed, updatedAt: Date.now() });
+  }
+
+  /** Changes what is stored with the text. */
+  amend(fields: Partial<Draft>): void {
+    this.draft = { ...this.draft, ...fields };
+    this.noteChange();
+  }
+
+  moveCaret(caret: Span): void {
+    this.caret = caret;
+  }
+
+  /** Swaps the whole text. The present one becomes an earlier version. */
+  replaceText(text: DraftText): void {
+    this.history.take(this.draft, "replaced");
+    this.amend({ ...textOf(text), updatedAt: Date.now() });
+  }
+
+  listVersions(): Promise<Version[]> {
+    return this.inTurn(() => this.history.list(this.draft.id));
+  }
+
+  /** Takes note of the published article as it now stands. An untouched editor simply shows it. */
+  followArticle(article: Article): void {
+    const { baseRevision, unanswered } = this.draft;
+    if (article.revision < (baseRevision ?? 0)) return;
+    const published = textOfArticle(article);
+    if (this.status.phase === "empty") {
+      this.draft = { ...this.draft, ...published, articleId: article.id, baseRevision: article.revision };
+      this.original = published;
+    } else if (article.revision === baseRevision) {
+      this.original = published;
+    } else if (sameText(published, this.draft) || unanswered.includes(fingerprintOf(article))) {
+      this.rebase(article);
+    } else {
+      this.rival = article;
+    }
+    this.announce();
+  }
+
+  /** Whichever text is not chosen stays among the earlier versions. */
+  settleRivalry(choice: "draft" | "published"): void {
+    if (!this.rival) return;
+    if (choice === "draft") this.history.take(textOfArticle(this.rival), "published");
+    else this.replaceText(textOfArticle(this.rival));
+    this.rebase(this.rival);
+  }
+
+  /** Makes the text a draft of a new article, for when the one that it belonged to is gone. */
+  detach(): void {
+    this.original = undefined;
+    this.rival = null;
+    this.amend({ articleId: null, baseRevision: null, publishKey: randomId(), unanswered: [] });
+  }
+
+  /** To be called when the store says that another window wrote to this draft's key. */
+  async checkElsewhere(): Promise<void> {
+    const standing = await this.inTurn(() => this.record.standing());
+    if (standing === "overwritten") this.noteChange();
+    else this.tell(standing === "ours" ? null : standing);
+  }
+
+  tell(elsewhere: Elsewhere | null): void {
+    this.elsewhere = elsewhere;
+    this.announce();
+  }
+
+  /** Removes the published draft for good. If the store fails, the removal is tried again like any save. */
+  async finish(): Promise<void> {
+    this.published = true;
+    this.noteChange();
+    if (await this.save()) await this.end();
+  }
+
+  protected async write(): Promise<boolean> {
+    const ours = (await this.record.standing()) === "ours";
+    if (this.published) {
+      // Another window may have put its own text there.
+      if (ours) await this.record.remove();
+      return false;
+    }
+    if (!ours) this.continueAsCopy();
+    // Read before the versions are stored, so that no deletion is written ahead of the version that guards it.
+    const draft = { ...this.draft, caret: this.caret };
+    await this.history.storeWaiting(draft.id);
+    const untouched = !hasWords(draft) || (this.original !== undefined && sameText(draft, this.original));
+    if (untouched && !(await this.history.guardsText(draft.id))) {
+      await this.record.remove();
+      return false;
+    }
+    await this.record.write(draft);
+    // On a full store, the deletion has only now made room for its version.
+    await this.history.storeWaiting(draft.id);
+    return true;
+  }
+
+  protected override writeDetails(): Promise<void> {
+    return this.record.writeCaret(this.caret);
+  }
+
+  private rebase(article: Article): void {
+    this.original = textOfArticle(article);
+    this.rival = null;
+    this.amend({ baseRevision: article.revision, unanswered: [] });
+  }
+
+  private continueAsCopy(): void {
+    this.draft = { ...this.draft, id: randomId(), publishKey: randomId(), unanswered: [] };
+    this.record = new DraftRecord(this.ownerId, this.draft.id);
+    this.elsewhere = "copied";
+  }
+}
