@@ -1,0 +1,68 @@
+import type { TextInput } from "react-native";
+
+import type { OpenDraft } from "@/drafts/open-draft";
+import { spanWithin, spliceBetween, type SelectedText, type Span } from "@/editing/splices";
+
+import { textControl } from "./text-control";
+
+type Change = (selected: SelectedText) => SelectedText;
+
+/**
+ * Lets the toolbar and the uploads change the body. The input's selection is never a prop,
+ * which makes the caret jump on phones: it is set once, after such a change.
+ */
+export class BodyHandle {
+  private input: TextInput | null = null;
+  private selectionToPlace: Span | undefined;
+
+  constructor(private readonly open: OpenDraft) {}
+
+  readonly attach = (input: TextInput | null): void => {
+    this.input = input;
+  };
+
+  /** Focuses the body with the caret where the draft has it. */
+  focus(): void {
+    const selection = spanWithin(this.open.draft.body, this.open.caret);
+    // A browser scrolls to the caret as it focuses; a phone may move the caret as it does.
+    this.place(selection);
+    this.input?.focus();
+    this.place(selection);
+  }
+
+  /** A change that the writer asked for. */
+  edit(change: Change): void {
+    this.input?.focus();
+    this.apply(change, true);
+  }
+
+  /** A change that must not disturb the writer, wherever the focus is. */
+  editQuietly(change: Change): void {
+    this.apply(change, false);
+  }
+
+  /** To be called once the input shows the draft's body. */
+  afterRender(): void {
+    if (this.selectionToPlace) this.place(this.selectionToPlace);
+    this.selectionToPlace = undefined;
+  }
+
+  private place(selection: Span): void {
+    if (this.input) textControl.placeSelection(this.input, selection);
+    this.open.moveCaret(selection);
+  }
+
+  private apply(change: Change, asTyped: boolean): void {
+    const { input, open } = this;
+    const { body } = open.draft;
+    const selection = spanWithin(body, input ? textControl.readSelection(input, open.caret) : open.caret);
+    const changed = change({ text: body, selection });
+    if (changed.text === body) return this.place(changed.selection);
+    if (input) textControl.writeAhead(input, spliceBetween(body, changed.text), asTyped);
+    const shownAlready = open.draft.body === changed.text;
+    open.type({ body: changed.text });
+    open.moveCaret(changed.selection);
+    if (shownAlready) this.place(changed.selection);
+    else this.selectionToPlace = changed.selection;
+  }
+}

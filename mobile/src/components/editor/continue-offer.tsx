@@ -1,0 +1,45 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/ui/button";
+import { Box, Row } from "@/components/ui/layout";
+import { Words } from "@/components/ui/words";
+import { nameOf } from "@/drafts/draft-name";
+import type { OpenDraft } from "@/drafts/open-draft";
+import { useDraftValue } from "@/drafts/use-draft-value";
+import { useShelf } from "@/drafts/use-shelf";
+import { ageText } from "@/utils/time";
+
+function LatestDraft({ ownerId }: { ownerId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const latest = useShelf(ownerId).shelf?.drafts[0];
+  if (!latest) return null;
+  return (
+    <Row
+      gap={12}
+      padding={12}
+      paddingLeft={16}
+      borderWidth={1}
+      borderRadius="$row"
+      borderColor="$violetBorder"
+      backgroundColor="$violetGround"
+    >
+      <Box flex={1} gap={2}>
+        <Words kind="meta" color="$violet">
+          {t("editor.latestDraft", { age: ageText(latest.updatedAt) })}
+        </Words>
+        <Words kind="label" color="$heading" numberOfLines={2}>
+          {nameOf(latest) || t("drafts.untitled")}
+        </Words>
+      </Box>
+      <Button pill look="brand" label={t("editor.continue")} onPress={() => router.setParams({ draft: latest.id })} />
+    </Row>
+  );
+}
+
+/** An empty editor offers the latest draft. Typing is the way to decline. */
+export function ContinueOffer({ open }: { open: OpenDraft }): ReactElement | null {
+  const blank = useDraftValue(open, ({ status, draft }) => status.phase === "empty" && draft.articleId === null);
+  return blank ? <LatestDraft ownerId={open.ownerId} /> : null;
+}

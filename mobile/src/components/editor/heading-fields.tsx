@@ -1,0 +1,100 @@
+import { countCodePoints, LIMITS, splitTagsField } from "@tenvotes/contract";
+import { useRef, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, type TextInput } from "react-native";
+
+import { Counter } from "@/components/ui/counter";
+import { FieldError } from "@/components/ui/field";
+import { Box, Row } from "@/components/ui/layout";
+import { Words } from "@/components/ui/words";
+import { fonts } from "@/theme/fonts";
+import { colors, sizes } from "@/theme/tokens";
+
+import { textControl } from "./text-control";
+import { useFieldProblem, type FieldProps } from "./use-field-problem";
+import { WritingInput } from "./writing-input";
+
+const TITLE_LINE = 30;
+
+/** The title and the tags. Return leads from one to the next, and on to the body. */
+export function HeadingFields({ onDone, ...field }: FieldProps & { onDone: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { open, readOnly, refusal } = field;
+  const title = useFieldProblem(field, "title");
+  const tags = useFieldProblem(field, "tags");
+  const tagsInput = useRef<TextInput>(null);
+  const [typingTags, setTypingTags] = useState(false);
+  // Every tag is too short at its first letter.
+  const tagsProblem = typingTags && !refusal && tags.problem === "tag_length" ? undefined : tags.problem;
+
+  return (
+    <Box paddingHorizontal="$gutter">
+      <Box paddingBottom={6} borderBottomWidth={1} borderColor={title.problem ? "$errorToast" : "$border"}>
+        <WritingInput
+          multiline
+          blurOnSubmit
+          submitBehavior="submit"
+          enterKeyHint="next"
+          label={t("editor.title")}
+          placeholder={t("editor.title")}
+          value={title.value}
+          invalid={Boolean(title.problem)}
+          readOnly={readOnly}
+          onChangeText={(typed) => open.type({ title: typed })}
+          onSubmitEditing={() => tagsInput.current?.focus()}
+          style={[styles.title, textControl.growsWithText]}
+        />
+        <Row gap={12} alignItems="flex-start">
+          <Box flex={1}>
+            <FieldError error={title.problem} />
+          </Box>
+          <Counter used={countCodePoints(title.value.trim())} limit={LIMITS.title} />
+        </Row>
+      </Box>
+      <Box borderBottomWidth={1} borderColor={tagsProblem ? "$errorToast" : "$border"}>
+        <Row gap={12}>
+          <Words aria-hidden kind="label" color="$secondary" flexShrink={0}>
+            {t("editor.tags")}
+          </Words>
+          <WritingInput
+            ref={tagsInput}
+            autoCapitalize="none"
+            autoCorrect={false}
+            submitBehavior="submit"
+            enterKeyHint="next"
+            label={t("editor.tags")}
+            placeholder={t("editor.tagsHint")}
+            value={tags.value}
+            invalid={Boolean(tagsProblem)}
+            readOnly={readOnly}
+            onChangeText={(typed) => open.type({ tags: typed })}
+            onFocus={() => setTypingTags(true)}
+            onBlur={() => setTypingTags(false)}
+            onSubmitEditing={onDone}
+            style={styles.tags}
+          />
+          <Counter used={splitTagsField(tags.value).length} limit={LIMITS.tags} />
+        </Row>
+        {tagsProblem && (
+          <Box paddingBottom={6}>
+            <FieldError error={tagsProblem} />
+          </Box>
+        )}
+      </Box>
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {
+    minHeight: sizes.touch,
+    maxHeight: TITLE_LINE * 3 + 14,
+    paddingTop: 12,
+    paddingBottom: 2,
+    color: colors.heading,
+    fontFamily: fonts.heavy,
+    fontSize: 24,
+    lineHeight: TITLE_LINE,
+  },
+  tags: { flex: 1, minWidth: 0, minHeight: sizes.touch, color: colors.violet, fontSize: 16 },
+});

@@ -1,0 +1,72 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Button, IconButton } from "@/components/ui/button";
+import { Box, Row } from "@/components/ui/layout";
+import { Words } from "@/components/ui/words";
+import type { OpenDraft } from "@/drafts/open-draft";
+import { useDraftValue } from "@/drafts/use-draft-value";
+
+import { textControl } from "./text-control";
+
+interface ModeBarProps {
+  previewing: boolean;
+  onPreview: () => void;
+  onVersions: () => void;
+  onFullScreen: () => void;
+}
+
+export function ModeBar({ previewing, onPreview, onVersions, onFullScreen }: ModeBarProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row paddingHorizontal={6} flexWrap="wrap" borderBottomWidth={1} borderColor="$topBarRule">
+      <Button
+        pill
+        look="quiet"
+        icon={previewing ? "create-outline" : "eye-outline"}
+        label={t(previewing ? "editor.write" : "editor.preview")}
+        onPress={onPreview}
+        style={styles.word}
+      />
+      <Button pill look="quiet" label={t("drafts.title")} onPress={() => router.push("/drafts")} style={styles.word} />
+      <Box flex={1} />
+      <IconButton icon="time-outline" label={t("editor.versions")} onPress={onVersions} />
+      <IconButton icon="expand-outline" label={t("editor.fullScreen")} onPress={onFullScreen} />
+    </Row>
+  );
+}
+
+interface FoldedBarProps {
+  open: OpenDraft;
+  fullScreen: boolean;
+  onUnfold: () => void;
+}
+
+/** Stands for the title and the tags while the body has the screen to itself. */
+export function FoldedBar({ open, fullScreen, onUnfold }: FoldedBarProps): ReactElement {
+  const { t } = useTranslation();
+  const title = useDraftValue(open, ({ draft }) => draft.title.trim());
+  return (
+    <Row
+      gap={8}
+      paddingLeft="$gutter"
+      paddingRight={6}
+      borderBottomWidth={1}
+      borderColor="$topBarRule"
+      {...textControl.keepsFocus}
+    >
+      <Words kind="label" color="$hint" flex={1} numberOfLines={1}>
+        {title || t("drafts.untitled")}
+      </Words>
+      <IconButton
+        icon={fullScreen ? "contract-outline" : "chevron-down"}
+        label={t(fullScreen ? "editor.exitFullScreen" : "editor.hideKeyboard")}
+        onPress={onUnfold}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ word: { paddingHorizontal: 9, gap: 6 } });

@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { blockedText, CallFailure, failedWith, failureText } from "@/api/call-failure";
+import { Button } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
+import { NotPublishable, unfinishedUploads } from "@/drafts/draft-checks";
+import type { OpenDraft } from "@/drafts/open-draft";
+import { useDraftValue } from "@/drafts/use-draft-value";
+import type { Publishing } from "@/drafts/use-publishing";
+import { useCountdown } from "@/hooks/use-countdown";
+
+interface PublishNoticeProps {
+  open: OpenDraft;
+  publishing: Publishing;
+}
+
+/** Why Publish is disabled. */
+export function PublishHoldNotice({ publishing }: { publishing: Publishing }): ReactElement | null {
+  const { t } = useTranslation();
+  const minutes = Math.ceil(useCountdown(publishing.allowedAt) / 60);
+  if (publishing.bannedUntil) return <Notice text={blockedText(publishing.bannedUntil)} />;
+  return minutes > 0 ? <Notice tone="info" text={t("editor.cooldown", { count: minutes })} /> : null;
+}
+
+/** For a draft whose article was deleted, here or on another device. */
+export function ArticleGoneNotice({ open, publishing }: PublishNoticeProps): ReactElement {
+  const { t } = useTranslation();
+  function publishAnew(): void {
+    open.detach();
+    publishing.publish();
+  }
+  return (
+    <Notice tone="warning" text={t("editor.articleGone")}>
+      <Button pill label={t("editor.publishAnew")} onPress={publishAnew} />
+    </Notice>
+  );
+}
+
+/** Says why publishing failed, unless a field, the countdown or another notice already does. */
+export function PublishFailureNotice({ open, publishing }: PublishNoticeProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { error, publish, bannedUntil } = publishing;
+  const waitsForPictures = useDraftValue(
+    open,
+    ({ draft }) => error instanceof NotPublishable && unfinishedUploads(draft).length > 0,
+  );
+  if (error instanceof NotPublishable)
+    return waitsForPictures ? <Notice tone="warning" text={t("editor.picturesUnfinished")} /> : null;
+  if (!error || bannedUntil || failedWith(error, "rate_limited", "edit_conflict", "not_found", "banned")) return null;
+  if (error instanceof CallFailure && error.details.fields) return null;
+  return (
+    <Notice text={failureText(error)}>
+      <Button pill look="danger" label={t("common.retry")} onPress={publish} />
+    </Notice>
+  );
+}

@@ -1,0 +1,5 @@
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+export function useBottomInset(): number {
+  return useSafeAreaInsets().bottom;
+}
