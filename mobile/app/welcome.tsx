@@ -1,0 +1,1 @@
+export { MonsterScreen as default } from "@/components/account/monster-screen";

@@ -1,0 +1,31 @@
+const android = require("jest-expo/android/jest-preset");
+const ios = require("jest-expo/ios/jest-preset");
+
+const SHIPPED_UNCOMPILED =
+  "(jest-)?react-native|@react-native|expo|@expo|standard-navigation|@shopify|@gorhom|@tamagui|markdown-it";
+
+function project({ watchPlugins: _, ...preset }) {
+  return {
+    ...preset,
+    rootDir: module.path,
+    testMatch: ["<rootDir>/src/**/*.test.ts?(x)"],
+    testEnvironment: "<rootDir>/src/testing/environment.mjs",
+    resolver: "react-native-worklets/jest/resolver.js",
+    transform: Object.fromEntries(
+      Object.entries(preset.transform).map(([files, how]) => [
+        files,
+        Array.isArray(how) ? [how[0], { ...how[1], presets: ["babel-preset-expo"] }] : how,
+      ]),
+    ),
+    transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_UNCOMPILED})`, ...preset.transformIgnorePatterns.slice(1)],
+    moduleNameMapper: { ...preset.moduleNameMapper, "^@/(.*)$": "<rootDir>/src/$1" },
+    setupFiles: [...preset.setupFiles, "<rootDir>/src/testing/native-parts.ts"],
+  };
+}
+
+module.exports = {
+  projects: [project(ios), project(android)],
+  globalSetup: "<rootDir>/src/testing/bundle-stand-in.mjs",
+  // The first test of a file loads the whole app, and on a cold cache compiles it.
+  testTimeout: 180_000,
+};

@@ -1,0 +1,114 @@
+import { screen } from "@testing-library/react-native";
+
+import { closeApp, community, fill, openApp, press, see, seeNo } from "@/testing/app";
+import { PASSWORD } from "@/testing/members";
+
+async function lastMailedPath() {
+  return /\/\w+\?token=[\w-]+/.exec((await community.mail.sent()).at(-1).text)[0];
+}
+
+test("a guest lands on Sections", async () => {
+  await openApp("/");
+  await see("Nothing new yet");
+});
+
+test("signing up shows each fault at its field, then the monster, then Home", async () => {
+  await community.join("taken");
+  await openApp("/sign-up");
+  await fill("Username", "аня");
+  await fill("Email", "anna");
+  await fill("Password", "short");
+  await press("Create account");
+  await see("Use only Latin letters, digits and underscores.");
+  await see("Enter an address like name@example.org.");
+  await see("Use 8 to 256 characters.");
+
+  await fill("Username", "TAKEN");
+  await fill("Email", " Anna@Example.org ");
+  await fill("Password", PASSWORD);
+  await press("Create account");
+  await see(/taken/);
+
+  await fill("Username", "anna");
+  await press("Create account");
+  expect(await screen.findByLabelText("The monster of anna")).toBeOnTheScreen();
+  await press("Continue");
+  await see("Follow authors to see them here");
+});
+
+test("a guest who tries to vote signs in and comes back to the article", async () => {
+  const boris = await community.join("boris");
+  const article = await (await community.join("anna")).publish({ title: "On tea" });
+  await openApp(`/article/${article.id}`);
+  await press(/Vote plus/);
+  await fill("Email", boris.address);
+  await fill("Password", "not the password");
+  await press("Sign in");
+  await see(/wrong/i);
+  await fill("Password", PASSWORD);
+  await press("Sign in");
+  await see("10 votes left today");
+  await see("On tea");
+});
+
+test("a mailed link signs up a new address, at the press of a button", async () => {
+  await openApp("/sign-in");
+  await fill("Email", "vera@example.org");
+  await press("Email me a link instead");
+  await see(/on its way to vera@example.org/);
+  closeApp();
+
+  await openApp(await lastMailedPath());
+  await press("Sign in");
+  await fill("Username", "vera");
+  await press("Create account");
+  await see("Meet your monster");
+});
+
+test("the first link of a password account says what was dropped, and offers a new password", async () => {
+  const anna = await community.join("anna");
+  await anna.post("/auth/link", { email: anna.address });
+  await openApp(await lastMailedPath());
+  await press("Sign in");
+  await see(/the earlier password/);
+  await fill("New password", "another long password");
+  await press("Save password");
+  await see("Follow authors to see them here");
+  expect((await anna.post("/auth/login", { email: anna.address, password: "another long password" })).user.id).toBe(
+    anna.id,
+  );
+});
+
+test("the verification page acts only at its button", async () => {
+  const anna = await community.join("anna");
+  await anna.patch("/me", { email: "anna@inbox.example" });
+  await openApp(await lastMailedPath());
+  await see("Confirm your address");
+  expect((await anna.read("/me")).emailVerified).toBe(false);
+  await press("Confirm address");
+  await see("The address is confirmed.");
+  expect((await anna.read("/me")).emailVerified).toBe(true);
+});
+
+test("the unsubscribe page says when its link is no good", async () => {
+  await openApp("/unsubscribe?token=made-up");
+  await press("Unsubscribe");
+  expect(await screen.findByRole("alert")).toHaveTextContent(/link/);
+});
+
+test("an ended session leaves a guest, and a refusal or an outage signs nobody out", async () => {
+  const anna = await community.join("anna");
+  community.faults.refuse("GET /api/home", "forbidden");
+  await openApp("/", anna);
+  await see("Could not load this");
+  community.faults.clear();
+  community.network.up = false;
+  await press("Retry");
+  await see("You're offline");
+  await seeNo("You are reading as a guest");
+
+  community.network.up = true;
+  await anna.post("/auth/logout");
+  await press("Retry");
+  await see("You are reading as a guest");
+});

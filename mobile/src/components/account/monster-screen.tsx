@@ -1,0 +1,27 @@
+import { Redirect, useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { MonsterPortrait } from "@/components/people/monster";
+import { Button } from "@/components/ui/button";
+import { useMe } from "@/hooks/use-me";
+import { goOnTo } from "@/utils/sign-in-route";
+
+import { WelcomeFrame } from "./welcome-frame";
+
+/** The monster's first showing, right after sign-up. */
+export function MonsterScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { next } = useLocalSearchParams<{ next?: string }>();
+  const me = useMe();
+  if (!me) return <Redirect href="/" />;
+  return (
+    <WelcomeFrame
+      title={t("account.welcomeTitle")}
+      lead={t("account.welcomeLead", { name: me.username })}
+      portrait={<MonsterPortrait of={me} size={184} />}
+    >
+      <Button look="main" label={t("account.goOn")} onPress={() => goOnTo(next)} />
+    </WelcomeFrame>
+  );
+}

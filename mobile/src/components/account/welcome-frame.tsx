@@ -1,0 +1,56 @@
+import { LinearGradient } from "expo-linear-gradient";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Screen } from "@/components/navigation/screen";
+import { BackButton } from "@/components/navigation/top-bar";
+import { FormScroll } from "@/components/ui/keyboard";
+import { Column, Panel, Row } from "@/components/ui/layout";
+import { Heading, Words } from "@/components/ui/words";
+import { sizes, welcomeGradient } from "@/theme/tokens";
+
+interface WelcomeFrameProps {
+  title: string;
+  lead: string;
+  /** Stands above the title, in place of the back arrow. */
+  portrait?: ReactNode;
+  children: ReactNode;
+}
+
+/** The gradient page of signing in, and of everything that a mailed link opens. */
+export function WelcomeFrame({ title, lead, portrait, children }: WelcomeFrameProps): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  const textAlign = portrait ? "center" : undefined;
+  return (
+    <Screen title={title} bar={null}>
+      <LinearGradient colors={welcomeGradient} style={StyleSheet.absoluteFill} />
+      <FormScroll contentContainerStyle={[styles.page, Boolean(portrait) && styles.centred]}>
+        <Column
+          maxWidth={480}
+          gap={12}
+          paddingHorizontal="$gutter"
+          paddingTop={top + 8}
+          paddingBottom={bottom + sizes.gutter}
+        >
+          {portrait ?? (
+            <Row marginLeft={-8}>
+              <BackButton color="heading" />
+            </Row>
+          )}
+          <Heading aria-level={1} kind="title" marginTop={8} textAlign={textAlign}>
+            {title}
+          </Heading>
+          <Words color="$heading" textAlign={textAlign}>
+            {lead}
+          </Words>
+          <Panel marginTop={8} gap={14} borderWidth={0}>
+            {children}
+          </Panel>
+        </Column>
+      </FormScroll>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flexGrow: 1 }, centred: { justifyContent: "center" } });

@@ -1,0 +1,39 @@
+import type { Article } from "@tenvotes/contract";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { IconButton } from "@/components/ui/button";
+import { serverUrl } from "@/config/server-address";
+import { useFavorite } from "@/hooks/use-favorite";
+import { toastFailure } from "@/hooks/use-write";
+import { articleRoute } from "@/utils/routes";
+import { shareLink } from "@/utils/share-link";
+import { whenSignedIn } from "@/utils/sign-in-route";
+
+interface ArticleActionsProps {
+  article: Article;
+  onJumpToComments: () => void;
+}
+
+export function ArticleActions({ article, onJumpToComments }: ArticleActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const favorite = useFavorite(article.id);
+  const favorited = favorite.isPending ? favorite.variables : article.favorited;
+  const here = articleRoute(article.id);
+  return (
+    <>
+      <IconButton icon="chatbubble-outline" label={t("comments.jump")} onPress={onJumpToComments} />
+      <IconButton
+        icon={favorited ? "bookmark" : "bookmark-outline"}
+        label={t(favorited ? "feed.unfavorite" : "feed.favorite")}
+        disabled={favorite.isPending}
+        onPress={() => whenSignedIn(here, () => favorite.mutate(!favorited))}
+      />
+      <IconButton
+        icon="share-social-outline"
+        label={t("article.share")}
+        onPress={() => void shareLink(article.title, serverUrl(here)).catch(toastFailure)}
+      />
+    </>
+  );
+}

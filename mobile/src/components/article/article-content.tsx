@@ -1,0 +1,56 @@
+import type { Article } from "@tenvotes/contract";
+import { router } from "expo-router";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { TagChips } from "@/components/feed/tag-chips";
+import { ArticleBody } from "@/components/markdown/article-body";
+import { ReportButton } from "@/components/moderation/report-button";
+import { Button } from "@/components/ui/button";
+import { Row } from "@/components/ui/layout";
+import { Heading } from "@/components/ui/words";
+import { articleRoute, unreadArticleRoute } from "@/utils/routes";
+
+import { VotePanel } from "./vote-panel";
+
+interface ArticleContentProps {
+  article: Article;
+  /** Reached from Home, where an author is read in order. */
+  inOrder: boolean;
+  /** What follows the text waits for its end, or it would slide down the screen. */
+  drawn: boolean;
+  onDrawn: () => void;
+}
+
+export const ArticleContent = memo(function ArticleContent({
+  article,
+  inOrder,
+  drawn,
+  onDrawn,
+}: ArticleContentProps): ReactElement {
+  const { t } = useTranslation();
+  const { id, nextUnreadId } = article;
+  return (
+    <>
+      <ArticleBody body={article.body} pictures={article.images} onComplete={onDrawn} />
+      {drawn && (
+        <>
+          <TagChips tags={article.tags} />
+          <VotePanel article={article} />
+          {inOrder && nextUnreadId && (
+            <Button
+              look="brand"
+              icon="arrow-forward"
+              label={t("article.nextUnread")}
+              onPress={() => router.replace(unreadArticleRoute(nextUnreadId))}
+            />
+          )}
+          <Row flexWrap="wrap" justifyContent="space-between">
+            <Heading>{`${t("comments.title")} · ${article.commentCount}`}</Heading>
+            <ReportButton targetType="article" targetId={id} here={articleRoute(id)} />
+          </Row>
+        </>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,68 @@
+import { useLocalSearchParams } from "expo-router";
+import { useCallback, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { failedWith } from "@/api/call-failure";
+import { CommentComposer } from "@/components/comments/comment-composer";
+import { ThreadList } from "@/components/comments/thread-list";
+import { Screen, ScreenScroll } from "@/components/navigation/screen";
+import { BackBar } from "@/components/navigation/top-bar";
+import { AboveKeyboard } from "@/components/ui/keyboard";
+import { Column } from "@/components/ui/layout";
+import { FailureNotice, PendingState } from "@/components/ui/states";
+import { findListedCard, useArticle } from "@/hooks/use-article";
+import { useMarkRead } from "@/hooks/use-mark-read";
+import { useThread } from "@/hooks/use-thread";
+import { observable } from "@/utils/observable";
+
+import { ArticleActions } from "./article-actions";
+import { ArticleContent } from "./article-content";
+import { ArticleHeading } from "./article-heading";
+
+type ArticleParams = { id: string; comment?: string; from?: string };
+
+function OpenArticle({ id, comment, from }: ArticleParams): ReactElement {
+  const { t } = useTranslation();
+  const query = useArticle(id);
+  const thread = useThread(id, comment);
+  const [card] = useState(() => findListedCard(id));
+  const [replyTo] = useState(() => observable(""));
+  const [drawn, setDrawn] = useState(false);
+  const markDrawn = useCallback(() => setDrawn(true), []);
+  const gone = failedWith(query.error, "not_found");
+  const article = gone ? undefined : query.data;
+  const known = article ?? (gone ? undefined : card);
+  useMarkRead(article);
+
+  const actions = article && <ArticleActions article={article} onJumpToComments={thread.showStart} />;
+  return (
+    <AboveKeyboard>
+      <Screen title={known?.title ?? t("article.title")} bar={<BackBar title={t("article.title")} actions={actions} />}>
+        {article ? (
+          <>
+            {query.isError && (
+              <Column paddingHorizontal="$gutter" paddingVertical={8}>
+                <FailureNotice error={query.error} onRetry={() => [query.refetch(), thread.query.refetch()]} />
+              </Column>
+            )}
+            <ThreadList thread={thread} articleAuthorId={article.author?.id} headerDrawn={drawn} onReply={replyTo.set}>
+              <ArticleHeading article={article} />
+              <ArticleContent article={article} inOrder={from === "home"} drawn={drawn} onDrawn={markDrawn} />
+            </ThreadList>
+            <CommentComposer articleId={id} replyTo={replyTo} onSent={thread.showSent} />
+          </>
+        ) : (
+          <ScreenScroll>
+            {known && <ArticleHeading article={known} />}
+            <PendingState query={query} />
+          </ScreenScroll>
+        )}
+      </Screen>
+    </AboveKeyboard>
+  );
+}
+
+export function ArticleScreen(): ReactElement {
+  const params = useLocalSearchParams<ArticleParams>();
+  return <OpenArticle key={params.id} {...params} />;
+}

@@ -1,0 +1,47 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import type { Comment } from "@tenvotes/contract";
+import { useCallback, useEffect, useRef, type RefObject } from "react";
+
+import type { ThreadTarget } from "@/hooks/use-thread";
+
+/** Keeps the votes and the heading of the comments in view, above the first one. */
+const ABOVE_START = 220;
+/** Shows the end of the comment before, so that the place has some context. */
+const ABOVE_COMMENT = 56;
+
+interface HeldTarget {
+  /** Call when the content's size changed, which may have pushed the target away. */
+  hold: () => void;
+  /** Call when the reader takes over. */
+  release: () => void;
+}
+
+/** Brings the target into view and holds it there while rows are measured, fonts arrive and pages load. */
+export function useHeldTarget(
+  list: RefObject<FlashListRef<Comment> | null>,
+  target: ThreadTarget | null,
+  comments: Comment[],
+  headerDrawn: boolean,
+): HeldTarget {
+  const released = useRef<ThreadTarget | null>(null);
+  const index = comments.findIndex(({ id }) => id === target?.commentId);
+
+  const hold = useCallback(() => {
+    if (!list.current || !target || target === released.current || !headerDrawn) return;
+    if (index >= 0) void list.current.scrollToIndex({ index, viewOffset: -ABOVE_COMMENT });
+    else
+      list.current.scrollToOffset({
+        offset: list.current.getFirstItemOffset() - ABOVE_START,
+        skipFirstItemOffset: true,
+      });
+  }, [list, target, index, headerDrawn]);
+
+  useEffect(hold, [hold]);
+
+  return {
+    hold,
+    release() {
+      released.current = target;
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import type { Card } from "@tenvotes/contract";
+import { router } from "expo-router";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { queryKeys, type FeedFilter } from "@/api/query-keys";
+import { Button } from "@/components/ui/button";
+import { PagedList } from "@/components/ui/paged-list";
+import { idOf, usePages } from "@/hooks/use-pages";
+import { articleCalls } from "@/services/articles";
+
+import { ArticleCard } from "./article-card";
+
+function renderCard(card: Card): ReactElement {
+  return <ArticleCard card={card} />;
+}
+
+interface FeedListProps {
+  filter: FeedFilter;
+  header?: ReactNode;
+  empty: ReactNode;
+}
+
+export function FeedList({ filter, header, empty }: FeedListProps): ReactElement {
+  const pages = usePages(queryKeys.feed(filter), (cursor) => articleCalls.feed(filter, cursor), idOf);
+  return <PagedList pages={pages} keyOf={idOf} renderRow={renderCard} header={header} empty={empty} />;
+}
+
+export function BrowseSectionsButton(): ReactElement {
+  const { t } = useTranslation();
+  return <Button pill look="main" label={t("feed.toSections")} onPress={() => router.navigate("/sections")} />;
+}

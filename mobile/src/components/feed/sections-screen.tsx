@@ -1,0 +1,57 @@
+import { MID_HOURS, SECTION_VOTES, SECTIONS, type Section } from "@tenvotes/contract";
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { TabScreen } from "@/components/navigation/tab-screen";
+import { Button } from "@/components/ui/button";
+import { Column } from "@/components/ui/layout";
+import { Segments } from "@/components/ui/segments";
+import { EmptyState } from "@/components/ui/states";
+import { useSession } from "@/hooks/use-session";
+import type { IconName } from "@/theme/icon-names";
+import { openSignIn } from "@/utils/sign-in-route";
+
+import { FeedList } from "./feed-list";
+
+/** Ξ, ∧ and ∨, which the text font lacks. */
+const SIGNS: Record<Section, IconName> = { mid: "reorder-three", top: "chevron-up", btm: "chevron-down" };
+
+export function SectionsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ section?: string }>();
+  const section = SECTIONS.find((known) => known === params.section) ?? "mid";
+  const signIn = !useSession() && (
+    <Button
+      pill
+      look="quiet"
+      label={t("account.signIn")}
+      style={{ paddingHorizontal: 6 }}
+      onPress={() => openSignIn()}
+    />
+  );
+  return (
+    <TabScreen title={t("tabs.sections")} action={signIn}>
+      <Column paddingHorizontal="$gutter" paddingTop={12} paddingBottom={2}>
+        <Segments
+          role="tab"
+          label={t("tabs.sections")}
+          options={SECTIONS.map((value) => ({ value, label: t(`feed.${value}`), icon: SIGNS[value] }))}
+          value={section}
+          onChange={(chosen) => router.setParams({ section: chosen })}
+        />
+      </Column>
+      <FeedList
+        key={section}
+        filter={{ section }}
+        empty={
+          <EmptyState
+            icon={SIGNS[section]}
+            title={t(`feed.${section}EmptyTitle`)}
+            text={t(`feed.${section}Empty`, { hours: MID_HOURS, votes: SECTION_VOTES })}
+          />
+        }
+      />
+    </TabScreen>
+  );
+}

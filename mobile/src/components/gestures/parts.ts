@@ -1,0 +1,2 @@
+export { BottomSheet } from "./bottom-sheet";
+export { SwipeToRemove } from "./swipe-to-remove";

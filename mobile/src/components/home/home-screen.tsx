@@ -1,0 +1,65 @@
+import type { FollowedAuthor } from "@tenvotes/contract";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { queryKeys } from "@/api/query-keys";
+import { BrowseSectionsButton } from "@/components/feed/feed-list";
+import { SignInInvitation } from "@/components/navigation/sign-in-gate";
+import { LargeTitle, TabScreen } from "@/components/navigation/tab-screen";
+import { IconButton } from "@/components/ui/button";
+import { PagedList } from "@/components/ui/paged-list";
+import { EmptyState } from "@/components/ui/states";
+import { usePages } from "@/hooks/use-pages";
+import { useSession } from "@/hooks/use-session";
+import { peopleCalls } from "@/services/people";
+
+import { FollowedRow } from "./followed-row";
+import { MentionBanner } from "./mention-banner";
+
+function authorIdOf({ author }: FollowedAuthor): string {
+  return author.id;
+}
+
+function renderFollowed(followed: FollowedAuthor): ReactElement {
+  return <FollowedRow {...followed} />;
+}
+
+function FollowedList(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PagedList
+      pages={usePages(queryKeys.home, peopleCalls.followed, authorIdOf)}
+      keyOf={authorIdOf}
+      renderRow={renderFollowed}
+      header={
+        <>
+          <LargeTitle>{t("tabs.home")}</LargeTitle>
+          <MentionBanner />
+        </>
+      }
+      empty={
+        <EmptyState icon="people-outline" title={t("home.emptyTitle")} text={t("home.empty")}>
+          <BrowseSectionsButton />
+        </EmptyState>
+      }
+    />
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  const bell = session && (
+    <IconButton
+      icon="notifications-outline"
+      label={t("mentions.title")}
+      onPress={() => router.push("/notifications")}
+    />
+  );
+  return (
+    <TabScreen title={t("tabs.home")} action={bell}>
+      {session ? <FollowedList /> : <SignInInvitation reason={t("home.guest")} next="/" />}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,61 @@
+import type { Picture } from "@tenvotes/contract";
+import { memo, useEffect, useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Text, View } from "react-native";
+import { AstRenderer, tokensToAST } from "react-native-markdown-display";
+
+import { Notice } from "@/components/ui/notice";
+import { showMoreBlocks, splitIntoBlocks, type Block } from "@/markdown/blocks";
+
+import { articleStyles as styles } from "./article-styles";
+import { blockRules } from "./block-rules";
+import { textRules } from "./text-rules";
+
+const FIRST_SCREEN_WEIGHT = 24;
+const STEP_WEIGHT = 100;
+
+function AsTyped({ source }: { source: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Notice tone="info" text={t("article.tooComplex")} />
+      <Text selectable style={styles.text}>
+        {source}
+      </Text>
+    </>
+  );
+}
+
+const BlockView = memo(function BlockView({ block, renderer }: { block: Block; renderer: AstRenderer }): ReactNode {
+  if ("source" in block) return <AsTyped source={block.source} />;
+  return tokensToAST(block.tokens).map((node) => renderer.renderNode(node, []));
+});
+
+interface ArticleBodyProps {
+  body: string;
+  /** The uploads that the body may show. Keep the array the same between renders. */
+  pictures: readonly Picture[];
+  /** Called once all of the body is drawn. */
+  onComplete?: () => void;
+}
+
+/** Draws the first screen at once and the rest in short steps, so that a long article never blocks a tap. */
+export function ArticleBody({ body, pictures, onComplete }: ArticleBodyProps): ReactElement {
+  const blocks = useMemo(() => splitIntoBlocks(body), [body]);
+  const renderer = useMemo(() => new AstRenderer({ ...blockRules, ...textRules(pictures) }, {}), [pictures]);
+  const [shown, setShown] = useState(() => showMoreBlocks(blocks, 0, FIRST_SCREEN_WEIGHT));
+
+  useEffect(() => {
+    if (shown >= blocks.length) return onComplete?.();
+    const frame = requestAnimationFrame(() => setShown(showMoreBlocks(blocks, shown, STEP_WEIGHT)));
+    return () => cancelAnimationFrame(frame);
+  }, [blocks, shown, onComplete]);
+
+  return (
+    <View style={styles.blocks}>
+      {blocks.slice(0, shown).map((block, index) => (
+        <BlockView key={index} block={block} renderer={renderer} />
+      ))}
+    </View>
+  );
+}

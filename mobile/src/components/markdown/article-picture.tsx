@@ -1,0 +1,59 @@
+import { LARGE_PICTURE, type Picture } from "@tenvotes/contract";
+import { Image } from "expo-image";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Badge } from "@/components/ui/badge";
+import { Box } from "@/components/ui/layout";
+import { Tap } from "@/components/ui/tap";
+import { Words } from "@/components/ui/words";
+import { serverUrl } from "@/config/server-address";
+import { colors, radii } from "@/theme/tokens";
+
+import { PictureViewer } from "./picture-viewer";
+
+/** Its box has the picture's shape before it loads, so that the text under it never jumps. */
+export function ArticlePicture({ picture, alt }: { picture: Picture; alt: string }): ReactElement {
+  const { t } = useTranslation();
+  const [opened, setOpened] = useState(false);
+  const [failed, setFailed] = useState(false);
+  const name = alt || t("article.picture");
+  const box = { maxWidth: Math.min(picture.width, LARGE_PICTURE.width), aspectRatio: picture.width / picture.height };
+  return (
+    <>
+      <Tap aria-label={t("article.openPicture", { name })} style={[styles.frame, box]} onPress={() => setOpened(true)}>
+        {failed ? (
+          <Words kind="note" textAlign="center" padding={12}>
+            {t("article.pictureFailed")}
+          </Words>
+        ) : (
+          <Image
+            source={serverUrl(picture.displayUrl)}
+            accessibilityLabel={name}
+            contentFit="contain"
+            style={[StyleSheet.absoluteFill, styles.paper]}
+            onError={() => setFailed(true)}
+          />
+        )}
+        {picture.isLarge && (
+          <Box position="absolute" right={8} bottom={8}>
+            <Badge text={t("article.inColour")} />
+          </Box>
+        )}
+      </Tap>
+      {opened && <PictureViewer picture={picture} name={name} onClose={() => setOpened(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    width: "100%",
+    alignSelf: "center",
+    overflow: "hidden",
+    borderRadius: radii.card,
+    backgroundColor: colors.row,
+  },
+  paper: { backgroundColor: colors.paper },
+});

@@ -1,0 +1,45 @@
+import { Platform, StyleSheet } from "react-native";
+
+import { fonts } from "@/theme/fonts";
+import { colors, radii } from "@/theme/tokens";
+
+export const articleStyles = StyleSheet.create({
+  blocks: { gap: 16 },
+  text: { fontFamily: fonts.regular, fontSize: 17, lineHeight: 28, color: colors.text },
+  heading: { fontFamily: fonts.bold, color: colors.heading, marginTop: 12 },
+  heading1: { fontSize: 25, lineHeight: 32 },
+  heading2: { fontSize: 22, lineHeight: 29 },
+  heading3: { fontSize: 19, lineHeight: 26 },
+  bold: { fontFamily: fonts.bold, color: colors.heading },
+  italic: { fontFamily: fonts.italic },
+  boldItalic: { fontFamily: fonts.boldItalic, color: colors.heading },
+  struck: { textDecorationLine: "line-through" },
+  link: { color: colors.violet, textDecorationLine: "underline" },
+  inlineCode: { fontFamily: fonts.code, fontSize: 15, color: colors.amber, backgroundColor: colors.card },
+  quote: { gap: 12, paddingLeft: 14, borderLeftWidth: 3, borderColor: colors.brand },
+  list: { gap: 8 },
+  item: { flexDirection: "row", gap: 6 },
+  marker: { minWidth: 16, color: colors.violet },
+  itemContent: { flex: 1, gap: 8 },
+  rule: { height: 1, marginVertical: 8, backgroundColor: colors.cardRule },
+  sideways: {
+    flexGrow: 0,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    backgroundColor: colors.row,
+  },
+  code: {
+    padding: 14,
+    fontFamily: fonts.code,
+    fontSize: 14,
+    lineHeight: 22,
+    color: colors.text,
+    ...Platform.select({ web: { whiteSpace: "pre" } }),
+  },
+  table: { flexGrow: 1 },
+  tableRow: { flexDirection: "row", borderTopWidth: 1, borderColor: colors.border },
+  headRow: { flexDirection: "row", backgroundColor: colors.violetGround },
+  cell: { flexGrow: 1, paddingHorizontal: 12, paddingVertical: 8 },
+  cellText: { fontSize: 15, lineHeight: 22 },
+});

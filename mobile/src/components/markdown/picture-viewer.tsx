@@ -1,0 +1,67 @@
+import type { Picture } from "@tenvotes/contract";
+import { Image } from "expo-image";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { IconButton } from "@/components/ui/button";
+import { Box, Row } from "@/components/ui/layout";
+import { Notice } from "@/components/ui/notice";
+import { serverUrl } from "@/config/server-address";
+import { colors } from "@/theme/tokens";
+
+const ZOOM = 3;
+
+interface PictureViewerProps {
+  picture: Picture;
+  name: string;
+  onClose: () => void;
+}
+
+/** The original, in colour and over the whole screen. */
+export function PictureViewer({ picture, name, onClose }: PictureViewerProps): ReactElement {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const screen = useWindowDimensions();
+  const [zoomed, setZoomed] = useState(false);
+  const [failed, setFailed] = useState(false);
+  const scale = Math.min(screen.width / picture.width, screen.height / picture.height) * (zoomed ? ZOOM : 1);
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent aria-label={name} onRequestClose={onClose}>
+      <ScrollView maximumZoomScale={ZOOM} style={styles.ground} contentContainerStyle={styles.fill}>
+        <ScrollView horizontal tabIndex={0} contentContainerStyle={[styles.fill, styles.centred]}>
+          {failed ? (
+            <Notice text={t("article.pictureFailed")} />
+          ) : (
+            <Image
+              source={serverUrl(picture.originalUrl)}
+              placeholder={serverUrl(picture.displayUrl)}
+              placeholderContentFit="contain"
+              accessibilityLabel={name}
+              style={[styles.paper, { width: picture.width * scale, height: picture.height * scale }]}
+              onError={() => setFailed(true)}
+            />
+          )}
+        </ScrollView>
+      </ScrollView>
+      <Box position="absolute" top={top + 8} right={8}>
+        <Row borderRadius="$pill" backgroundColor="$panel">
+          <IconButton
+            icon={zoomed ? "contract-outline" : "expand-outline"}
+            label={t(zoomed ? "article.zoomOut" : "article.zoomIn")}
+            onPress={() => setZoomed(!zoomed)}
+          />
+          <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+        </Row>
+      </Box>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { backgroundColor: colors.tabBar },
+  fill: { flexGrow: 1 },
+  centred: { alignItems: "center", justifyContent: "center" },
+  paper: { backgroundColor: colors.paper },
+});

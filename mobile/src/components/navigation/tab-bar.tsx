@@ -1,0 +1,112 @@
+import { router } from "expo-router";
+import type { BottomTabBarProps } from "expo-router/js-tabs";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Badge } from "@/components/ui/badge";
+import { Icon } from "@/components/ui/icon";
+import { Box, Column, Row } from "@/components/ui/layout";
+import { Tap } from "@/components/ui/tap";
+import { Words } from "@/components/ui/words";
+import { useUnreadMentions } from "@/hooks/use-mentions";
+import { colors, radii, sizes } from "@/theme/tokens";
+import { whenSignedIn } from "@/utils/sign-in-route";
+
+import { APP_TABS, type AppTab } from "./tabs";
+
+const LARGEST_BADGE = 99;
+
+interface TabButtonProps {
+  tab: AppTab;
+  active: boolean;
+  unread: number;
+  onPress: () => void;
+}
+
+function TabButton({ tab, active, unread, onPress }: TabButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const name = t(`tabs.${tab.label}`);
+  return (
+    <Tap
+      role="tab"
+      aria-selected={active}
+      aria-label={unread > 0 ? t("tabs.withUnread", { tab: name, unread }) : name}
+      style={styles.tab}
+      onPress={onPress}
+    >
+      {active && <Box position="absolute" top={0} width="100%" maxWidth={90} height={4} backgroundColor="$brand" />}
+      <Icon name={active ? tab.activeIcon : tab.icon} size={26} color={active ? "wordmark" : "secondary"} />
+      <Words
+        fontSize={11}
+        lineHeight={16}
+        color={active ? "$violet" : "$secondary"}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+      >
+        {name}
+      </Words>
+      {unread > 0 && (
+        <Box position="absolute" top={6} left="52%">
+          <Badge tone="brand" text={unread > LARGEST_BADGE ? `${LARGEST_BADGE}+` : String(unread)} />
+        </Box>
+      )}
+    </Tap>
+  );
+}
+
+/** The + button sits in a gap between the tabs, where it covers nothing. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const unread = useUnreadMentions()?.unreadCount ?? 0;
+  const buttons = APP_TABS.map((tab) => (
+    <TabButton
+      key={tab.route}
+      tab={tab}
+      active={state.routes[state.index]?.name === tab.route}
+      unread={tab.label === "home" ? unread : 0}
+      onPress={() => navigation.navigate(tab.route)}
+    />
+  ));
+  return (
+    <Box
+      role="navigation"
+      paddingBottom={insets.bottom}
+      borderTopWidth={2}
+      borderColor="$border"
+      backgroundColor="$tabBar"
+    >
+      <Column position="relative">
+        <Row role="tablist">
+          {buttons.slice(0, 2)}
+          <Box width="$writeButton" />
+          {buttons.slice(2)}
+        </Row>
+        <Tap
+          aria-label={t("tabs.write")}
+          style={styles.write}
+          onPress={() => whenSignedIn("/editor", () => router.push("/editor"))}
+        >
+          <Icon name="add" size={32} color="heading" />
+        </Tap>
+      </Column>
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { flex: 1, minHeight: sizes.tabBar, alignItems: "center", gap: 2 },
+  write: {
+    position: "absolute",
+    top: (sizes.tabBar - sizes.writeButton) / 2,
+    alignSelf: "center",
+    alignItems: "center",
+    width: sizes.writeButton,
+    height: sizes.writeButton,
+    borderWidth: 2,
+    borderColor: colors.violet,
+    borderRadius: radii.pill,
+    backgroundColor: colors.brand,
+    transform: [{ scale: 0.9 }],
+  },
+});

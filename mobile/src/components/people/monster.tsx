@@ -1,0 +1,48 @@
+import type { Author } from "@tenvotes/contract";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Icon } from "@/components/ui/icon";
+import { Box } from "@/components/ui/layout";
+import { drawMonster } from "@/monster/draw-monster";
+import { colors, radii } from "@/theme/tokens";
+
+import { SvgPicture } from "./svg-picture";
+
+/** A deleted user has no seed, and gets a blank. */
+export const Monster = memo(function Monster({ seed, size = 40 }: { seed?: string; size?: number }): ReactElement {
+  return (
+    <View aria-hidden style={[styles.disc, { width: size, height: size }]}>
+      {seed === undefined ? <Icon name="person-outline" size={size / 2} /> : <SvgPicture svg={drawMonster(seed)} />}
+    </View>
+  );
+});
+
+export function MonsterPortrait({ of, size }: { of: Author; size: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Box
+      alignSelf="center"
+      padding={4}
+      borderWidth={4}
+      borderColor="$brand"
+      borderRadius="$pill"
+      backgroundColor="$text"
+    >
+      <View accessible role="img" aria-label={t("common.monsterOf", { name: of.username })}>
+        <Monster seed={of.monsterSeed} size={size} />
+      </View>
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    overflow: "hidden",
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+});

@@ -1,0 +1,43 @@
+import type { Author } from "@tenvotes/contract";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Row } from "@/components/ui/layout";
+import { Tap } from "@/components/ui/tap";
+
+import { ProfileLink } from "./byline";
+import { Monster } from "./monster";
+
+interface PersonRowProps {
+  person: Author | null;
+  /** Draws the eye to a row with something unread. */
+  fresh?: boolean;
+  onPress: () => void;
+  /** A button at the row's end. */
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+/** A list row whose monster leads to the profile, and whose words to what the row is about. */
+export function PersonRow({ person, fresh, onPress, action, children }: PersonRowProps): ReactElement {
+  return (
+    <Row
+      gap={12}
+      paddingHorizontal={12}
+      borderWidth={1}
+      borderRadius="$row"
+      borderColor={fresh ? "$brand" : "$border"}
+      backgroundColor="$row"
+    >
+      <ProfileLink author={person} labelled>
+        <Monster seed={person?.monsterSeed} size={48} />
+      </ProfileLink>
+      <Tap role="link" style={styles.words} onPress={onPress}>
+        {children}
+      </Tap>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ words: { flex: 1, gap: 2, paddingVertical: 12 } });

@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+import { Switch } from "react-native";
+
+import { colors } from "@/theme/tokens";
+
+import { Row } from "./layout";
+import { Words } from "./words";
+
+interface ToggleProps {
+  label: string;
+  on: boolean;
+  onChange: (on: boolean) => void;
+}
+
+const TRACK = { false: colors.fieldBorder, true: colors.brand };
+/** react-native-web has a property of its own for the thumb when on. */
+const THUMB = { thumbColor: colors.heading, activeThumbColor: colors.heading };
+
+export function Toggle({ label, on, onChange }: ToggleProps): ReactElement {
+  return (
+    <Row minHeight="$touch" gap={12} justifyContent="space-between">
+      <Words aria-hidden onPress={() => onChange(!on)}>
+        {label}
+      </Words>
+      <Switch aria-label={label} value={on} trackColor={TRACK} {...THUMB} onValueChange={onChange} />
+    </Row>
+  );
+}

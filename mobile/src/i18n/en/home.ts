@@ -1,0 +1,9 @@
+export const home = {
+  guest: "Sign in to follow authors and see who mentions you.",
+  emptyTitle: "Follow authors to see them here",
+  empty: "Their new articles wait for you in the order they were written.",
+  unread_one: "{{count}} unread",
+  unread_other: "{{count}} unread",
+  latest: "Latest: {{age}}",
+  nothingYet: "No articles yet",
+};

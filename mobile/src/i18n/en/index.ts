@@ -1,0 +1,31 @@
+import { account } from "./account";
+import { article } from "./article";
+import { comments } from "./comments";
+import { common } from "./common";
+import { drafts } from "./drafts";
+import { editor } from "./editor";
+import { feed } from "./feed";
+import { home } from "./home";
+import { mentions } from "./mentions";
+import { moderation } from "./moderation";
+import { profile } from "./profile";
+import { rules } from "./rules";
+import { settings } from "./settings";
+import { tabs } from "./tabs";
+
+export const en = {
+  account,
+  article,
+  comments,
+  common,
+  drafts,
+  editor,
+  feed,
+  home,
+  mentions,
+  moderation,
+  profile,
+  rules,
+  settings,
+  tabs,
+};

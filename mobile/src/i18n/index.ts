@@ -1,0 +1,46 @@
+// Hermes has no Intl.PluralRules, and i18next needs it before it starts.
+import "intl-pluralrules";
+
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { LANGUAGES, PRODUCT_NAME, type Language } from "@tenvotes/contract";
+import { getLocales } from "expo-localization";
+import { createInstance } from "i18next";
+import { initReactI18next } from "react-i18next";
+
+import { en } from "./en";
+import { ru } from "./ru";
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+const KEY = "tenvotes.language";
+
+function firstKnown(codes: (string | null)[]): Language {
+  return codes.find((code): code is Language => LANGUAGES.some((known) => known === code)) ?? "en";
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: "en",
+  resources: { en: { translation: en }, ru: { translation: ru } },
+  interpolation: { escapeValue: false, defaultVariables: { product: PRODUCT_NAME } },
+});
+
+export function currentLanguage(): Language {
+  return firstKnown([i18n.language]);
+}
+
+/** The language chosen on this device, or else the device's own. */
+export async function restoreLanguage(): Promise<void> {
+  const deviceCodes = getLocales().map((locale) => locale.languageCode);
+  await i18n.changeLanguage(firstKnown([await AsyncStorage.getItem(KEY), ...deviceCodes]));
+}
+
+export async function chooseLanguage(language: Language): Promise<void> {
+  await i18n.changeLanguage(language);
+  await AsyncStorage.setItem(KEY, language);
+}

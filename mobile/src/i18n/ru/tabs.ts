@@ -1,0 +1,8 @@
+export const tabs = {
+  home: "Главная",
+  sections: "Разделы",
+  favorites: "Избранное",
+  profile: "Профиль",
+  write: "Написать статью",
+  withUnread: "{{tab}}, непрочитанных: {{unread}}",
+};

@@ -1,0 +1,26 @@
+import { observable } from "@/utils/observable";
+
+import { secretStore } from "./secret-store";
+
+/** The user's id is kept beside the token, so that their drafts open offline. */
+export interface Session {
+  token: string;
+  userId: string;
+}
+
+const KEY = "tenvotes.session";
+
+export const currentSession = observable<Session | null>(null);
+
+export async function readStoredSession(): Promise<Session | null> {
+  const stored = await secretStore.read(KEY);
+  return stored === null ? null : (JSON.parse(stored) as Session);
+}
+
+export function storeSession(session: Session | null): Promise<void> {
+  return session ? secretStore.write(KEY, JSON.stringify(session)) : secretStore.erase(KEY);
+}
+
+export function watchStoredSession(onChange: () => void): () => void {
+  return secretStore.watch(KEY, onChange);
+}

@@ -1,0 +1,28 @@
+import { createFont, createTamagui, createTokens } from "@tamagui/core";
+
+import { fonts } from "./fonts";
+import { colors, radii, sizes } from "./tokens";
+
+export const tamagui = createTamagui({
+  tokens: createTokens({
+    color: colors,
+    radius: { ...radii, true: radii.row },
+    size: { ...sizes, true: sizes.touch },
+    space: { gutter: sizes.gutter, true: sizes.gutter },
+    zIndex: { true: 0 },
+  }),
+  themes: { dark: { background: colors.page, color: colors.text } },
+  fonts: {
+    body: createFont({ family: fonts.regular, size: { true: 15 } }),
+    bold: createFont({ family: fonts.bold, size: { true: 15 } }),
+    heavy: createFont({ family: fonts.heavy, size: { true: 15 } }),
+  },
+  settings: { defaultFont: "body", disableSSR: true, styleCompat: "react-native" },
+});
+
+type Config = typeof tamagui;
+
+declare module "@tamagui/core" {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- how Tamagui learns the tokens' names
+  interface TamaguiCustomConfig extends Config {}
+}

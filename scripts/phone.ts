@@ -1,0 +1,36 @@
+// Starts the server and Expo so that a phone on the same network reaches both.
+import { spawn } from "node:child_process";
+import { networkInterfaces } from "node:os";
+
+import { startExpo } from "./expo";
+
+function networkAddress(): string | undefined {
+  const faces = Object.values(networkInterfaces()).flatMap((face) => face ?? []);
+  return faces.find(({ family, internal }) => family === "IPv4" && !internal)?.address;
+}
+
+const address = process.argv[2] ?? networkAddress();
+if (!address) {
+  console.error("This computer is on no network. Connect it, or give its address: npm run phone -- 192.168.1.20");
+  process.exit(1);
+}
+
+const origin = `http://${address}:${process.env.PORT ?? 8080}`;
+const server = spawn(process.execPath, ["dist/tenvotes.js", "serve"], {
+  stdio: ["ignore", "inherit", "inherit"],
+  env: { ...process.env, HOST: address, PUBLIC_URL: origin },
+});
+const expo = startExpo(["start"], { TENVOTES_SERVER_URL: origin, REACT_NATIVE_PACKAGER_HOSTNAME: address });
+
+function stopBoth(): void {
+  server.kill();
+  expo.kill();
+}
+
+for (const child of [server, expo]) {
+  child.on("exit", (code) => {
+    process.exitCode ??= code ?? 0;
+    stopBoth();
+  });
+}
+process.on("SIGINT", stopBoth).on("SIGTERM", stopBoth);
