@@ -5,6 +5,8 @@ const config = getDefaultConfig(module.path);
 // Metro bundles whatever a package's index names. These parts are never used.
 const UNUSED = [/zod\/v4\/locales\/index\.c?js$/];
 
+config.resolver.assetExts.push("woff2");
+
 config.resolver.resolveRequest = (context, name, platform) => {
   const resolved = context.resolveRequest(context, name, platform);
   const unused =
