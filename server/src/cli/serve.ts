@@ -1,4 +1,5 @@
 import { existsSync } from "node:fs";
+import { setTimeout as sleep } from "node:timers/promises";
 
 import { PRODUCT_NAME } from "@tenvotes/contract";
 
@@ -45,7 +46,7 @@ export async function serve(settings: Settings, webRoot: string): Promise<void> 
   console.log(`${PRODUCT_NAME} is at ${settings.publicUrl} (listening on ${address})`);
 
   await stopping;
+  await Promise.race([server.stop(), sleep(STOP_DEADLINE)]);
   // A silent mail server or database would otherwise keep the process alive through its socket.
-  setTimeout(() => process.exit(), STOP_DEADLINE).unref();
-  await server.stop();
+  process.exit();
 }

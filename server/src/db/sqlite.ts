@@ -17,8 +17,26 @@ import { statementName } from "./prepared";
 import { Signals } from "./signals";
 import type { Tables } from "./tables";
 
-/** A deferred transaction that reads first fails, rather than waits, when a command writes beside the server. */
-class ImmediateDriver extends SqliteDriver {
+class QueuedDriver extends SqliteDriver {
+  private lastTurn = Promise.resolve();
+  private endTurn = (): void => {};
+
+  /** Kysely's own lock wakes every waiter at each release, which takes seconds once thousands wait. */
+  override async acquireConnection(): Promise<DatabaseConnection> {
+    const previousTurn = this.lastTurn;
+    let endTurn = (): void => {};
+    this.lastTurn = new Promise((resolve) => (endTurn = resolve));
+    await previousTurn;
+    this.endTurn = endTurn;
+    return super.acquireConnection();
+  }
+
+  override async releaseConnection(): Promise<void> {
+    await super.releaseConnection();
+    this.endTurn();
+  }
+
+  /** A deferred transaction that reads first fails, rather than waits, when a command writes beside the server. */
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw("begin immediate"));
   }
@@ -61,7 +79,7 @@ export function openSqlite(file: string): Engine {
   }
   const db = new Kysely<Tables>({
     dialect: {
-      createDriver: () => new ImmediateDriver({ database: keepingStatements(sqlite) }),
+      createDriver: () => new QueuedDriver({ database: keepingStatements(sqlite) }),
       createQueryCompiler: () => new LockFreeCompiler(),
       createAdapter: () => new TransactionalAdapter(),
       createIntrospector: (kysely) => new SqliteIntrospector(kysely),

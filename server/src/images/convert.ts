@@ -31,28 +31,30 @@ function formatOf(upload: Buffer): Format {
 }
 
 function encode(picture: Sharp, format: Format, quality: number): Promise<Buffer> {
-  // For PNG a quality would mean a palette, and lost colours.
-  return picture.toFormat(format, format === "png" ? { adaptiveFiltering: true } : { quality }).toBuffer();
+  // Optimised coding holds a whole JPEG in memory. For PNG a quality would mean a palette, and lost colours.
+  const options = { jpeg: { quality, optimiseCoding: false }, png: { adaptiveFiltering: true }, webp: { quality } };
+  return picture.toFormat(format, options[format]).toBuffer();
+}
+
+function open(file: Buffer): Sharp {
+  return sharp(file, { autoOrient: true, limitInputPixels: false }).timeout({ seconds: 60 });
+}
+
+function greyCopyOf(picture: Sharp): Sharp {
+  return picture.resize({ width: LARGE_PICTURE.width, withoutEnlargement: true }).greyscale().toColourspace("b-w");
 }
 
 async function convert(upload: Buffer, format: Format): Promise<ConvertedPicture> {
-  const picture = sharp(upload, { autoOrient: true, limitInputPixels: false }).timeout({ seconds: 60 });
-  const { width, height } = (await picture.metadata()).autoOrient;
+  const { width, height } = (await open(upload).metadata()).autoOrient;
   if (width * height > LIMITS.picturePixels) throw new Refusal("too_large");
   const isLarge = width > LARGE_PICTURE.width || upload.length > LARGE_PICTURE.bytes;
 
+  const original = await encode(open(upload), format, 92);
+  // The new original is upright and not progressive, so it shrinks without being held in memory whole.
+  const shown = isLarge ? greyCopyOf(open(original)) : open(upload);
   // On white, so that dark lines on transparency show on a dark page.
-  const display = picture.clone().flatten({ background: "white" });
-  if (isLarge)
-    display.resize({ width: LARGE_PICTURE.width, withoutEnlargement: true }).greyscale().toColourspace("b-w");
-  return {
-    format,
-    width,
-    height,
-    isLarge,
-    original: await encode(picture, format, 92),
-    display: await encode(display, format, isLarge ? 80 : 88),
-  };
+  const display = await encode(shown.flatten({ background: "white" }), format, isLarge ? 80 : 88);
+  return { format, width, height, isLarge, original, display };
 }
 
 /** Both copies are encoded anew, which turns them upright and leaves all metadata behind. */

@@ -12,7 +12,7 @@ import { invalidField, Refusal } from "../http/refusal";
 import { storePicture } from "./upload";
 
 /** Each upload is held in memory until its turn to be converted. Further ones wait unread on their sockets. */
-const UPLOADS_IN_MEMORY = 16;
+const UPLOADS_IN_MEMORY = 8;
 /** So that one person's slow connections cannot take every place. */
 const UPLOADS_OF_ONE_USER = 2;
 

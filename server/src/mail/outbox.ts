@@ -55,8 +55,19 @@ export function queueMentionMail(
   });
 }
 
+export function recipientOf(mail: OutboxRow): string {
+  return mail.user_id ?? mail.address ?? "";
+}
+
+interface Claim {
+  now: number;
+  until: number;
+  /** Recipients to pass over, each between commas. */
+  busy: string;
+}
+
 /** Takes the next due mail by putting it off until `until`, which hides it from every other sender. */
-export const claimMail = prepared((db, { now, until }: { now: number; until: number }) => {
+export const claimMail = prepared((db, { now, until, busy }: Claim) => {
   const next = db
     .selectFrom("outbox")
     .select("id")
@@ -67,6 +78,8 @@ export const claimMail = prepared((db, { now, until }: { now: number; until: num
       Object.values(KINDS).map(({ priority }) => sql.lit(priority)),
     )
     .where("due_at", "<=", now)
+    // "Does not contain", in words that both engines know.
+    .where(sql<boolean>`replace(${busy}, ',' || coalesce(user_id, address) || ',', '') = ${busy}`)
     .orderBy("priority")
     .orderBy("due_at")
     .orderBy("id")

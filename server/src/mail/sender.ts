@@ -5,9 +5,9 @@ import pLimit from "p-limit";
 import type { OutboxRow } from "../db/tables";
 import { SECOND } from "../time";
 import { deliver, type Delivery } from "./deliver";
-import { claimMail, MAIL_TOPIC, renewClaim } from "./outbox";
+import { claimMail, MAIL_TOPIC, recipientOf, renewClaim } from "./outbox";
 
-/** Several at once, so that one slow address holds up nobody. */
+/** Several at once but one a recipient, so that a slow address holds up nobody else. */
 const SENT_AT_ONCE = 4;
 /** A claim is renewed while its mail is being sent. If the process dies, the mail is due again after this long. */
 const CLAIM_LIFE = 15 * SECOND;
@@ -32,17 +32,16 @@ export function startMailSender(delivery: Delivery): MailSender {
 
   async function claimDueMail(): Promise<void> {
     while (!isStopped && sending.size < SENT_AT_ONCE) {
-      const mail = await claimMail.first(db, { now: clock.now(), until: clock.now() + CLAIM_LIFE });
+      const busy = `,${[...sending.keys()].join()},`;
+      const mail = await claimMail.first(db, { now: clock.now(), until: clock.now() + CLAIM_LIFE, busy });
       if (!mail) return;
-      // Our own claim lapses if the clock jumps.
-      if (sending.has(mail.id)) continue;
       const done = deliver(delivery, mail)
         .catch(logFault)
         .finally(() => {
-          sending.delete(mail.id);
+          sending.delete(recipientOf(mail));
           wake();
         });
-      sending.set(mail.id, { mail, done });
+      sending.set(recipientOf(mail), { mail, done });
     }
   }
 
@@ -67,10 +66,14 @@ export function startMailSender(delivery: Delivery): MailSender {
 
   return {
     async flush() {
-      do {
+      for (let isIdle = false; !isIdle;) {
         await allSent();
-        await oneAtATime(claimDueMail);
-      } while (sending.size > 0);
+        isIdle = await oneAtATime(async () => {
+          const wasIdle = sending.size === 0;
+          await claimDueMail();
+          return wasIdle && sending.size === 0;
+        });
+      }
     },
     async stop() {
       isStopped = true;
