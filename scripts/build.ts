@@ -5,9 +5,7 @@ import { existsSync, readdirSync, readFileSync, renameSync, rmSync, statSync, wr
 import path from "node:path";
 import { brotliCompressSync, gzipSync } from "node:zlib";
 
-import { build } from "esbuild";
-
-import manifest from "../package.json" with { type: "json" };
+import { bundleServer } from "./bundle";
 import { runExpo } from "./expo";
 
 const WEB = "dist/web";
@@ -54,13 +52,5 @@ async function buildWeb(): Promise<void> {
   writeFileSync(WEB_STAMP, sources);
 }
 
-await build({
-  entryPoints: { tenvotes: "server/src/cli/main.ts" },
-  outdir: "dist",
-  bundle: true,
-  platform: "node",
-  format: "esm",
-  target: "node20",
-  external: Object.keys(manifest.dependencies),
-});
+await bundleServer("dist");
 await buildWeb();

@@ -1,5 +1,5 @@
 #!/bin/sh
-# Runs the server's tests on a private PostgreSQL cluster on loopback, then deletes it. Arguments go to Vitest.
+# Runs a command with TEST_DATABASE_URL set to a private PostgreSQL cluster on loopback, then deletes the cluster.
 # The programs are those of Debian's postgresql package, or those in POSTGRES_BIN.
 set -eu
 
@@ -31,7 +31,7 @@ chmod a+r "$folder/password"
 port=$(node -e 'const s = net.createServer().listen(0, "127.0.0.1", () => { console.log(`${s.address().port}`); s.close(); })')
 
 cluster init -o "--username=tenvotes --pwfile=password --auth=scram-sha-256 --encoding=UTF8 --locale=C --no-sync"
-# No test cuts the power, so nothing needs to reach the disk.
-cluster start --log="$folder/log" -o "-h 127.0.0.1 -p $port -k '' -c fsync=off -c max_connections=300"
+# No test cuts the power, so nothing needs to reach the disk. The benchmark sets POSTGRES_FSYNC=on.
+cluster start --log="$folder/log" -o "-h 127.0.0.1 -p $port -k '' -c fsync=${POSTGRES_FSYNC:-off} -c max_connections=300"
 
-TEST_DATABASE_URL="postgres://tenvotes:$password@127.0.0.1:$port/postgres" vitest run "$@"
+TEST_DATABASE_URL="postgres://tenvotes:$password@127.0.0.1:$port/postgres" "$@"
