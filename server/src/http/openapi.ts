@@ -3,7 +3,7 @@ import { errorAnswerSchema, PRODUCT_NAME } from "@tenvotes/contract";
 import type { FastifyContextConfig } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 
-import { version } from "../../../package.json";
+import manifest from "../../../package.json" with { type: "json" };
 import { API_PATH, type Api } from "./api";
 
 function securityOf({ access }: FastifyContextConfig = {}): Record<string, string[]>[] {
@@ -16,7 +16,7 @@ export async function describeApi(api: Api): Promise<void> {
   await api.register(swagger, {
     openapi: {
       openapi: "3.1.0",
-      info: { title: PRODUCT_NAME, version },
+      info: { title: PRODUCT_NAME, version: manifest.version },
       servers: [{ url: API_PATH }],
       components: { securitySchemes: { session: { type: "http", scheme: "bearer" } } },
     },
