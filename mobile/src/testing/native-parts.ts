@@ -1,6 +1,11 @@
 // Stand-ins for what only a phone has.
 import "react-native-gesture-handler/jestSetup";
 
+import { TextInput } from "react-native";
+
+// A real input has this method; the preset's stand-in leaves it out.
+TextInput.prototype.setSelection = jest.fn();
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
