@@ -13,6 +13,6 @@ function runHere(command) {
 }
 
 if (!process.env.TENVOTES_SKIP_BUILD) {
-  if (!existsSync("node_modules/tsx")) runHere("npm run --silent setup");
+  if (!existsSync("node_modules/tsx")) runHere("npm run setup");
   runHere("npm run --silent build");
 }
