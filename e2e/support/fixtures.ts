@@ -3,7 +3,7 @@ import path from "node:path";
 import { test as base, expect, type Page } from "@playwright/test";
 import axe from "axe-core";
 
-import { withMembers } from "../../mobile/src/testing/members";
+import { withMembers } from "../../server/src/testing/members";
 import { startStandIn } from "../../server/src/stand-in";
 import { PHONE } from "./browser";
 
@@ -91,4 +91,8 @@ export async function expectAccessible(page: Page) {
       .map((element) => element.textContent?.slice(0, 60)),
   );
   expect(overflowing).toEqual([]);
+}
+
+export function tab(page: Page, name: string | RegExp) {
+  return page.getByRole("tab", { name });
 }

@@ -2,7 +2,7 @@ import { AxiosError, CanceledError } from "axios";
 
 import { http } from "@/api/http";
 
-import { withMembers } from "./members";
+import { withMembers } from "../../../server/src/testing/members";
 
 /** Carries the app's calls to Fastify's `inject`. With `network.up` false, none gets through. */
 function adapterOnto(app, network) {
@@ -30,3 +30,5 @@ export async function openCommunity(options?) {
   http.defaults.adapter = adapterOnto(standIn.app, network);
   return { ...withMembers(standIn), network };
 }
+
+export { PASSWORD } from "../../../server/src/testing/members";

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { closeApp, community, fill, openApp, press, see, seeNo } from "@/testing/app";
-import { PASSWORD } from "@/testing/members";
+import { PASSWORD } from "@/testing/community";
 
 async function lastMailedPath() {
   return /\/\w+\?token=[\w-]+/.exec((await community.mail.sent()).at(-1).text)[0];
