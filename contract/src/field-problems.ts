@@ -57,6 +57,10 @@ const FIELD_PROBLEMS = {
     en: "A picture in the text is not one of your uploads, or was removed.",
     ru: "Одно из изображений в тексте загружено не вами или удалено.",
   },
+  picture_removed: {
+    en: "A moderator removed this picture, so it cannot be uploaded again.",
+    ru: "Это изображение удалил модератор, и загрузить его снова нельзя.",
+  },
   comment_empty: { en: "Write a comment first.", ru: "Сначала напишите комментарий." },
   comment_long: {
     en: `A comment can have at most ${LIMITS.comment.toLocaleString("en")} characters.`,

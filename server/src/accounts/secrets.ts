@@ -5,6 +5,6 @@ export function newToken(): string {
 }
 
 /** Tokens are stored only as this digest, so a copy of the database signs nobody in. */
-export function digest(text: string): string {
-  return createHash("sha256").update(text).digest("base64url");
+export function digest(content: string | Buffer): string {
+  return createHash("sha256").update(content).digest("base64url");
 }

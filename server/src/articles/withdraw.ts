@@ -2,6 +2,7 @@ import type { Viewer } from "../accounts/sessions";
 import type { Context } from "../context";
 import type { ArticleRow } from "../db/tables";
 import type { Write } from "../db/transaction";
+import { barPicturesOf } from "../images/barred";
 import { withdrawNotifications } from "../mentions/notify";
 import { writeAs } from "../writes/write-as";
 import { refreshLatestArticle } from "./latest";
@@ -14,6 +15,7 @@ export async function withdrawArticle(write: Write, article: ArticleRow, status:
   await db.updateTable("articles").set({ status, title: "", tags: "[]" }).where("id", "=", article.id).execute();
   await db.deleteFrom("article_bodies").where("article_id", "=", article.id).execute();
   await replaceTags(db, article, []);
+  if (status === "removed") await barPicturesOf(db, article.id);
   await refreshLatestArticle.run(db, { authorId: article.author_id });
   await withdrawNotifications(write, "article_id", article.id);
 }

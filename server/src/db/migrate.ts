@@ -6,6 +6,7 @@ import { accounts } from "./migrations/001-accounts";
 import { articles } from "./migrations/002-articles";
 import { comments } from "./migrations/003-comments";
 import { community } from "./migrations/004-community";
+import { barredPictures } from "./migrations/005-barred-pictures";
 import type { Db } from "./tables";
 
 /** Forward only: a released step never changes. Each gives SQL statements, with semicolons between them. */
@@ -14,6 +15,7 @@ const STEPS: Record<string, (words: SchemaWords) => string> = {
   "002-articles": articles,
   "003-comments": comments,
   "004-community": community,
+  "005-barred-pictures": barredPictures,
 };
 
 function migrationOf(script: string): Migration {

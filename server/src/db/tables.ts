@@ -56,6 +56,8 @@ export interface ImageRow {
   height: number;
   bytes: number;
   is_large: Flag;
+  /** Of the uploaded bytes. */
+  digest: string | null;
   created_at: number;
 }
 
@@ -137,6 +139,7 @@ export interface Tables {
   /** Only of visible articles. The tallies are copies, exact from the figure that enters a section. */
   article_tags: { tag: string; article_id: string; plus: number; minus: number };
   images: ImageRow;
+  barred_pictures: { digest: string };
   article_images: { article_id: string; image_id: string; position: number };
   comments: CommentRow;
   comment_mentions: { article_id: string; comment_id: string; position: number; user_id: string };

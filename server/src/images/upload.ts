@@ -1,5 +1,6 @@
 import type { Picture } from "@tenvotes/contract";
 
+import { digest } from "../accounts/secrets";
 import type { Viewer } from "../accounts/sessions";
 import type { Context } from "../context";
 import { preparedInsert } from "../db/prepared";
@@ -7,6 +8,7 @@ import { flag, type ImageRow } from "../db/tables";
 import { Refusal } from "../http/refusal";
 import { uploadBudget } from "../writes/daily-budgets";
 import { refuseIfBanned, writeAs } from "../writes/write-as";
+import { refuseIfBarred } from "./barred";
 import { convertPicture } from "./convert";
 import { deletePictureFiles, savePictureFiles } from "./files";
 import { newImageId, pictureOf } from "./names";
@@ -15,6 +17,8 @@ const insertImage = preparedInsert("images");
 
 export async function storePicture(context: Context, viewer: Viewer, upload: Buffer): Promise<Picture> {
   refuseIfBanned(viewer, context.clock.now());
+  const uploadDigest = digest(upload);
+  await refuseIfBarred(context.db, uploadDigest);
   const picture = await convertPicture(upload);
   const image: ImageRow = {
     id: newImageId(),
@@ -24,6 +28,7 @@ export async function storePicture(context: Context, viewer: Viewer, upload: Buf
     height: picture.height,
     bytes: upload.length,
     is_large: flag(picture.isLarge),
+    digest: uploadDigest,
     created_at: context.clock.now(),
   };
 

@@ -59,6 +59,21 @@ test("a picture that a moderator removed is never served or accepted again", asy
   expect(await statusesOf(guest, picture)).toEqual([404, 404]);
 });
 
+test("a removed picture's file is refused from anyone, also once its owner is gone", async () => {
+  const { anna, boris, appointModerator } = await openWithArticle();
+  const [removed, deleted] = await Promise.all(["red", "blue"].map((colour) => plain(4, 4, colour).png().toBuffer()));
+  const { id } = await anna.publish({ body: showing(await bodyOf(anna.upload(removed))) });
+  const own = await anna.publish({ body: showing(await bodyOf(anna.upload(deleted))) });
+  await bodyOf(anna.delete(`/articles/${own.id}`));
+  const moderator = await appointModerator();
+  const remove = () => outcome(moderator.post("/moderation/remove", { targetType: "article", targetId: id }));
+  expect([await remove(), await remove()]).toEqual(["204", "204"]);
+
+  expect((await anna.upload(removed)).body.fields.file).toContain("A moderator removed");
+  await bodyOf(anna.delete("/me"));
+  expect([await outcome(boris.upload(removed)), await outcome(boris.upload(deleted))]).toEqual(["400 invalid", "201"]);
+});
+
 test("a user has 100 uploads a day, and a refused one leaves no file", async () => {
   const { anna, clock, context } = await openWithArticle();
   const file = await plain(2, 2).png().toBuffer();
