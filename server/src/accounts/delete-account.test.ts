@@ -43,7 +43,7 @@ test("the addresses leave every table, and unused uploads leave the disk", async
   await anna.publish({ body: showing(used) });
   await anna.verifyAddress();
   await boris.comment(article, "@anna hello");
-  await bodyOf(guest.post("/auth/link", { email: anna.address }));
+  for (const email of [anna.address, "anna@inbox.example"]) await bodyOf(guest.post("/auth/link", { email }));
   await mail.sent();
   await bodyOf(anna.delete("/me"));
 

@@ -32,8 +32,9 @@ export async function deleteAccount(context: Context, viewer: Viewer): Promise<v
     });
     for (const table of PERSONAL_TABLES) await db.deleteFrom(table).where("user_id", "=", user.id).execute();
     // Sign-in links belong to an address, not to an account.
+    const addresses = [user.sign_in_email, user.email_verified ? user.email : null];
     for (const table of ["outbox", "mailed_tokens"] as const) {
-      await db.deleteFrom(table).where("address", "=", user.sign_in_email).where("user_id", "is", null).execute();
+      await db.deleteFrom(table).where("address", "in", addresses).where("user_id", "is", null).execute();
     }
     await db.deleteFrom("mutes").where("muted_id", "=", user.id).execute();
     await dropFollowsOf(db, user.id);

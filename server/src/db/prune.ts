@@ -1,8 +1,10 @@
 import { SESSION_IDLE_LIFE } from "../accounts/sessions";
 import type { Context } from "../context";
+import { pruneMailFolder } from "../mail/prune-folder";
 
 /** Deletes what has expired. Every rule checks expiry itself, so this only frees space. */
-export async function prune({ db, clock }: Context): Promise<void> {
+export async function prune(context: Context): Promise<void> {
+  const { db, clock } = context;
   const now = clock.now();
   await db
     .deleteFrom("sessions")
@@ -11,4 +13,5 @@ export async function prune({ db, clock }: Context): Promise<void> {
   for (const table of ["mailed_tokens", "throttles"] as const) {
     await db.deleteFrom(table).where("expires_at", "<=", now).execute();
   }
+  await pruneMailFolder(context);
 }

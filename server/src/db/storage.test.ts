@@ -1,10 +1,16 @@
+import { readdir, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+
 import { sql } from "kysely";
 import { expect, test } from "vitest";
 
+import { mailDir } from "../data-dir";
+import { folderTransport } from "../mail/transports";
 import { outcome } from "../testing/client";
 import { openCommunity, openWithArticle } from "../testing/community";
 import { lastingStorage, POSTGRES_URL } from "../testing/storage";
 import { DAY } from "../time";
+import { newId } from "./ids";
 import { prune } from "./prune";
 
 test("a database from a newer release is refused", async () => {
@@ -35,6 +41,23 @@ test("pruning deletes what has expired and nothing else", async () => {
   clock.advance(60 * DAY);
   await prune(context);
   expect(await counts()).toEqual([1, 0, 0]);
+});
+
+test("local mail is deleted after a day, and other files beside it stay", async () => {
+  const { context, clock } = await openCommunity();
+  const folder = mailDir(context.settings);
+  async function writeLetter() {
+    const id = newId(clock.now());
+    await folderTransport(context.settings, () => {})({ id, to: "a@example.org", subject: "", text: "", html: "" });
+    return `${id}.eml`;
+  }
+  await writeLetter();
+  await writeFile(join(folder, "0-kept.eml"), "");
+  clock.advance(1);
+  const fresh = await writeLetter();
+  clock.advance(DAY);
+  await prune(context);
+  expect((await readdir(folder)).sort()).toEqual(["0-kept.eml", fresh]);
 });
 
 test.skipIf(POSTGRES_URL)("SQLite syncs every commit, also when reopened", async () => {
