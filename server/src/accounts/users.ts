@@ -41,12 +41,9 @@ interface NewUser {
   passwordHash: string | null;
 }
 
-export async function createUser(
-  { db, now }: Write,
-  { address, username, language, passwordHash }: NewUser,
-): Promise<UserRow> {
+export function newUserRow({ address, username, language, passwordHash }: NewUser, now: number): UserRow {
   const id = newId(now);
-  const user: UserRow = {
+  return {
     id,
     username,
     username_key: username.toLowerCase(),
@@ -72,6 +69,10 @@ export async function createUser(
     latest_article_at: 0,
     created_at: now,
   };
+}
+
+export async function createUser({ db, now }: Write, account: NewUser): Promise<UserRow> {
+  const user = newUserRow(account, now);
   if (await insertUser.run(db, user)) return user;
-  throw new Refusal((await selectUserByAddress.first(db, { address })) ? "email_taken" : "username_taken");
+  throw new Refusal((await selectUserByAddress.first(db, account)) ? "email_taken" : "username_taken");
 }
