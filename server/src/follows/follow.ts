@@ -5,7 +5,7 @@ import type { Context } from "../context";
 import { prepared, preparedInsertIfNew } from "../db/prepared";
 import type { Db } from "../db/tables";
 import { found, invalidField } from "../http/refusal";
-import { writeAs } from "../writes/write-as";
+import { writeAs, type UserWrite } from "../writes/write-as";
 
 interface Pair {
   followerId: string;
@@ -37,20 +37,22 @@ const moveMarkerOn = prepared((db, { followerId, authorId, to }: Pair & { to: nu
 /** Only later articles count as unread. Following again keeps the marker. */
 export async function follow(context: Context, viewer: Viewer, authorId: string): Promise<void> {
   if (authorId === viewer.id) throw invalidField("authorId", "is_oneself");
-  await writeAs(context, viewer, async ({ db, now }) => {
+  async function add({ db, now }: UserWrite): Promise<void> {
     found(await findLivingUser(db, authorId));
     const row = { follower_id: viewer.id, author_id: authorId, last_read_at: now, created_at: now };
     if (await insertFollow.run(db, row)) await changeFollowerCount.run(db, { authorId, by: 1 });
-  });
+  }
+  await writeAs(context, viewer, add, authorId);
 }
 
 export function unfollow(context: Context, viewer: Viewer, authorId: string): Promise<void> {
-  return writeAs(context, viewer, async ({ db }) => {
+  async function remove({ db }: UserWrite): Promise<void> {
     found(await selectUser.first(db, { id: authorId }));
     if (await deleteFollow.run(db, { followerId: viewer.id, authorId })) {
       await changeFollowerCount.run(db, { authorId, by: -1 });
     }
-  });
+  }
+  return writeAs(context, viewer, remove, authorId);
 }
 
 export async function markArticleRead(db: Db, followerId: string, articleId: string): Promise<void> {

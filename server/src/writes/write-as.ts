@@ -19,16 +19,24 @@ const lockSessionUser = prepared((db, { tokenHash }: { tokenHash: string }) =>
     .forNoKeyUpdate(),
 );
 
+const lockUser = prepared((db, { id }: { id: string }) =>
+  db.selectFrom("users").select("id").where("id", "=", id).forNoKeyUpdate(),
+);
+
 /**
  * One action of one user, as one transaction. It starts by locking their row, so their actions run one after another
  * in every process, and none slips past a ban, a sign-out or the deletion of the account.
+ * An action that also changes another user's row names them, so that both rows are always locked in the order of
+ * their ids, and two people acting on each other at once do not deadlock.
  */
 export function writeAs<Result>(
   context: Context,
   viewer: Viewer,
   work: (write: UserWrite) => Promise<Result>,
+  otherUserId?: string,
 ): Promise<Result> {
   return transact(context, async (write) => {
+    if (otherUserId && otherUserId < viewer.id) await lockUser.first(write.db, { id: otherUserId });
     const user = await lockSessionUser.first(write.db, { tokenHash: viewer.tokenHash });
     if (!user) throw new Refusal("unauthenticated");
     return work({ ...write, user, now: context.clock.now() });
