@@ -18,6 +18,8 @@ export interface Settings {
   authCallsPerMinute: number;
 }
 
+export const POSTGRES_URL_START = /^postgres(ql)?:\/\//;
+
 const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
 // Each description finishes the sentence "NAME must be …".
@@ -30,11 +32,7 @@ const environmentSchema = z.object({
     .optional()
     .describe("the origin used in mail, with no path, like https://blog.example.org"),
   DATA_DIR: z.string().default("./data").describe("the folder for SQLite, pictures and local mail (default ./data)"),
-  DATABASE_URL: z
-    .string()
-    .regex(/^postgres(ql)?:\/\//)
-    .optional()
-    .describe("a postgres:// URL, or unset for SQLite"),
+  DATABASE_URL: z.string().regex(POSTGRES_URL_START).optional().describe("a postgres:// URL, or unset for SQLite"),
   SMTP_URL: z
     .url({ protocol: /^smtps?$/ })
     .optional()

@@ -1,80 +1,86 @@
-import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { readFile, writeFile } from "node:fs/promises";
+import { request } from "node:http";
 import { join } from "node:path";
-import { fileURLToPath } from "node:url";
 
 import { simpleParser } from "mailparser";
-import { expect, onTestFinished, test, vi } from "vitest";
+import { expect, test, vi } from "vitest";
 
+import { bodyOf, outcome } from "../testing/client";
+import { tokenIn } from "../testing/community";
+import { runProgram, startServer } from "../testing/program";
+import { signUp } from "../testing/remote";
 import { lastingStorage, scratchFolder } from "../testing/storage";
 
-const MAIN = fileURLToPath(new URL("./main.ts", import.meta.url));
-
-function start(words: string[], env: Record<string, string> = {}) {
-  const child = spawn(process.execPath, ["--import", "tsx", MAIN, ...words], {
-    env: { PATH: process.env.PATH, PORT: "0", ...env },
-  });
-  onTestFinished(() => void child.kill("SIGKILL"));
-  let output = "";
-  for (const stream of [child.stdout, child.stderr]) stream.setEncoding("utf8").on("data", (text) => (output += text));
-  return {
-    child,
-    ended: once(child, "close").then(([code]) => ({ code, output })),
-    printed: (pattern: RegExp) => vi.waitUntil(() => pattern.exec(output)?.[1], { timeout: 30_000 }),
-  };
+function refusals(...sentences: RegExp[]) {
+  return sentences.map((sentence) => ({ code: 1, output: expect.stringMatching(sentence) }));
 }
 
-test("an operator fills, moderates and stops a running server", { timeout: 180_000 }, async () => {
-  const env = await lastingStorage();
-  const server = start(["serve"], env);
-  const origin = await server.printed(/listening on (\S+)\)/);
-  async function call(path: string, token = "", body?: object) {
-    const headers = { "content-type": "application/json", ...(token && { authorization: `Bearer ${token}` }) };
-    return (
-      await fetch(`${origin}/api${path}`, { method: body ? "POST" : "GET", headers, body: JSON.stringify(body) })
-    ).json();
-  }
+/** A POST whose headers the server has read, and whose body is still to come. */
+async function beginPost(url: string, token: string) {
+  const headers = { authorization: `Bearer ${token}`, "content-type": "application/json", expect: "100-continue" };
+  const call = request(url, { method: "POST", headers });
+  await once(call, "continue");
+  return call;
+}
 
-  const [, username, email, password] = /^ +(\w+) +(\S+@\S+) +(\w+)$/m.exec((await start(["demo"], env).ended).output);
+test("an operator fills and moderates a running server, whose log holds no secret", { timeout: 180_000 }, async () => {
+  const env = await lastingStorage();
+  const { guest, origin, printed, stop } = await startServer(env);
+
+  const [, username, email, password] = /^ +(\w+) +(\S+@\S+) +(\w+)$/m.exec((await runProgram(["demo"], env)).output);
   for (const section of ["mid", "top", "btm"])
-    expect((await call(`/articles?section=${section}`)).items).not.toEqual([]);
-  expect((await start(["moderator", "add", username], env).ended).code).toBe(0);
-  const { token, user } = await call("/auth/login", "", { email, password });
+    expect(await guest.readAll(`/articles?section=${section}`)).not.toEqual([]);
+  expect((await runProgram(["moderator", "add", username], env)).code).toBe(0);
+  const { token, user } = await bodyOf(guest.post("/auth/login", { email, password }));
   expect(user.role).toBe("moderator");
 
-  await call("/auth/link", "", { email });
-  const mail = await simpleParser(await readFile(await server.printed(/Mail written to (.+\.eml)/)));
-  expect(mail.text).toContain("/link?token=");
+  await guest.post("/auth/link", { email });
+  const linkToken = tokenIn((await simpleParser(await readFile(await printed(/Mail written to (.+\.eml)/)))).text);
+  expect(await outcome(guest.post("/auth/login", { email, password, linkToken }))).toBe("400 invalid");
+  expect(await outcome(guest.post(`/unsubscribe?token=${linkToken}`))).toBe("401 invalid_link");
+  expect(await outcome(guest.post("/auth/link/redeem", { token: linkToken }))).toBe("200");
 
-  const refusals = await Promise.all([
-    start(["demo"], env).ended,
-    start(["moderator", "add", "nobody"], env).ended,
-    start(["serve"], { ...env, PORT: new URL(origin).port }).ended,
-  ]);
-  expect(refusals).toEqual(
-    [/already has accounts.*\n$/, /^There is no user named nobody\.\n$/, /^PORT \d+ is already in use.*\n$/].map(
-      (sentence) => ({
-        code: 1,
-        output: expect.stringMatching(sentence),
-      }),
-    ),
+  expect(
+    await Promise.all([
+      runProgram(["demo"], env),
+      runProgram(["moderator", "add", "nobody"], env),
+      runProgram(["serve"], { ...env, PORT: new URL(origin).port }),
+    ]),
+  ).toEqual(
+    refusals(/already has accounts.*\n$/, /^There is no user named nobody\.\n$/, /^PORT \d+ is already in use.*\n$/),
   );
 
-  const { version } = await call("/notifications/live", token);
-  const live = call(`/notifications/live?version=${version}`, token);
-  await Promise.all([call("/me", token), call("/auth/login", "", { email, password })]);
-  server.child.kill("SIGTERM");
-  expect(await live).toMatchObject({ version });
-  const { code, output } = await server.ended;
-  expect(code).toBe(0);
-  for (const secret of [token, email, password]) expect(output).not.toContain(secret);
+  const { output } = await stop();
+  for (const secret of [token, linkToken, email, password]) expect(output).not.toContain(secret);
 });
 
-test("help explains the commands, and a bad DATA_DIR is named", async () => {
+test("SIGTERM releases a live call, finishes an open one, and does not wait for one that never ends", async () => {
+  const { guest, origin, as, stop } = await startServer(await lastingStorage());
+  const anna = await signUp(guest, "anna");
+  const { version } = await as(anna).read("/notifications/live");
+  const live = as(anna).read(`/notifications/live?version=${version}`);
+  await signUp(guest, "boris");
+  const open = await beginPost(`${origin}/api/articles`, anna.token);
+  const cutOff = once(await beginPost(`${origin}/api/articles`, anna.token), "error");
+
+  const ended = stop("SIGTERM");
+  expect(await live).toMatchObject({ version });
+  await vi.waitFor(() => expect(guest.get("/health")).rejects.toThrow());
+  const [answer] = await once(open.end(JSON.stringify({ title: "Last words", body: "B" })), "response");
+  expect(answer.statusCode).toBe(201);
+  expect([(await ended).code, await cutOff]).toMatchObject([0, [{ code: "ECONNRESET" }]]);
+});
+
+test("help explains the commands, and a wrong setting or an unwritable folder is named in one sentence", async () => {
   const file = join(await scratchFolder(), "file");
   await writeFile(file, "");
-  const [help, refusal] = await Promise.all([start(["--help"]).ended, start(["serve"], { DATA_DIR: file }).ended]);
-  expect(help).toEqual({ code: 0, output: expect.stringMatching(/serve.*moderator add\|remove.*demo.*SMTP_URL/s) });
-  expect(refusal).toEqual({ code: 1, output: expect.stringMatching(/^DATA_DIR .*\n$/) });
+  const [help, ...stops] = await Promise.all([
+    runProgram(["--help"]),
+    runProgram(["serve"], { PORT: "eighty" }),
+    runProgram(["serve"], { DATA_DIR: file }),
+    runProgram(["serve"], { DATA_DIR: "/proc/tenvotes/data" }),
+  ]);
+  expect(help).toEqual({ code: 0, output: expect.stringMatching(/serve.*moderator.*demo.*backup.*move.*SMTP_URL/s) });
+  expect(stops).toEqual(refusals(/^PORT must be .*\n$/, /^DATA_DIR .*\n$/, /^DATA_DIR .*\n$/));
 });

@@ -3,8 +3,10 @@ import { fileURLToPath } from "node:url";
 
 import { OperatorError } from "../operator-error";
 import { readSettings, SETTING_MEANINGS, type Settings } from "../settings";
+import { backup } from "./backup";
 import { demo } from "./demo";
 import { moderator } from "./moderator";
+import { move } from "./move";
 import { serve } from "./serve";
 
 interface Command {
@@ -21,6 +23,16 @@ const COMMANDS: Record<string, Command> = {
   },
   moderator: { usage: "moderator add|remove <username>", purpose: "Grant or take the moderator role", run: moderator },
   demo: { usage: "demo", purpose: "Fill an empty database with sample authors and articles", run: demo },
+  backup: {
+    usage: "backup <dir>",
+    purpose: "Copy the database and pictures into a new folder, usable as a DATA_DIR",
+    run: backup,
+  },
+  move: {
+    usage: "move <postgres-url>",
+    purpose: "With the server stopped, copy SQLite into an empty PostgreSQL database",
+    run: move,
+  },
 };
 
 function helpText(): string {
@@ -43,6 +55,9 @@ async function run([name = "help", ...words]: string[]): Promise<void> {
   if (words.length !== command.usage.split(" ").length - 1) throw new OperatorError(`Usage: tenvotes ${command.usage}`);
   await command.run(readSettings(process.env), words);
 }
+
+// The database and its backups hold addresses and password hashes.
+process.umask(0o077);
 
 try {
   await run(process.argv.slice(2));

@@ -1,6 +1,6 @@
 import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Migration } from "kysely";
 
-import { OperatorError } from "../operator-error";
+import { OperatorError, reasonOf } from "../operator-error";
 import type { Engine, SchemaWords } from "./engine";
 import { accounts } from "./migrations/001-accounts";
 import { articles } from "./migrations/002-articles";
@@ -28,9 +28,24 @@ function migrationOf(script: string): Migration {
   };
 }
 
-async function hasUnknownStep(db: Db): Promise<boolean> {
+async function stepsTaken(db: Db): Promise<string[]> {
   const { rows } = await sql<{ name: string }>`select name from ${sql.table(DEFAULT_MIGRATION_TABLE)}`.execute(db);
-  return rows.some(({ name }) => !(name in STEPS));
+  return rows.map(({ name }) => name);
+}
+
+function refuseIfNewer(taken: string[]): void {
+  if (taken.some((name) => !(name in STEPS))) {
+    throw new OperatorError("The database was written by a newer release; upgrade this one to open it.");
+  }
+}
+
+/** For work that needs this release's tables and must not change them. */
+export async function refuseUnlessMigrated(db: Db): Promise<void> {
+  const taken = await stepsTaken(db);
+  refuseIfNewer(taken);
+  if (taken.length < Object.keys(STEPS).length) {
+    throw new OperatorError("The database was written by an older release; use that one, or start this one's server.");
+  }
 }
 
 /** Runs in one transaction under a lock, so processes that start together migrate once. */
@@ -40,8 +55,6 @@ export async function migrate({ db, schemaWords }: Engine): Promise<void> {
   );
   const { error } = await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
   if (!error) return;
-  if (await hasUnknownStep(db).catch(() => false)) {
-    throw new OperatorError("The database was written by a newer release; upgrade this one to open it.");
-  }
-  throw error;
+  refuseIfNewer(await stepsTaken(db).catch(() => []));
+  throw new OperatorError(`The database's tables cannot be brought up to date: ${reasonOf(error)}.`);
 }

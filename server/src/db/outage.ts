@@ -2,7 +2,7 @@ import { codeOf } from "../operator-error";
 
 // A full disk, a busy or unreachable database, and PostgreSQL's classes for connections, resources and shutdown.
 const OUTAGE_CODE =
-  /^(?:ENOSPC|EDQUOT|ECONNREFUSED|ECONNRESET|ETIMEDOUT|SQLITE_(?:FULL|BUSY|IOERR).*|(?:08|53|57)\w{3})$/;
+  /^(?:ENOSPC|EDQUOT|EFBIG|ECONNREFUSED|ECONNRESET|ETIMEDOUT|SQLITE_(?:FULL|BUSY|IOERR).*|(?:08|53|57)\w{3})$/;
 // pg gives these no code.
 const LOST_CONNECTION = /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
 

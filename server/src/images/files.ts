@@ -1,7 +1,7 @@
-import { open, rm, statfs, writeFile } from "node:fs/promises";
+import { readFile, rm, statfs, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
-import { mediaDir } from "../data-dir";
+import { mediaDir, syncFolder } from "../data-dir";
 import type { Settings } from "../settings";
 import type { ConvertedPicture } from "./convert";
 import { fileNamesOf, type NamedImage } from "./names";
@@ -14,13 +14,6 @@ async function checkRoom(folder: string, bytes: number): Promise<void> {
   if (bavail * bsize - bytes < RESERVED_BYTES) {
     throw Object.assign(new Error("DATA_DIR has too little free space for more pictures"), { code: "ENOSPC" });
   }
-}
-
-async function syncFolder(folder: string): Promise<void> {
-  // Windows cannot sync a folder, and does not need to.
-  if (process.platform === "win32") return;
-  const handle = await open(folder);
-  await handle.sync().finally(() => handle.close());
 }
 
 /** Resolves once both files would outlive a power cut. */
@@ -39,6 +32,12 @@ export async function savePictureFiles(
   } catch (error) {
     await deletePictureFiles(settings, image);
     throw error;
+  }
+}
+
+export async function copyPictureFiles(from: Settings, to: Settings, image: NamedImage): Promise<void> {
+  for (const name of fileNamesOf(image)) {
+    await writeFile(join(mediaDir(to), name), await readFile(join(mediaDir(from), name)), { flush: true });
   }
 }
 

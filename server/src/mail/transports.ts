@@ -1,9 +1,9 @@
-import { mkdir, rename, writeFile } from "node:fs/promises";
+import { rename, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
 import { createTransport, type SendMailOptions } from "nodemailer";
 
-import { mailDir } from "../data-dir";
+import { mailDir, makeFolder } from "../data-dir";
 import type { Settings } from "../settings";
 import { SECOND } from "../time";
 
@@ -60,7 +60,7 @@ export function folderTransport(settings: Settings, onWritten: (path: string) =>
   return async (letter) => {
     const { message } = await composer.sendMail(messageOf(settings, letter));
     const path = join(mailDir(settings), `${letter.id}.eml`);
-    await mkdir(mailDir(settings), { recursive: true, mode: 0o700 });
+    await makeFolder(mailDir(settings));
     // Renamed into place, so that whoever watches the folder never reads half a mail.
     await writeFile(`${path}.part`, message, { flush: true });
     await rename(`${path}.part`, path);

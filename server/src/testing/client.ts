@@ -11,7 +11,9 @@ export interface Answer {
 
 type Headers = Record<string, string>;
 
-export type Client = ReturnType<typeof clientOf>;
+type Send = (method: string, url: string, payload?: unknown, headers?: Headers) => Promise<Answer>;
+
+export type Client = ReturnType<typeof clientThrough>;
 
 export function clientOf(app: FastifyInstance, token?: string) {
   async function send(method: string, url: string, payload?: unknown, headers: Headers = {}): Promise<Answer> {
@@ -30,6 +32,10 @@ export function clientOf(app: FastifyInstance, token?: string) {
     };
   }
 
+  return clientThrough(send);
+}
+
+export function clientThrough(send: Send) {
   function calling(method: string) {
     return (path: string, body?: unknown, headers?: Headers) => send(method, `/api${path}`, body, headers);
   }

@@ -1,0 +1,48 @@
+import { readdirSync } from "node:fs";
+import files from "node:fs/promises";
+import { syncBuiltinESMExports } from "node:module";
+
+import { expect, onTestFinished, test, vi } from "vitest";
+
+import { mediaDir } from "../data-dir";
+import { outcome } from "../testing/client";
+import { openWithArticle } from "../testing/community";
+import { plain } from "../testing/pictures";
+
+const PICTURE = await plain(8, 8).png().toBuffer();
+const MEGABYTE = 1024 * 1024;
+
+function spyOnFiles<Name extends "statfs" | "writeFile">(name: Name) {
+  const spy = vi.spyOn(files, name);
+  syncBuiltinESMExports();
+  onTestFinished(() => {
+    spy.mockRestore();
+    syncBuiltinESMExports();
+  });
+  return spy;
+}
+
+test("a picture's row is written only after both its files are flushed", async () => {
+  const { anna, db } = await openWithArticle();
+  const { writeFile } = files;
+  const rowsOnceWritten = [];
+  spyOnFiles("writeFile").mockImplementation(async (path, content, options) => {
+    await writeFile(path, content, options);
+    rowsOnceWritten.push([options, await db.selectFrom("images").select("id").execute()]);
+  });
+  expect(await outcome(anna.upload(PICTURE))).toBe("201");
+  expect(rowsOnceWritten).toEqual(Array(2).fill([{ flush: true }, []]));
+});
+
+test("the last 200 MB of the disk are kept from pictures, and still take text", async () => {
+  const { anna, boris, context, logs } = await openWithArticle();
+  const statfs = spyOnFiles("statfs");
+  statfs.mockResolvedValue({ bsize: MEGABYTE, bavail: 200 } as never);
+  expect(await outcome(anna.upload(PICTURE))).toBe("503 unavailable");
+  expect(logs.join()).toContain("DATA_DIR has too little free space");
+  expect(readdirSync(mediaDir(context.settings))).toEqual([]);
+  expect(await outcome(boris.post("/articles", { title: "T", body: "B" }))).toBe("201");
+
+  statfs.mockResolvedValue({ bsize: MEGABYTE, bavail: 201 } as never);
+  expect(await outcome(anna.upload(PICTURE))).toBe("201");
+});
