@@ -3,7 +3,9 @@ const { getDefaultConfig } = require("expo/metro-config");
 const config = getDefaultConfig(module.path);
 
 // Metro bundles whatever a package's index names. These parts are never used.
-const UNUSED = [/zod\/v4\/locales\/index\.c?js$/];
+const UNUSED = [
+  /zod\/v4\/(locales\/index|core\/(compile|serialize|json-schema-generator)|classic\/(deserialize|from-json-schema))\.c?js$/,
+];
 
 config.resolver.assetExts.push("woff2");
 

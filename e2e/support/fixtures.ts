@@ -82,14 +82,13 @@ export async function expectAccessible(page: Page) {
   expect(serious.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 200)).join("\n")}`)).toEqual(
     [],
   );
-  const overflowing = await page.evaluate(() =>
-    [...document.querySelectorAll("#root [role], #root [dir], #root span, input, textarea")]
-      .filter(
-        (element) =>
-          element.getBoundingClientRect().right > innerWidth + 1 && !element.closest("[tabindex='0']:not([role])"),
-      )
-      .map((element) => element.textContent?.slice(0, 60)),
-  );
+  const overflowing = await page.evaluate(() => {
+    const scrollsSideways = (element) =>
+      element !== null && (getComputedStyle(element).overflowX === "auto" || scrollsSideways(element.parentElement));
+    return [...document.querySelectorAll("[role], [dir], span, input, textarea")]
+      .filter((element) => element.getBoundingClientRect().right > innerWidth + 1 && !scrollsSideways(element))
+      .map((element) => element.textContent?.slice(0, 60));
+  });
   expect(overflowing).toEqual([]);
 }
 

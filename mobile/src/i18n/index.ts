@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules, and i18next needs it before it starts.
-import "intl-pluralrules";
+import "./plural-rules";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { LANGUAGES, PRODUCT_NAME, type Language } from "@tenvotes/contract";

@@ -36,7 +36,8 @@ function wasCollected(query: Query): boolean {
 
 /** Setting the state, unlike setting the data, reports no success, so the copy is not written back. */
 function fill(query: Query, { data, updatedAt }: QueryCopy): void {
-  if (query.state.data === undefined) query.setState({ data, dataUpdatedAt: updatedAt, status: "success" });
+  if (query.state.data === undefined)
+    query.setState({ data, dataUpdatedAt: updatedAt, status: "success", isInvalidated: true });
 }
 
 function keep(query: Query): void {

@@ -42,7 +42,7 @@ export function CommentBox({ userId, articleId, replyTo, onSent }: CommentBoxPro
   const input = useRef<TextInput>(null);
   const kept = useKeptText(userId, `comment:${articleId}`);
   const sending = useSendComment(articleId, kept, onSent);
-  const { people, activeIndex, mention, onCaret, onKeyPress } = useMentionInput(
+  const { caret, people, activeIndex, mention, onCaret, onKeyPress } = useMentionInput(
     input,
     articleId,
     kept.text,
@@ -55,6 +55,8 @@ export function CommentBox({ userId, articleId, replyTo, onSent }: CommentBoxPro
   function type(text: string): void {
     if (sending.isError) sending.reset();
     kept.setText(text);
+    // A browser reports no change of selection for text that arrives without a key, as from dictation.
+    if (input.current) onCaret(textControl.readSelection(input.current, { start: caret, end: caret }).end);
   }
 
   return (

@@ -7,6 +7,7 @@ import { usePeopleSuggestions } from "@/hooks/use-people-suggestions";
 import { insertMention } from "@/mentions/insert-mention";
 
 interface MentionInput {
+  caret: number;
   people: Author[];
   activeIndex: number;
   /** Puts the name in place of the mention being typed, or else at the end. */
@@ -66,5 +67,5 @@ export function useMentionInput(
     event.preventDefault();
   }
 
-  return { people, activeIndex, mention, onCaret, onKeyPress };
+  return { caret, people, activeIndex, mention, onCaret, onKeyPress };
 }

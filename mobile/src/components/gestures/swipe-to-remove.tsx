@@ -14,7 +14,7 @@ function renderBackdrop(): ReactElement {
       paddingRight={24}
       alignItems="flex-end"
       justifyContent="center"
-      borderRadius="$card"
+      borderRadius="$cardCorner"
       backgroundColor="$dangerGround"
     >
       <Icon name="trash-outline" size={26} color="danger" />

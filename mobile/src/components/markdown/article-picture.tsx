@@ -1,5 +1,4 @@
 import { LARGE_PICTURE, type Picture } from "@tenvotes/contract";
-import { Image } from "expo-image";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -8,6 +7,7 @@ import { Badge } from "@/components/ui/badge";
 import { Box } from "@/components/ui/layout";
 import { Tap } from "@/components/ui/tap";
 import { Words } from "@/components/ui/words";
+import { RemoteImage } from "@/components/ui/remote-image";
 import { serverUrl } from "@/config/server-address";
 import { colors, radii } from "@/theme/tokens";
 
@@ -19,22 +19,21 @@ export function ArticlePicture({ picture, alt }: { picture: Picture; alt: string
   const [opened, setOpened] = useState(false);
   const [failed, setFailed] = useState(false);
   const name = alt || t("article.picture");
+  const label = t("article.openPicture", { name });
   const box = { maxWidth: Math.min(picture.width, LARGE_PICTURE.width), aspectRatio: picture.width / picture.height };
   return (
     <>
-      <Tap aria-label={t("article.openPicture", { name })} style={[styles.frame, box]} onPress={() => setOpened(true)}>
+      <Tap
+        aria-label={picture.isLarge ? `${label}. ${t("article.inColour")}` : label}
+        style={[styles.frame, box]}
+        onPress={() => setOpened(true)}
+      >
         {failed ? (
           <Words kind="note" textAlign="center" padding={12}>
             {t("article.pictureFailed")}
           </Words>
         ) : (
-          <Image
-            source={serverUrl(picture.displayUrl)}
-            accessibilityLabel={name}
-            contentFit="contain"
-            style={[StyleSheet.absoluteFill, styles.paper]}
-            onError={() => setFailed(true)}
-          />
+          <RemoteImage url={serverUrl(picture.displayUrl)} label={name} onError={() => setFailed(true)} />
         )}
         {picture.isLarge && (
           <Box position="absolute" right={8} bottom={8}>
@@ -55,5 +54,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.row,
   },
-  paper: { backgroundColor: colors.paper },
 });

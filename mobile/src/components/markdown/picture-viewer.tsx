@@ -1,5 +1,4 @@
 import type { Picture } from "@tenvotes/contract";
-import { Image } from "expo-image";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, ScrollView, StyleSheet, useWindowDimensions } from "react-native";
@@ -8,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/ui/button";
 import { Box, Row } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/notice";
+import { RemoteImage } from "@/components/ui/remote-image";
 import { serverUrl } from "@/config/server-address";
 import { colors } from "@/theme/tokens";
 
@@ -34,19 +34,19 @@ export function PictureViewer({ picture, name, onClose }: PictureViewerProps): R
           {failed ? (
             <Notice text={t("article.pictureFailed")} />
           ) : (
-            <Image
-              source={serverUrl(picture.originalUrl)}
-              placeholder={serverUrl(picture.displayUrl)}
-              placeholderContentFit="contain"
-              accessibilityLabel={name}
-              style={[styles.paper, { width: picture.width * scale, height: picture.height * scale }]}
-              onError={() => setFailed(true)}
-            />
+            <Box width={picture.width * scale} height={picture.height * scale}>
+              <RemoteImage
+                url={serverUrl(picture.originalUrl)}
+                previewUrl={serverUrl(picture.displayUrl)}
+                label={name}
+                onError={() => setFailed(true)}
+              />
+            </Box>
           )}
         </ScrollView>
       </ScrollView>
       <Box position="absolute" top={top + 8} right={8}>
-        <Row borderRadius="$pill" backgroundColor="$panel">
+        <Row borderRadius="$pillCorner" backgroundColor="$panel">
           <IconButton
             icon={zoomed ? "contract-outline" : "expand-outline"}
             label={t(zoomed ? "article.zoomOut" : "article.zoomIn")}
@@ -63,5 +63,4 @@ const styles = StyleSheet.create({
   ground: { backgroundColor: colors.tabBar },
   fill: { flexGrow: 1 },
   centred: { alignItems: "center", justifyContent: "center" },
-  paper: { backgroundColor: colors.paper },
 });

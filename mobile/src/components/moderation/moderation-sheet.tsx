@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import type { Author, Report } from "@tenvotes/contract";
 import { router } from "expo-router";
-import { Suspense, type ReactElement } from "react";
+import { Suspense, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -63,6 +63,7 @@ interface ModerationSheetProps {
 
 export function ModerationSheet({ person, report, onClose }: ModerationSheetProps): ReactElement {
   const { t } = useTranslation();
+  const [unfolded, setUnfolded] = useState(false);
   const context = report && contextOf(report);
   const { mutate, isPending, error } = useMutation({
     mutationFn: passVerdict,
@@ -80,10 +81,16 @@ export function ModerationSheet({ person, report, onClose }: ModerationSheetProp
   return (
     <Suspense>
       <BottomSheet title={t("moderation.title")} onClose={onClose}>
-        <Row gap={12} padding={12} borderRadius="$row" backgroundColor="$row">
+        <Row gap={12} padding={12} borderRadius="$rowCorner" backgroundColor="$row">
           <Monster seed={person?.monsterSeed} size={48} />
           <Box flex={1} gap={2}>
-            {report ? <ReportSummary report={report} /> : <Words kind="name">{nameOf(person)}</Words>}
+            {report ? (
+              <Tap aria-expanded={unfolded} onPress={() => setUnfolded(!unfolded)}>
+                <ReportSummary report={report} lines={unfolded ? undefined : 4} />
+              </Tap>
+            ) : (
+              <Words kind="name">{nameOf(person)}</Words>
+            )}
           </Box>
         </Row>
         <FailureNotice error={error} />

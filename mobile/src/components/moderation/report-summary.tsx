@@ -22,7 +22,7 @@ export function ReportSummary({ report, lines }: { report: Report; lines?: numbe
       </Row>
       {report.targetType !== "user" && (
         <Words fontSize={14} lineHeight={21} numberOfLines={lines}>
-          {report.excerpt}
+          {report.excerpt.replace(/\s*\n\s*/g, " ")}
         </Words>
       )}
       <Words kind="meta" color="$amber" numberOfLines={lines}>

@@ -1,3 +1,5 @@
+import "@/config/zod";
+
 import { TamaguiProvider } from "@tamagui/core";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { DarkTheme, SplashScreen, Stack, ThemeProvider } from "expo-router";
@@ -12,6 +14,8 @@ import { useMentionWatch } from "@/hooks/use-mentions";
 import { followSurroundings, restoreApp } from "@/session/start-app";
 import { tamagui } from "@/theme/tamagui";
 import { colors } from "@/theme/tokens";
+
+import { coveredScreens } from "./covered-screens";
 
 const navigationTheme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page } };
 
@@ -40,7 +44,10 @@ export function AppRoot(): ReactElement | null {
         <QueryClientProvider client={queryClient}>
           <ThemeProvider value={navigationTheme}>
             <StatusBar style="light" />
-            <Stack screenOptions={{ headerShown: false }} />
+            <Stack
+              screenOptions={{ headerShown: false, presentation: coveredScreens.presentation }}
+              screenLayout={coveredScreens.layout}
+            />
             <MentionWatch />
             <ConfirmationHost />
             <ToastHost />

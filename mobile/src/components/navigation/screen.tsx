@@ -24,7 +24,7 @@ export function Screen({ title, actions, bar, children }: ScreenProps): ReactEle
   return (
     <Box flex={1} paddingLeft={left} paddingRight={right} backgroundColor="$page">
       {bar === undefined ? <BackBar title={title} actions={actions} /> : bar}
-      <Box role="main" flex={1} minHeight={0} position="relative">
+      <Box role="main" flex={1} minHeight={0}>
         {children}
       </Box>
     </Box>

@@ -76,7 +76,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       borderColor="$border"
       backgroundColor="$tabBar"
     >
-      <Column position="relative">
+      <Column>
         <Row role="tablist">
           {buttons.slice(0, 2)}
           <Box width="$writeButton" />

@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from "react";
 
 import { currentSession } from "@/storage/session-store";
 
+import { coveredScreens } from "./covered-screens";
 import { TabBar } from "./tab-bar";
 import { APP_TABS } from "./tabs";
 
@@ -20,7 +21,12 @@ function GuestLanding(): null {
 export function TabFrame(): ReactElement {
   return (
     <>
-      <Tabs backBehavior="history" screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tabs
+        backBehavior="history"
+        screenLayout={coveredScreens.layout}
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
         {APP_TABS.map((tab) => (
           <Tabs.Screen key={tab.route} name={tab.route} />
         ))}

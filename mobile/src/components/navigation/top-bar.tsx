@@ -23,7 +23,7 @@ function Bar({ children }: { children: ReactNode }): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <Box role="banner" paddingTop={top} backgroundColor="$topBar" borderBottomWidth={1} borderColor="$topBarRule">
-      <Column flexDirection="row" alignItems="center" minHeight="$topBar" paddingHorizontal={8} gap={4}>
+      <Column flexDirection="row" alignItems="center" minHeight="$topBarHeight" paddingHorizontal={8} gap={4}>
         {children}
       </Column>
     </Box>

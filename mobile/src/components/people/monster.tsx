@@ -5,10 +5,9 @@ import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { Box } from "@/components/ui/layout";
+import { SvgPicture } from "@/components/ui/svg-picture";
 import { drawMonster } from "@/monster/draw-monster";
 import { colors, radii } from "@/theme/tokens";
-
-import { SvgPicture } from "./svg-picture";
 
 /** A deleted user has no seed, and gets a blank. */
 export const Monster = memo(function Monster({ seed, size = 40 }: { seed?: string; size?: number }): ReactElement {
@@ -27,7 +26,7 @@ export function MonsterPortrait({ of, size }: { of: Author; size: number }): Rea
       padding={4}
       borderWidth={4}
       borderColor="$brand"
-      borderRadius="$pill"
+      borderRadius="$pillCorner"
       backgroundColor="$text"
     >
       <View accessible role="img" aria-label={t("common.monsterOf", { name: of.username })}>

@@ -25,7 +25,7 @@ export function PersonRow({ person, fresh, onPress, action, children }: PersonRo
       gap={12}
       paddingHorizontal={12}
       borderWidth={1}
-      borderRadius="$row"
+      borderRadius="$rowCorner"
       borderColor={fresh ? "$brand" : "$border"}
       backgroundColor="$row"
     >

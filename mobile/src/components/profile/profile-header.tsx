@@ -42,7 +42,7 @@ export function ProfileHeader({ profile, own }: { profile: Profile; own: boolean
       <Heading kind="title" textAlign="center">
         {profile.username}
       </Heading>
-      <Row borderWidth={1} borderColor="$violetBorder" borderRadius="$toast" backgroundColor="$violetGround">
+      <Row borderWidth={1} borderColor="$violetBorder" borderRadius="$toastCorner" backgroundColor="$violetGround">
         <Statistic
           value={String(profile.followerCount)}
           label={t("profile.followers", { count: profile.followerCount })}

@@ -13,7 +13,7 @@ const TONES = {
 export function Badge({ text, tone = "violet" }: { text: string; tone?: keyof typeof TONES }): ReactElement {
   const { ink, ground } = TONES[tone];
   return (
-    <Box maxWidth="100%" paddingHorizontal={10} paddingVertical={4} borderRadius="$pill" backgroundColor={ground}>
+    <Box maxWidth="100%" paddingHorizontal={10} paddingVertical={4} borderRadius="$pillCorner" backgroundColor={ground}>
       <Words kind="label" fontSize={12} lineHeight={18} color={ink} numberOfLines={1}>
         {text}
       </Words>

@@ -30,7 +30,7 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
           ]}
         >
           <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-          <Column maxWidth={480} position="relative">
+          <Column maxWidth={480}>
             <Panel borderColor="$violetBorder">
               <Heading>{title}</Heading>
               {children}

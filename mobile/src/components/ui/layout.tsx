@@ -11,7 +11,7 @@ export const Panel = styled(View, {
   backgroundColor: "$panel",
   borderColor: "$border",
   borderWidth: 1,
-  borderRadius: "$panel",
+  borderRadius: "$panelCorner",
   padding: 20,
   gap: 12,
 });

@@ -25,7 +25,7 @@ export function Notice({ text, tone = "danger", children }: NoticeProps): ReactE
       paddingHorizontal={16}
       paddingVertical={10}
       borderWidth={1}
-      borderRadius="$row"
+      borderRadius="$rowCorner"
       borderColor={edge}
       backgroundColor={ground}
     >

@@ -38,7 +38,7 @@ export function PullToRefresh({ refreshing, onRefresh, children }: RefreshContro
           top={12}
           alignSelf="center"
           padding={10}
-          borderRadius="$pill"
+          borderRadius="$pillCorner"
           backgroundColor="$violetBorder"
         >
           <ActivityIndicator color={colors.violet} />

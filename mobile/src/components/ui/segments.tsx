@@ -32,7 +32,7 @@ export function Segments<Value extends string>({
       padding={3}
       borderWidth={1}
       borderColor="$violetBorder"
-      borderRadius="$button"
+      borderRadius="$buttonCorner"
       backgroundColor="$row"
     >
       {options.map((option) => {

@@ -26,7 +26,7 @@ export function EmptyState({ icon, title, text, children }: EmptyStateProps): Re
       <Box
         width={64}
         height={64}
-        borderRadius="$pill"
+        borderRadius="$pillCorner"
         backgroundColor="$violetGround"
         alignItems="center"
         justifyContent="center"

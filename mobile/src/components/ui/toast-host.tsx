@@ -18,7 +18,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
       gap={8}
       paddingLeft={16}
       padding={4}
-      borderRadius="$toast"
+      borderRadius="$toastCorner"
       backgroundColor={`$${tone}Toast`}
       pointerEvents="auto"
     >

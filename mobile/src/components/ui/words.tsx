@@ -8,6 +8,8 @@ export const Words = styled(Text, {
   lineHeight: 24,
   color: "$text",
   flexShrink: 1,
+  // A web button would centre it.
+  textAlign: "left",
   variants: {
     kind: {
       title: { fontFamily: "$heavy", fontSize: 30, lineHeight: 36, color: "$heading" },

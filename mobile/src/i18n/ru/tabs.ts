@@ -4,5 +4,5 @@ export const tabs = {
   favorites: "Избранное",
   profile: "Профиль",
   write: "Написать статью",
-  withUnread: "{{tab}}, непрочитанных: {{unread}}",
+  withUnread: "{{tab}}, {{unread}} не прочитано",
 };
