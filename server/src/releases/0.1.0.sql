@@ -1,0 +1,273 @@
+begin;
+pragma defer_foreign_keys = on;
+CREATE TABLE "kysely_migration" ("name" varchar(255) not null primary key, "timestamp" varchar(255) not null);
+CREATE TABLE "kysely_migration_lock" ("id" varchar(255) not null primary key, "is_locked" integer default 0 not null);
+CREATE TABLE users (
+      id text primary key,
+      username text,
+      username_key text not null unique,
+      monster_seed text not null,
+      role text not null,
+      language text not null,
+      sign_in_email text unique,
+      sign_in_email_proven smallint not null,
+      password_hash text,
+      email text,
+      email_verified smallint not null,
+      email_mentions smallint not null,
+      banned_until bigint not null,
+      next_article_at bigint not null,
+      next_comment_at bigint not null,
+      votes_day bigint not null,
+      votes_used integer not null,
+      uploads_day bigint not null,
+      uploads_used integer not null,
+      reports_day bigint not null,
+      reports_used integer not null,
+      follower_count integer not null,
+      latest_article_at bigint not null,
+      created_at bigint not null
+    ) without rowid;
+CREATE TABLE sessions (
+      token_hash text primary key,
+      user_id text not null references users,
+      last_used_at bigint not null,
+      linked_at bigint
+    ) without rowid;
+CREATE INDEX sessions_by_user on sessions (user_id);
+CREATE TABLE mailed_tokens (
+      token_hash text primary key,
+      purpose text not null,
+      address text,
+      user_id text references users,
+      expires_at bigint not null
+    ) without rowid;
+CREATE INDEX mailed_tokens_by_user on mailed_tokens (user_id);
+CREATE INDEX mailed_tokens_by_address on mailed_tokens (address);
+CREATE INDEX mailed_tokens_by_expiry on mailed_tokens (expires_at);
+CREATE TABLE throttles (
+      key text primary key,
+      times text not null,
+      expires_at bigint not null
+    ) without rowid;
+CREATE TABLE idempotency_keys (
+      user_id text not null references users,
+      key text not null,
+      fingerprint text not null,
+      target_id text not null,
+      primary key (user_id, key)
+    ) without rowid;
+CREATE TABLE articles (
+      id text primary key,
+      author_id text not null references users,
+      title text not null,
+      tags text not null,
+      plus integer not null,
+      minus integer not null,
+      comment_count integer not null,
+      revision integer not null,
+      status text not null,
+      created_at bigint not null,
+      edited_at bigint
+    ) without rowid;
+CREATE INDEX articles_by_author on articles (author_id, id) where status = 'published';
+CREATE INDEX articles_unread on articles (author_id, created_at, id) where status = 'published';
+CREATE INDEX articles_top on articles (plus, id) where status = 'published' and plus >= 5;
+CREATE INDEX articles_btm on articles (minus, id) where status = 'published' and minus >= 5;
+CREATE TABLE article_bodies (
+      article_id text primary key references articles,
+      body text not null
+    );
+CREATE TABLE article_tags (
+      tag text not null,
+      article_id text not null references articles,
+      plus integer not null,
+      minus integer not null,
+      primary key (tag, article_id)
+    ) without rowid;
+CREATE INDEX article_tags_by_article on article_tags (article_id);
+CREATE INDEX article_tags_top on article_tags (tag, plus, article_id) where plus >= 5;
+CREATE INDEX article_tags_btm on article_tags (tag, minus, article_id) where minus >= 5;
+CREATE TABLE images (
+      id text primary key,
+      owner_id text not null references users,
+      format text not null,
+      width integer not null,
+      height integer not null,
+      bytes integer not null,
+      is_large smallint not null,
+      created_at bigint not null
+    , digest text) without rowid;
+CREATE INDEX images_by_owner on images (owner_id);
+CREATE TABLE article_images (
+      article_id text not null references articles,
+      image_id text not null references images on delete cascade,
+      position integer not null,
+      primary key (article_id, position)
+    ) without rowid;
+CREATE INDEX article_images_by_image on article_images (image_id);
+CREATE TABLE comments (
+      id text primary key,
+      article_id text not null references articles,
+      author_id text not null references users,
+      text text not null,
+      score integer not null,
+      status text not null,
+      created_at bigint not null
+    );
+CREATE INDEX comments_by_article on comments (article_id, id);
+CREATE TABLE comment_mentions (
+      article_id text not null,
+      comment_id text not null references comments,
+      position integer not null,
+      user_id text not null references users,
+      primary key (article_id, comment_id, position)
+    ) without rowid;
+CREATE TABLE article_people (
+      article_id text not null references articles,
+      username_key text not null,
+      primary key (article_id, username_key)
+    ) without rowid;
+CREATE TABLE notifications (
+      id text primary key,
+      user_id text not null references users,
+      comment_id text not null references comments,
+      article_id text not null references articles,
+      from_user_id text not null references users,
+      excerpt text not null,
+      is_read smallint not null,
+      emailed smallint not null,
+      created_at bigint not null,
+      unique (comment_id, user_id)
+    );
+CREATE INDEX notifications_by_user on notifications (user_id, id);
+CREATE INDEX notifications_unread on notifications (user_id, is_read, id) where is_read = 0;
+CREATE INDEX notifications_by_article on notifications (article_id);
+CREATE TABLE inboxes (
+      user_id text primary key references users,
+      version bigint not null
+    ) without rowid;
+CREATE TABLE mutes (
+      user_id text not null references users,
+      muted_id text not null references users,
+      id text not null,
+      primary key (user_id, muted_id)
+    ) without rowid;
+CREATE INDEX mutes_by_muted on mutes (muted_id);
+CREATE TABLE outbox (
+      id text primary key,
+      kind text not null,
+      priority smallint not null,
+      address text,
+      language text not null,
+      user_id text references users,
+      notification_id text references notifications on delete cascade,
+      failures integer not null,
+      due_at bigint not null,
+      expires_at bigint not null
+    ) without rowid;
+CREATE INDEX outbox_by_turn on outbox (priority, due_at, id);
+CREATE INDEX outbox_by_notification on outbox (notification_id);
+CREATE TABLE votes (
+      id text primary key,
+      user_id text not null references users,
+      target_type text not null,
+      target_id text not null,
+      value smallint not null,
+      created_at bigint not null
+    ) without rowid;
+CREATE UNIQUE INDEX votes_on_comments on votes (user_id, target_id) where target_type = 'comment';
+CREATE TABLE follows (
+      follower_id text not null references users,
+      author_id text not null references users,
+      last_read_at bigint not null,
+      created_at bigint not null,
+      primary key (follower_id, author_id)
+    ) without rowid;
+CREATE INDEX follows_by_author on follows (author_id);
+CREATE TABLE favorites (
+      user_id text not null references users,
+      article_id text not null references articles,
+      id text not null,
+      primary key (user_id, article_id)
+    ) without rowid;
+CREATE INDEX favorites_by_time on favorites (user_id, id);
+CREATE TABLE reports (
+      id text primary key,
+      reporter_id text not null references users,
+      target_type text not null,
+      target_id text not null,
+      target_author_id text not null references users,
+      article_id text references articles,
+      excerpt text not null,
+      reason text not null,
+      state text not null,
+      created_at bigint not null
+    );
+CREATE INDEX reports_open on reports (id) where state = 'open';
+CREATE INDEX reports_open_by_target on reports (target_id) where state = 'open';
+CREATE TABLE barred_pictures (
+      digest text primary key
+    ) without rowid;
+insert into "kysely_migration" values ('001-accounts', '2027-01-06T07:32:37.195Z');
+insert into "kysely_migration" values ('002-articles', '2027-01-06T07:32:37.214Z');
+insert into "kysely_migration" values ('003-comments', '2027-01-06T07:32:37.215Z');
+insert into "kysely_migration" values ('004-community', '2027-01-06T07:32:37.222Z');
+insert into "kysely_migration" values ('005-barred-pictures', '2027-01-06T07:32:37.223Z');
+insert into "kysely_migration_lock" values ('migration_lock', 0);
+insert into "users" values ('0myjdeyo00000mrq36sg', 'anna', 'anna', '91f1c374c93cf1e3b1f8513afac15d5a', 'moderator', 'ru', 'anna@example.org', 0, '$argon2id$v=19$m=19456,t=2,p=1$79yApeSGhAYnsuNNDD8tMQ$ugcdabEVbNFH14JAiW2AMHNMGVBMS6lcpK0HQfQ77Es', 'anna@inbox.example', 1, 1, 0, 0, 0, 1799193600000, 6, 0, 0, 1799193600000, 1, 0, 0, 1799193600000);
+insert into "users" values ('0myjdeyo000011swnlxs', 'Boris', 'boris', '92f9263d8b6294fbd455020fbf788180', 'user', 'en', 'boris@example.org', 0, '$argon2id$v=19$m=19456,t=2,p=1$YgJUVWRv6tOB09/yTlsPAw$xXrbiK/Z2YpwIygeNo4/ih2fgLEy9TKBBMNcebVaMtE', NULL, 0, 1, 1799283600000, 1799197800000, 1799197260000, 0, 0, 1799193600000, 2, 0, 0, 1, 1799197200000, 1799193600000);
+insert into "users" values ('0myjdeyo00002q34sygj', NULL, 'spammer', '8ca2e5d99b9e805fe4181e8c53c316f9', 'user', 'en', NULL, 0, NULL, NULL, 0, 1, 0, 1799197800000, 1799197260000, 1799193600000, 5, 1799193600000, 1, 0, 0, 0, 0, 1799193600000);
+insert into "sessions" values ('W4o6FbUnpCgWEq7f10TGj9yL9EhObohZy2LpM-8r5q4', '0myjdeyo00000mrq36sg', 1799197200000, NULL);
+insert into "sessions" values ('xVbMHVY2mvOg26P9TH7Q01oTetynwq-dFlNRR84xh-s', '0myjdeyo000011swnlxs', 1799197200000, NULL);
+insert into "mailed_tokens" values ('Qa3nxblQmqPqeQgxIlNszs82df_RGvlyyuEA-Gf7eUY', 'verify', 'anna@inbox.example', '0myjdeyo00000mrq36sg', 1799280000000);
+insert into "throttles" values ('b8KP_p5TpDyiOaa0J86eJoWlgoYlH_yHkXMAPD5-zjs', '[1799197200000]', 1799197800000);
+insert into "throttles" values ('kForOy_GUuLW44h5oG_MFR_mVJIOsyP5alOG0GMaqk0', '[1799193600000]', 1799194200000);
+insert into "idempotency_keys" values ('0myjdeyo00000mrq36sg', 'call-11', 'PB275GE6j5C0bOQzGV-oHtnEtyMSYNUtYMVUDIl24p0', '0myjfk4g0000150t6jqc');
+insert into "idempotency_keys" values ('0myjdeyo00000mrq36sg', 'call-14', 'aHmi3Klp6xeQV4eeD2y_Wk3lbUHOIUko2ErMcm3WF5I', '0myjfk4g00007ch79lun');
+insert into "idempotency_keys" values ('0myjdeyo00000mrq36sg', 'call-15', 'GlDuzIPKjPpUXvX6h14jn5fiNsfsHqQcO6BDcDQB1tM', '0myjfk4g00000eozi3rh');
+insert into "idempotency_keys" values ('0myjdeyo00000mrq36sg', 'call-17', 'GlDuzIPKjPpUXvX6h14jn5fiNsfsHqQcO6BDcDQB1tM', '0myjfk4g00000eozi3rh');
+insert into "idempotency_keys" values ('0myjdeyo00000mrq36sg', 'call-19', 'GlDuzIPKjPpUXvX6h14jn5fiNsfsHqQcO6BDcDQB1tM', '0myjfk4g00000eozi3rh');
+insert into "idempotency_keys" values ('0myjdeyo00000mrq36sg', 'call-21', 'GlDuzIPKjPpUXvX6h14jn5fiNsfsHqQcO6BDcDQB1tM', '0myjfk4g00000eozi3rh');
+insert into "idempotency_keys" values ('0myjdeyo00000mrq36sg', 'call-23', 'GlDuzIPKjPpUXvX6h14jn5fiNsfsHqQcO6BDcDQB1tM', '0myjfk4g00000eozi3rh');
+insert into "idempotency_keys" values ('0myjdeyo000011swnlxs', 'call-10', 'o6pQG6b_mOZiNs3zWJDGNxtiPRvnEqXPabgM_MbQvlM', '0myjfk4g0000150t6jqc');
+insert into "idempotency_keys" values ('0myjdeyo000011swnlxs', 'call-8', 'bM__jCJu2Kz3RNKTqz-APbSfFz40Xe4dnDkiU58TT-k', '0myjfk4g00000eozi3rh');
+insert into "articles" values ('0myjfk4g00000eozi3rh', '0myjdeyo000011swnlxs', 'Tea и чай', '["tea","чай"]', 5, 5, 2, 2, 'published', 1799197200000, 1799197200000);
+insert into "articles" values ('0myjfk4g0000jro9oa9e', '0myjdeyo00002q34sygj', '', '[]', 0, 0, 0, 1, 'removed', 1799197200000, NULL);
+insert into "article_bodies" values ('0myjfk4g00000eozi3rh', 'It''s *tea* time; чай 🍵
+
+![jpeg](/media/3fdc9901cab4fa0762abfa6421e71522.jpg) ![png](/media/0c1f45a43b63fd759d705bc2258b73fc.png)');
+insert into "article_tags" values ('tea', '0myjfk4g00000eozi3rh', 5, 5);
+insert into "article_tags" values ('чай', '0myjfk4g00000eozi3rh', 5, 5);
+insert into "images" values ('0c1f45a43b63fd759d705bc2258b73fc', '0myjdeyo000011swnlxs', 'png', 8, 4, 94, 0, 1799197200000, 'NJvyyTsOvjUDSL0vgBFEhfpOiTx6FulvG7kLvmruZns');
+insert into "images" values ('3fdc9901cab4fa0762abfa6421e71522', '0myjdeyo000011swnlxs', 'jpeg', 1200, 4, 382, 1, 1799197200000, '7EWSFoKYMjw1vbTSBtNpaCJhE9i6qozojKj8IUb2xpk');
+insert into "article_images" values ('0myjfk4g00000eozi3rh', '0c1f45a43b63fd759d705bc2258b73fc', 1);
+insert into "article_images" values ('0myjfk4g00000eozi3rh', '3fdc9901cab4fa0762abfa6421e71522', 0);
+insert into "comments" values ('0myjfk4g0000150t6jqc', '0myjfk4g00000eozi3rh', '0myjdeyo000011swnlxs', 'Привет, @anna!', 1, 'visible', 1799197200000);
+insert into "comments" values ('0myjfk4g0000imb9xm5h', '0myjfk4g00000eozi3rh', '0myjdeyo00002q34sygj', 'Buy now', 0, 'visible', 1799197200000);
+insert into "comment_mentions" values ('0myjfk4g00000eozi3rh', '0myjfk4g0000150t6jqc', 0, '0myjdeyo00000mrq36sg');
+insert into "article_people" values ('0myjfk4g00000eozi3rh', 'boris');
+insert into "article_people" values ('0myjfk4g00000eozi3rh', 'spammer');
+insert into "article_people" values ('0myjfk4g0000jro9oa9e', 'spammer');
+insert into "notifications" values ('0myjfk4g00002spaee41', '0myjdeyo00000mrq36sg', '0myjfk4g0000150t6jqc', '0myjfk4g00000eozi3rh', '0myjdeyo000011swnlxs', 'Привет, @anna!', 0, 0, 1799197200000);
+insert into "inboxes" values ('0myjdeyo00000mrq36sg', 1);
+insert into "inboxes" values ('0myjdeyo00002q34sygj', 1);
+insert into "mutes" values ('0myjdeyo00000mrq36sg', '0myjdeyo000011swnlxs', '0myjfk4g00006ssk353m');
+insert into "outbox" values ('0myjfk4g000039tj4scb', 'mention', 2, NULL, 'ru', '0myjdeyo00000mrq36sg', '0myjfk4g00002spaee41', 0, 1799197200000, 1799542800000);
+insert into "outbox" values ('0myjfk4g0000kn1cf4rv', 'link', 0, 'newcomer@example.org', 'en', NULL, NULL, 0, 1799197200000, 1799197800000);
+insert into "votes" values ('0myjfk4g00004eqdx3dv', '0myjdeyo00000mrq36sg', 'comment', '0myjfk4g0000150t6jqc', 1, 1799197200000);
+insert into "votes" values ('0myjfk4g00008nappl4q', '0myjdeyo00000mrq36sg', 'article', '0myjfk4g00000eozi3rh', 1, 1799197200000);
+insert into "votes" values ('0myjfk4g00009rpcsz3l', '0myjdeyo00002q34sygj', 'article', '0myjfk4g00000eozi3rh', -1, 1799197200000);
+insert into "votes" values ('0myjfk4g0000avjcalj3', '0myjdeyo00000mrq36sg', 'article', '0myjfk4g00000eozi3rh', 1, 1799197200000);
+insert into "votes" values ('0myjfk4g0000b50cwkb1', '0myjdeyo00002q34sygj', 'article', '0myjfk4g00000eozi3rh', -1, 1799197200000);
+insert into "votes" values ('0myjfk4g0000c5qy21l0', '0myjdeyo00000mrq36sg', 'article', '0myjfk4g00000eozi3rh', 1, 1799197200000);
+insert into "votes" values ('0myjfk4g0000dby2o7pk', '0myjdeyo00002q34sygj', 'article', '0myjfk4g00000eozi3rh', -1, 1799197200000);
+insert into "votes" values ('0myjfk4g0000epciru27', '0myjdeyo00000mrq36sg', 'article', '0myjfk4g00000eozi3rh', 1, 1799197200000);
+insert into "votes" values ('0myjfk4g0000fmagid2i', '0myjdeyo00002q34sygj', 'article', '0myjfk4g00000eozi3rh', -1, 1799197200000);
+insert into "votes" values ('0myjfk4g0000g70s8ven', '0myjdeyo00000mrq36sg', 'article', '0myjfk4g00000eozi3rh', 1, 1799197200000);
+insert into "votes" values ('0myjfk4g0000hhsb5z6o', '0myjdeyo00002q34sygj', 'article', '0myjfk4g00000eozi3rh', -1, 1799197200000);
+insert into "follows" values ('0myjdeyo00000mrq36sg', '0myjdeyo000011swnlxs', 1799193600000, 1799193600000);
+insert into "favorites" values ('0myjdeyo00000mrq36sg', '0myjfk4g00000eozi3rh', '0myjfk4g00005uknodvr');
+insert into "reports" values ('0myjfk4g00007ch79lun', '0myjdeyo00000mrq36sg', 'comment', '0myjfk4g0000150t6jqc', '0myjdeyo000011swnlxs', '0myjfk4g00000eozi3rh', 'Привет, @anna!', 'Too loud', 'open', 1799197200000);
+insert into "barred_pictures" values ('PkY1EuXZZzw5Ywil0BTqGwTBoiw2OgdSUYFvVpxOx0U');
+commit;
