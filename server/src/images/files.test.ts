@@ -1,6 +1,7 @@
 import { readdirSync } from "node:fs";
 import files from "node:fs/promises";
 import { syncBuiltinESMExports } from "node:module";
+import { setTimeout as sleep } from "node:timers/promises";
 
 import { expect, onTestFinished, test, vi } from "vitest";
 
@@ -8,6 +9,7 @@ import { mediaDir } from "../data-dir";
 import { outcome } from "../testing/client";
 import { openWithArticle } from "../testing/community";
 import { plain } from "../testing/pictures";
+import { remoteClient } from "../testing/remote";
 
 const PICTURE = await plain(8, 8).png().toBuffer();
 const MEGABYTE = 1024 * 1024;
@@ -32,6 +34,14 @@ test("a picture's row is written only after both its files are flushed", async (
   });
   expect(await outcome(anna.upload(PICTURE))).toBe("201");
   expect(rowsOnceWritten).toEqual(Array(2).fill([{ flush: true }, []]));
+});
+
+test("an upload that waits for the server is not dropped as an idle connection", async () => {
+  const { anna, app, listen } = await openWithArticle();
+  app.server.timeout = 1000;
+  const { statfs } = files;
+  spyOnFiles("statfs").mockImplementation((folder) => sleep(1200).then(() => statfs(folder)));
+  expect(await outcome(remoteClient(await listen(), anna.token).upload(PICTURE))).toBe("201");
 });
 
 test("the last 200 MB of the disk are kept from pictures, and still take text", async () => {
