@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, cleanup, configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { act, configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
 import path from "node:path";
@@ -31,6 +31,7 @@ export async function setAppState(state) {
 
 /** The stand-in of the running test. Importing this file gives each test a new one, and a wiped device. */
 export let community;
+let running;
 
 beforeEach(async () => {
   community = await openCommunity();
@@ -49,13 +50,14 @@ afterEach(async () => {
 /** Starts the whole app at an address, as `member` if one is given, or else as whoever is stored on the device. */
 export async function openApp(address = "/", member?) {
   if (member) await storeSession({ token: member.token, userId: member.id });
-  render(<ExpoRoot context={getMockContext(path.join(__dirname, "../../app"))} location={address} />);
+  running = render(<ExpoRoot context={getMockContext(path.join(__dirname, "../../app"))} location={address} />);
   await waitFor(() => expect(screen.queryAllByText(/./).length).toBeGreaterThan(0));
 }
 
 /** Ends the app. What it stored on the device stays. */
 export function closeApp() {
-  cleanup();
+  running?.unmount();
+  running = undefined;
   queryClient.clear();
   toasts.set([]);
   openQuestion.set(null);
