@@ -1,11 +1,10 @@
 import { router, useNavigation } from "expo-router";
 import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
-import { useCallback, useEffect } from "react";
+import { useCallback, useEffect, useRef } from "react";
 
 import { i18n } from "@/i18n";
 import { currentSession } from "@/storage/session-store";
 import { askToConfirm } from "@/utils/confirmation";
-import { showToast } from "@/utils/toasts";
 
 import type { OpenDraft } from "./open-draft";
 import { useDraftValue } from "./use-draft-value";
@@ -20,20 +19,22 @@ function askToLeaveUnsaved(): Promise<boolean> {
   });
 }
 
-function warnOfUnsaved(open: OpenDraft): void {
-  if (open.finished || open.ownerId !== currentSession.get()?.userId) return;
-  const onPress = (): void => router.push({ pathname: "/editor", params: { draft: open.draft.id } });
-  showToast({ tone: "warning", text: i18n.t("editor.leftUnsaved"), action: { label: i18n.t("editor.open"), onPress } });
+/** A browser's Back button cannot be held back. The text is still in memory, so the question follows instead. */
+async function askAfterLeaving(open: OpenDraft): Promise<void> {
+  if (open.finished || open.ownerId !== currentSession.get()?.userId || (await askToLeaveUnsaved())) return;
+  router.push({ pathname: "/editor", params: { draft: open.draft.id } });
 }
 
 /** Holds the draft while its screen is there, saves it on the way out, and asks first when that fails. */
 export function useLeaveGuard(open: OpenDraft): void {
   const navigation = useNavigation();
   const failed = useDraftValue(open, ({ status, finished }) => status.phase === "failed" && !finished);
+  const mayLeave = useRef(false);
 
   const saveAndLeave = useCallback(
     async (action: NavigationAction) => {
-      if (open.finished || (await open.save()) || (await askToLeaveUnsaved())) navigation.dispatch(action);
+      mayLeave.current = open.finished || (await open.save()) || (await askToLeaveUnsaved());
+      if (mayLeave.current) navigation.dispatch(action);
     },
     [open, navigation],
   );
@@ -52,7 +53,7 @@ export function useLeaveGuard(open: OpenDraft): void {
     return () => {
       unlistenRemove();
       unlistenBlur();
-      void release().then((saved) => saved || warnOfUnsaved(open));
+      void release().then((saved) => saved || mayLeave.current || askAfterLeaving(open));
     };
   }, [open, navigation, saveAndLeave]);
 }

@@ -1,11 +1,11 @@
 import { countCodePoints } from "@tenvotes/contract";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
 import { Button, IconButton } from "@/components/ui/button";
-import { Box, Row } from "@/components/ui/layout";
+import { Row } from "@/components/ui/layout";
 import { Tap } from "@/components/ui/tap";
 import { Words } from "@/components/ui/words";
 import { hasWords, type Draft } from "@/drafts/draft";
@@ -33,7 +33,7 @@ function RowFrame({
       alignItems="flex-start"
       marginBottom={12}
       borderWidth={1}
-      borderRadius="$row"
+      borderRadius="$rowCorner"
       borderColor="$border"
       backgroundColor="$row"
     >
@@ -90,7 +90,7 @@ export function UnreadableRow({ record, onDelete }: { record: UnreadableDraft; o
   const { t } = useTranslation();
   return (
     <RowFrame name={t("drafts.unreadable")} onDelete={onDelete}>
-      <Box style={styles.summary} alignItems="flex-start">
+      <View style={[styles.summary, styles.unreadable]}>
         <Words kind="name" color="$amber">
           {t("drafts.unreadable")}
         </Words>
@@ -98,12 +98,13 @@ export function UnreadableRow({ record, onDelete }: { record: UnreadableDraft; o
         {record.remains !== "" && (
           <Button pill label={t("drafts.copy")} onPress={() => void copyText(record.remains)} />
         )}
-      </Box>
+      </View>
     </RowFrame>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { flex: 1, gap: 4, paddingVertical: 14, paddingLeft: 16 },
+  unreadable: { alignItems: "flex-start", gap: 8 },
   delete: { margin: 4 },
 });

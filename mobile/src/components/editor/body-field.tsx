@@ -40,7 +40,7 @@ export function BodyField({ body, hidden, onFocusChange, onEscape, ...field }: B
   }
 
   return (
-    <Box flex={1} minHeight={84} display={hidden ? "none" : "flex"}>
+    <Box flex={1} minHeight={56} display={hidden ? "none" : "flex"}>
       {problem && (
         <Box paddingHorizontal="$gutter" paddingTop={8}>
           <FieldError error={problem} />
@@ -55,7 +55,7 @@ export function BodyField({ body, hidden, onFocusChange, onEscape, ...field }: B
         value={value}
         invalid={Boolean(problem)}
         readOnly={readOnly}
-        onChangeText={(typed) => open.type({ body: typed })}
+        onChangeText={(typed) => body.typed(typed)}
         onSelectionChange={({ nativeEvent }) => open.moveCaret(nativeEvent.selection)}
         onKeyPress={onKeyPress}
         onFocus={() => onFocusChange(true)}

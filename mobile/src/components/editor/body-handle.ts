@@ -30,6 +30,12 @@ export class BodyHandle {
     this.place(selection);
   }
 
+  /** A browser reports no selection after dictation or a paste from the menu, so it is read here too. */
+  typed(body: string): void {
+    this.open.type({ body });
+    this.open.moveCaret(this.selection());
+  }
+
   /** A change that the writer asked for. */
   edit(change: Change): void {
     this.input?.focus();
@@ -47,6 +53,10 @@ export class BodyHandle {
     this.selectionToPlace = undefined;
   }
 
+  private selection(): Span {
+    return this.input ? textControl.readSelection(this.input, this.open.caret) : this.open.caret;
+  }
+
   private place(selection: Span): void {
     if (this.input) textControl.placeSelection(this.input, selection);
     this.open.moveCaret(selection);
@@ -55,7 +65,7 @@ export class BodyHandle {
   private apply(change: Change, asTyped: boolean): void {
     const { input, open } = this;
     const { body } = open.draft;
-    const selection = spanWithin(body, input ? textControl.readSelection(input, open.caret) : open.caret);
+    const selection = spanWithin(body, this.selection());
     const changed = change({ text: body, selection });
     if (changed.text === body) return this.place(changed.selection);
     if (input) textControl.writeAhead(input, spliceBetween(body, changed.text), asTyped);

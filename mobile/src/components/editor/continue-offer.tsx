@@ -16,25 +16,25 @@ function LatestDraft({ ownerId }: { ownerId: string }): ReactElement | null {
   const latest = useShelf(ownerId).shelf?.drafts[0];
   if (!latest) return null;
   return (
-    <Row
-      gap={12}
-      padding={12}
-      paddingLeft={16}
+    <Box
+      gap={4}
+      paddingVertical={12}
+      paddingHorizontal={16}
       borderWidth={1}
-      borderRadius="$row"
+      borderRadius="$rowCorner"
       borderColor="$violetBorder"
       backgroundColor="$violetGround"
     >
-      <Box flex={1} gap={2}>
-        <Words kind="meta" color="$violet">
-          {t("editor.latestDraft", { age: ageText(latest.updatedAt) })}
-        </Words>
-        <Words kind="label" color="$heading" numberOfLines={2}>
+      <Words kind="meta" color="$violet">
+        {t("editor.latestDraft", { age: ageText(latest.updatedAt) })}
+      </Words>
+      <Row gap={12}>
+        <Words kind="label" color="$heading" flex={1} numberOfLines={2}>
           {nameOf(latest) || t("drafts.untitled")}
         </Words>
-      </Box>
-      <Button pill look="brand" label={t("editor.continue")} onPress={() => router.setParams({ draft: latest.id })} />
-    </Row>
+        <Button pill look="brand" label={t("editor.continue")} onPress={() => router.setParams({ draft: latest.id })} />
+      </Row>
+    </Box>
   );
 }
 

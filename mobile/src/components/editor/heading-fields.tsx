@@ -1,7 +1,7 @@
 import { countCodePoints, LIMITS, splitTagsField } from "@tenvotes/contract";
 import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, type TextInput } from "react-native";
+import { ScrollView, StyleSheet, type TextInput } from "react-native";
 
 import { Counter } from "@/components/ui/counter";
 import { FieldError } from "@/components/ui/field";
@@ -16,8 +16,13 @@ import { WritingInput } from "./writing-input";
 
 const TITLE_LINE = 30;
 
-/** The title and the tags. Return leads from one to the next, and on to the body. */
-export function HeadingFields({ onDone, ...field }: FieldProps & { onDone: () => void }): ReactElement {
+interface HeadingFieldsProps extends FieldProps {
+  hidden: boolean;
+  onDone: () => void;
+}
+
+/** Title and tags, which scroll when the screen is crowded. Return leads to the next field. */
+export function HeadingFields({ hidden, onDone, ...field }: HeadingFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { open, readOnly, refusal } = field;
   const title = useFieldProblem(field, "title");
@@ -28,7 +33,7 @@ export function HeadingFields({ onDone, ...field }: FieldProps & { onDone: () =>
   const tagsProblem = typingTags && !refusal && tags.problem === "tag_length" ? undefined : tags.problem;
 
   return (
-    <Box paddingHorizontal="$gutter">
+    <ScrollView keyboardShouldPersistTaps="handled" style={[styles.fields, hidden && styles.hidden]}>
       <Box paddingBottom={6} borderBottomWidth={1} borderColor={title.problem ? "$errorToast" : "$border"}>
         <WritingInput
           multiline
@@ -81,11 +86,13 @@ export function HeadingFields({ onDone, ...field }: FieldProps & { onDone: () =>
           </Box>
         )}
       </Box>
-    </Box>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  fields: { flexGrow: 0, flexShrink: 1, paddingHorizontal: sizes.gutter },
+  hidden: { display: "none" },
   title: {
     minHeight: sizes.touch,
     maxHeight: TITLE_LINE * 3 + 14,

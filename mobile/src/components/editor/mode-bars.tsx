@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { Button, IconButton } from "@/components/ui/button";
 import { Box, Row } from "@/components/ui/layout";
@@ -10,6 +10,9 @@ import type { OpenDraft } from "@/drafts/open-draft";
 import { useDraftValue } from "@/drafts/use-draft-value";
 
 import { textControl } from "./text-control";
+
+/** What the row needs in Russian with an icon before each word. */
+const BOTH_ICONS_WIDTH = 350;
 
 interface ModeBarProps {
   previewing: boolean;
@@ -20,6 +23,7 @@ interface ModeBarProps {
 
 export function ModeBar({ previewing, onPreview, onVersions, onFullScreen }: ModeBarProps): ReactElement {
   const { t } = useTranslation();
+  const wide = useWindowDimensions().width >= BOTH_ICONS_WIDTH;
   return (
     <Row paddingHorizontal={6} flexWrap="wrap" borderBottomWidth={1} borderColor="$topBarRule">
       <Button
@@ -30,7 +34,14 @@ export function ModeBar({ previewing, onPreview, onVersions, onFullScreen }: Mod
         onPress={onPreview}
         style={styles.word}
       />
-      <Button pill look="quiet" label={t("drafts.title")} onPress={() => router.push("/drafts")} style={styles.word} />
+      <Button
+        pill
+        look="quiet"
+        icon={wide ? "document-text-outline" : undefined}
+        label={t("drafts.title")}
+        onPress={() => router.push("/drafts")}
+        style={styles.word}
+      />
       <Box flex={1} />
       <IconButton icon="time-outline" label={t("editor.versions")} onPress={onVersions} />
       <IconButton icon="expand-outline" label={t("editor.fullScreen")} onPress={onFullScreen} />

@@ -1,5 +1,4 @@
-import type { PropsWithChildren, ReactElement } from "react";
-import { useState } from "react";
+import { useState, type PropsWithChildren, type ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { Box } from "@/components/ui/layout";
@@ -18,6 +17,6 @@ export function NoticeStack({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stack: { flexGrow: 0, flexShrink: 1, maxHeight: "40%", paddingHorizontal: sizes.gutter },
-  spaced: { marginTop: 8 },
+  stack: { flexGrow: 0, flexShrink: 0, maxHeight: "45%", paddingHorizontal: sizes.gutter },
+  spaced: { marginVertical: 8 },
 });

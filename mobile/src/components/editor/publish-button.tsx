@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import type { Publishing } from "@/drafts/use-publishing";
@@ -10,16 +11,20 @@ export function PublishButton({ publishing }: { publishing: Publishing }): React
   const { t } = useTranslation();
   const { publish, sending, allowedAt, bannedUntil } = publishing;
   const seconds = useCountdown(allowedAt);
+  const time = countdownText(seconds);
+  const waits = seconds > 0;
   return (
     <Button
       pill
       look="main"
-      aria-label={t("editor.publish")}
-      label={seconds > 0 ? t("editor.publishIn", { time: countdownText(seconds) }) : t("editor.publish")}
+      aria-label={waits ? t("editor.publishIn", { time }) : t("editor.publish")}
+      label={waits ? t("editor.publishInShort", { time }) : t("editor.publish")}
       busy={sending}
-      disabled={seconds > 0 || bannedUntil !== null}
+      disabled={waits || bannedUntil !== null}
       onPress={publish}
-      style={{ marginRight: 8 }}
+      style={styles.button}
     />
   );
 }
+
+const styles = StyleSheet.create({ button: { marginRight: 8 } });

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { blockedText, CallFailure, failedWith, failureText } from "@/api/call-failure";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
+import { Words } from "@/components/ui/words";
 import { NotPublishable, unfinishedUploads } from "@/drafts/draft-checks";
 import type { OpenDraft } from "@/drafts/open-draft";
 import { useDraftValue } from "@/drafts/use-draft-value";
@@ -20,7 +21,12 @@ export function PublishHoldNotice({ publishing }: { publishing: Publishing }): R
   const { t } = useTranslation();
   const minutes = Math.ceil(useCountdown(publishing.allowedAt) / 60);
   if (publishing.bannedUntil) return <Notice text={blockedText(publishing.bannedUntil)} />;
-  return minutes > 0 ? <Notice tone="info" text={t("editor.cooldown", { count: minutes })} /> : null;
+  if (minutes === 0) return null;
+  return (
+    <Words role="status" kind="meta" color="$amber">
+      {t("editor.cooldown", { count: minutes })}
+    </Words>
+  );
 }
 
 /** For a draft whose article was deleted, here or on another device. */
@@ -43,7 +49,8 @@ export function PublishFailureNotice({ open, publishing }: PublishNoticeProps): 
   const { error, publish, bannedUntil } = publishing;
   const waitsForPictures = useDraftValue(
     open,
-    ({ draft }) => error instanceof NotPublishable && unfinishedUploads(draft).length > 0,
+    ({ draft }) =>
+      error instanceof NotPublishable && error.reason === "pictures" && unfinishedUploads(draft).length > 0,
   );
   if (error instanceof NotPublishable)
     return waitsForPictures ? <Notice tone="warning" text={t("editor.picturesUnfinished")} /> : null;

@@ -40,7 +40,7 @@ function BodyCounter({ open }: { open: OpenDraft }): ReactElement {
 
 export function StatusLine({ open }: { open: OpenDraft }): ReactElement {
   return (
-    <Row gap={12} paddingHorizontal="$gutter" paddingVertical={6}>
+    <Row flex={1} gap={12} paddingHorizontal="$gutter" paddingVertical={6}>
       <Row flex={1} gap={6}>
         <SaveStatus open={open} />
       </Row>

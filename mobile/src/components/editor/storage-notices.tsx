@@ -15,7 +15,7 @@ export function SaveFailureNotice({ open }: { open: OpenDraft }): ReactElement |
   if (!problem) return null;
   return (
     <Notice text={t(`editor.saveProblems.${problem}`)}>
-      <Row gap={8} flexWrap="wrap" flexShrink={1}>
+      <Row gap={8} flexWrap="wrap" width="100%">
         <Button pill look="danger" label={t("common.retry")} onPress={() => void open.save()} />
         <Button pill look="danger" label={t("drafts.copy")} onPress={() => void copyText(plainTextOf(open.draft))} />
       </Row>

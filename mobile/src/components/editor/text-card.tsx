@@ -39,7 +39,7 @@ export function TextCard({ caption, at, text, comparedWith, children }: TextCard
       aria-label={caption}
       gap={8}
       padding={12}
-      borderRadius="$row"
+      borderRadius="$rowCorner"
       borderWidth={1}
       borderColor="$border"
       backgroundColor="$row"

@@ -1,85 +1,57 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import { useWindowDimensions } from "react-native";
 
-import { Row } from "@/components/ui/layout";
-import { Tap } from "@/components/ui/tap";
+import { Box, Column, Row } from "@/components/ui/layout";
+import type { OpenDraft } from "@/drafts/open-draft";
 import { TOOLS, type Tool } from "@/editing/tools";
-import { colors, radii, sizes } from "@/theme/tokens";
+import { sizes } from "@/theme/tokens";
 
 import type { BodyHandle } from "./body-handle";
+import { StatusLine } from "./save-status";
 import { textControl } from "./text-control";
-
-/** Strokes on a grid of 24. Ionicons has no bold, italic, heading or quote, and a set should match. */
-const GLYPHS: Record<Tool | "picture", string> = {
-  bold: "M7 5h6a3.5 3.5 0 0 1 0 7H7zM7 12h7a3.5 3.5 0 0 1 0 7H7z",
-  italic: "M10 5h8M6 19h8M14 5l-4 14",
-  heading: "M6.5 5v14M17.5 5v14M6.5 12h11",
-  link: "M9.5 7.5H7.5a4.5 4.5 0 0 0 0 9h2M14.5 7.5h2a4.5 4.5 0 0 1 0 9h-2M8.5 12h7",
-  quote: "M10 12H5V7h5v6c0 2.5-1.5 4-4 4.5M19 12h-5V7h5v6c0 2.5-1.5 4-4 4.5",
-  code: "M8.5 7l-5 5 5 5M15.5 7l5 5-5 5",
-  list: "M9.5 6.5H20M9.5 12H20M9.5 17.5H20M4.5 6.5H5M4.5 12H5M4.5 17.5H5",
-  picture:
-    "M6 4.5h12a2.5 2.5 0 0 1 2.5 2.5v10a2.5 2.5 0 0 1-2.5 2.5H6A2.5 2.5 0 0 1 3.5 17V7A2.5 2.5 0 0 1 6 4.5zM4 16l5-5 7 8M13.5 15.5l2.5-2.5 4 4M15.3 9h.4",
-};
+import { ToolButton } from "./tool-button";
+import { useBottomInset } from "./use-bottom-inset";
 
 const TOOL_NAMES = Object.keys(TOOLS) as Tool[];
-/** Where the buttons do not all fit, this width cuts one in half, which shows that the row scrolls. */
-const SCROLLING_WIDTH = 49;
-
-interface ToolButtonProps {
-  name: keyof typeof GLYPHS;
-  minWidth: number;
-  disabled: boolean;
-  onPress: () => void;
-}
-
-function ToolButton({ name, minWidth, ...tap }: ToolButtonProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Tap aria-label={t(`editor.tools.${name}`)} style={[styles.button, { minWidth }]} {...tap}>
-      <Svg aria-hidden width={24} height={24} fill="none" strokeLinecap="round" strokeLinejoin="round">
-        <Path
-          d={GLYPHS[name]}
-          stroke={name === "picture" ? colors.violet : colors.text}
-          strokeWidth={name === "bold" ? 2.6 : 1.9}
-        />
-      </Svg>
-    </Tap>
-  );
-}
 
 interface ToolbarProps {
+  open: OpenDraft;
   body: BodyHandle;
+  /** The preview keeps only the status line. */
+  hasButtons: boolean;
   disabled: boolean;
   onPicture: () => void;
 }
 
-export function Toolbar({ body, disabled, onPicture }: ToolbarProps): ReactElement {
+/** The editor's foot. Where eight thumb-sized buttons do not fit, the picture's moves up beside the status. */
+export function Toolbar({ open, body, hasButtons, disabled, onPicture }: ToolbarProps): ReactElement {
   const { t } = useTranslation();
-  const fits = useWindowDimensions().width >= (TOOL_NAMES.length + 1) * sizes.touch;
-  const button = { minWidth: fits ? sizes.touch : SCROLLING_WIDTH, disabled };
+  const bottom = useBottomInset();
+  const allFit = useWindowDimensions().width >= (TOOL_NAMES.length + 1) * sizes.touch;
+  const picture = <ToolButton name="picture" disabled={disabled} onPress={onPicture} />;
   return (
-    <Row role="toolbar" aria-label={t("editor.formatting")} {...textControl.keepsFocus}>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
-        style={styles.tools}
-        contentContainerStyle={styles.fill}
-      >
-        {TOOL_NAMES.map((name) => (
-          <ToolButton key={name} name={name} onPress={() => body.edit(TOOLS[name])} {...button} />
-        ))}
-      </ScrollView>
-      <ToolButton name="picture" onPress={onPicture} {...button} />
-    </Row>
+    <Box
+      paddingBottom={bottom}
+      backgroundColor="$row"
+      borderTopWidth={1}
+      borderColor="$border"
+      {...textControl.keepsFocus}
+    >
+      <Column>
+        <Row>
+          <StatusLine open={open} />
+          {hasButtons && !allFit && <Box marginLeft={-8}>{picture}</Box>}
+        </Row>
+        {hasButtons && (
+          <Row role="toolbar" aria-label={t("editor.formatting")}>
+            {TOOL_NAMES.map((name) => (
+              <ToolButton key={name} name={name} disabled={disabled} onPress={() => body.edit(TOOLS[name])} />
+            ))}
+            {allFit && picture}
+          </Row>
+        )}
+      </Column>
+    </Box>
   );
 }
-
-const styles = StyleSheet.create({
-  tools: { flexGrow: TOOL_NAMES.length, flexShrink: 1 },
-  fill: { flexGrow: 1 },
-  button: { flexGrow: 1, height: 48, alignItems: "center", borderRadius: radii.card },
-});

@@ -45,7 +45,7 @@ function UploadNotice({ upload, pictures }: { upload: DraftUpload; pictures: Pic
   const hopeless = transfer && (!transfer.file || failedWith(transfer.error, "unsupported_image", "too_large"));
   return (
     <Notice text={t("editor.uploadFailed", { name, reason })}>
-      <Row gap={8} flexWrap="wrap" flexShrink={1}>
+      <Row gap={8} flexWrap="wrap" width="100%">
         {hopeless ? (
           <Button pill look="danger" label={t("editor.chooseAnother")} onPress={() => pictures.replace(upload)} />
         ) : (

@@ -22,23 +22,20 @@ import { NoticeStack } from "./notice-stack";
 import { Preview } from "./preview";
 import { PublishButton } from "./publish-button";
 import { ArticleGoneNotice, PublishFailureNotice, PublishHoldNotice } from "./publish-notices";
-import { StatusLine } from "./save-status";
 import { OtherWindowNotice, SaveFailureNotice } from "./storage-notices";
 import { Toolbar } from "./toolbar";
 import { UploadNotices } from "./upload-notices";
-import { useBottomInset } from "./use-bottom-inset";
 import { useEditorMode } from "./use-editor-mode";
 import { usePictures } from "./use-pictures";
 import { VersionsDialog } from "./versions-dialog";
 
 /** With less room than this, as above most phones' keyboards, the title and tags fold away while the body is typed. */
-const ROOMY_HEIGHT = 440;
+const ROOMY_HEIGHT = 390;
 
 /** The editor's screen for one open draft. */
 export function Workspace({ open, onReload }: { open: OpenDraft; onReload: () => void }): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  const bottom = useBottomInset();
   const [body] = useState(() => new BodyHandle(open));
   const [mode, setMode] = useEditorMode();
   const [showsVersions, setShowsVersions] = useState(false);
@@ -103,9 +100,7 @@ export function Workspace({ open, onReload }: { open: OpenDraft; onReload: () =>
             )}
           </NoticeStack>
           {previewing && <Preview open={open} />}
-          <Box display={folded || previewing ? "none" : "flex"}>
-            <HeadingFields {...field} onDone={() => body.focus()} />
-          </Box>
+          <HeadingFields {...field} hidden={folded || previewing} onDone={() => body.focus()} />
           <BodyField
             {...field}
             body={body}
@@ -117,20 +112,16 @@ export function Workspace({ open, onReload }: { open: OpenDraft; onReload: () =>
             <SaveFailureNotice open={open} />
             <OtherWindowNotice open={open} onReload={onReload} />
             <UploadNotices open={open} pictures={pictures} />
-            {!folded && <ContinueOffer open={open} />}
+            {!folded && !cramped && <ContinueOffer open={open} />}
           </NoticeStack>
-          <StatusLine open={open} />
         </Column>
-        <Box
-          paddingBottom={bottom}
-          backgroundColor={previewing ? "$page" : "$row"}
-          borderTopWidth={previewing ? 0 : 1}
-          borderColor="$border"
-        >
-          <Column>
-            {!previewing && <Toolbar body={body} disabled={publishing.sending} onPicture={pictures.add} />}
-          </Column>
-        </Box>
+        <Toolbar
+          open={open}
+          body={body}
+          hasButtons={!previewing}
+          disabled={publishing.sending}
+          onPicture={pictures.add}
+        />
         {showsVersions && <VersionsDialog open={open} onClose={() => setShowsVersions(false)} />}
       </Screen>
     </AboveKeyboard>

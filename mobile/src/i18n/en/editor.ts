@@ -36,8 +36,6 @@ export const editor = {
   leaveText: "Your latest changes could not be stored. They will be lost if the app closes.",
   leave: "Leave anyway",
   stay: "Keep writing",
-  leftUnsaved: "The draft's latest changes are not stored.",
-  open: "Open",
   elsewhere: {
     continued: "This draft was changed in another tab. Typing here makes a separate copy.",
     removed: "This draft was published or deleted in another tab. Typing here starts a new one.",
@@ -72,6 +70,7 @@ export const editor = {
 
   publish: "Publish",
   publishIn: "Publish in {{time}}",
+  publishInShort: "Publish in {{time}}",
   cooldown_one: "You can publish again in {{count}} minute.",
   cooldown_other: "You can publish again in {{count}} minutes.",
   published: "Your article is published",

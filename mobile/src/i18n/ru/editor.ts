@@ -23,7 +23,7 @@ export const editor = {
   fullScreen: "На весь экран",
   exitFullScreen: "Выйти из полноэкранного режима",
   hideKeyboard: "Скрыть клавиатуру",
-  latestDraft: "Черновик · {{age}}",
+  latestDraft: "Последний черновик · {{age}}",
   continue: "Продолжить",
 
   status: { saving: "Сохранение…", saved: "Сохранено {{time}}", failed: "Не сохранено" },
@@ -36,8 +36,6 @@ export const editor = {
   leaveText: "Последние изменения не удалось сохранить. Они пропадут, если приложение закроется.",
   leave: "Всё равно уйти",
   stay: "Остаться",
-  leftUnsaved: "Последние изменения черновика не сохранены.",
-  open: "Открыть",
   elsewhere: {
     continued: "Черновик изменён в другой вкладке. Если писать здесь, появится отдельная копия.",
     removed: "Черновик опубликован или удалён в другой вкладке. Если писать здесь, появится новый.",
@@ -55,7 +53,7 @@ export const editor = {
   },
   view: "Читать",
   collapse: "Свернуть",
-  restore: "Вернуть",
+  restore: "Восстановить",
   restored: "Версия восстановлена",
 
   notYoursTitle: "Это не ваша статья",
@@ -71,8 +69,9 @@ export const editor = {
   publishAnew: "Опубликовать заново",
 
   publish: "Опубликовать",
-  publishIn: "Через {{time}}",
-  cooldown_one: "Снова опубликовать можно через {{count}} минуту.",
+  publishIn: "Опубликовать через {{time}}",
+  publishInShort: "Через {{time}}",
+  cooldown_one: "Следующая статья — через {{count}} минуту.",
   cooldown_few: "Снова опубликовать можно через {{count}} минуты.",
   cooldown_many: "Снова опубликовать можно через {{count}} минут.",
   cooldown_other: "Снова опубликовать можно через {{count}} минуты.",
