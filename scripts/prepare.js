@@ -12,6 +12,15 @@ function runHere(command) {
   });
 }
 
+// npm would report success, and leave a link to its own temporary clone, which it then deletes.
+const { _PACOTE_NO_PREPARE_: isFromGit, npm_config_global: global, npm_config_install_links: copies } = process.env;
+if (isFromGit && global === "true" && copies !== "true") {
+  console.error(
+    "npm needs --install-links for a global install from git: npm install --global --install-links <git URL>",
+  );
+  process.exit(1);
+}
+
 if (!process.env.TENVOTES_SKIP_BUILD) {
   if (!existsSync("node_modules/tsx")) runHere("npm run setup");
   runHere("npm run --silent build");
