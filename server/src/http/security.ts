@@ -1,13 +1,14 @@
 import cors from "@fastify/cors";
-import helmet from "@fastify/helmet";
 import type { FastifyInstance } from "fastify";
+import helmet from "helmet";
 
 import type { Settings } from "../settings";
 
 const SELF = "'self'";
 
 export function secure(app: FastifyInstance, { publicUrl }: Settings): void {
-  app.register(helmet, {
+  // Not through Fastify's plugin, which reads these options anew for every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       // The defaults would upgrade requests to https, which breaks a server on a home network.
       useDefaults: false,
@@ -28,6 +29,7 @@ export function secure(app: FastifyInstance, { publicUrl }: Settings): void {
     crossOriginResourcePolicy: { policy: "cross-origin" },
     xFrameOptions: { action: "deny" },
   });
+  app.addHook("onRequest", (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 
   // Any origin may call: there are no cookies, so a page acts only with a token that it was given.
   app.register(cors, {
