@@ -1,12 +1,9 @@
-import type { Signals } from "./db/signals";
-import type { Db } from "./db/tables";
+import type { Engine } from "./db/engine";
 import type { Settings } from "./settings";
 import type { Clock } from "./time";
 
 /** What every rule stands on. */
-export interface Context {
-  db: Db;
-  signals: Signals;
+export interface Context extends Pick<Engine, "db" | "atomically" | "signals"> {
   clock: Clock;
   settings: Settings;
 }

@@ -47,7 +47,7 @@ export async function assembleServer({
 }: ServerParts): Promise<Server> {
   await prepareDataDir(settings);
   const engine = await openDatabase(settings, sqliteFile);
-  const context = { db: engine.db, signals: engine.signals, clock, settings };
+  const context = { ...engine, clock, settings };
   const app = buildApp(context, options);
   const mailSender = startMailSender({ context, transport, log: app.log });
 

@@ -2,12 +2,12 @@ import type { Context } from "../context";
 import { prepared, preparedInsert } from "../db/prepared";
 import type { Db, UserRow } from "../db/tables";
 import type { Write } from "../db/transaction";
-import { DAY, MINUTE } from "../time";
+import { DAY, HOUR } from "../time";
 import { digest, newToken } from "./secrets";
 
 export const SESSION_IDLE_LIFE = 90 * DAY;
 /** Use is recorded this coarsely, so that reading seldom writes. */
-const USE_PRECISION = MINUTE;
+const USE_PRECISION = HOUR;
 
 /** The signed-in caller. */
 export interface Viewer extends Pick<UserRow, "id" | "role" | "banned_until"> {

@@ -5,11 +5,13 @@ import * as z from "zod";
 import type { Context } from "../context";
 import { firstIdAt, PAST_EVERY_KEY } from "../db/ids";
 import { prepared, type Statement } from "../db/prepared";
+import type { Shared } from "../http/cache";
 import { PAGE_LIMIT, pageOf, readCursor } from "../http/paging";
 import { HOUR } from "../time";
 import { cardOf, selectCards, type CardRow } from "./cards";
 
 const TALLY_OF_SECTION = { mid: null, top: "plus", btm: "minus" } as const;
+const MID_LIFE = MID_HOURS * HOUR;
 const PAST_EVERY_TALLY = 2 ** 31 - 1;
 const feedPosition = z.tuple([z.int32(), z.string()]);
 
@@ -30,10 +32,12 @@ interface FeedArgs {
 /** Each kind of feed walks one index in its own order, so a page costs the same at any depth. */
 function prepareFeed({ tally, byTag, byAuthor }: FeedKind): Statement<FeedArgs, CardRow> {
   return prepared((db, { tag, authorId, oldestId, beforeTally, beforeId }: FeedArgs) => {
-    const walksTags = byTag && !byAuthor;
-    const id = sql.ref<string>(walksTags ? "article_tags.article_id" : "articles.id");
+    const walked = byTag ? "article_tags" : "articles";
+    const id = sql.ref<string>(byTag ? "article_tags.article_id" : "articles.id");
     const cards = selectCards(db)
-      .$if(byAuthor, (query) => query.where("articles.author_id", "=", authorId).where("username", "is not", null))
+      .$if(byAuthor, (query) =>
+        query.where(sql.ref(`${walked}.author_id`), "=", authorId).where("username", "is not", null),
+      )
       .$if(byTag, (query) =>
         query.innerJoin("article_tags", "article_tags.article_id", "articles.id").where("tag", "=", tag),
       )
@@ -41,7 +45,7 @@ function prepareFeed({ tally, byTag, byAuthor }: FeedKind): Statement<FeedArgs, 
     if (!tally) return cards.where(id, ">=", oldestId).where(id, "<", beforeId).orderBy(id, "desc");
 
     // Votes only add, so a card moves towards pages already read and is never shown twice.
-    const votes = sql.ref<number>(`${walksTags ? "article_tags" : "articles"}.${tally}`);
+    const votes = sql.ref<number>(`${walked}.${tally}`);
     return cards
       .where(votes, ">=", sql.lit(SECTION_VOTES))
       .where(sql<boolean>`(${votes}, ${id}) < (${beforeTally}, ${beforeId})`)
@@ -59,14 +63,18 @@ function feedOf(kind: FeedKind): Statement<FeedArgs, CardRow> {
   return feed;
 }
 
-export async function listArticles({ db, clock }: Context, query: FeedQuery): Promise<Page<Card>> {
+export async function listArticles({ db, clock }: Context, query: FeedQuery): Promise<Shared<Page<Card>>> {
   const { section, tag = "", authorId = "", cursor } = query;
   const tally = section ? TALLY_OF_SECTION[section] : null;
   const list = tally ?? "newest";
   const [beforeTally, beforeId] = readCursor(list, feedPosition, cursor) ?? [PAST_EVERY_TALLY, PAST_EVERY_KEY];
-  const oldestId = section === "mid" ? firstIdAt(clock.now() - MID_HOURS * HOUR + 1) : "";
+  const oldestId = section === "mid" ? firstIdAt(clock.now() - MID_LIFE + 1) : "";
 
   const feed = feedOf({ tally, byTag: tag !== "", byAuthor: authorId !== "" });
   const rows = await feed.all(db, { tag, authorId, oldestId, beforeTally, beforeId });
-  return pageOf(list, rows, cardOf, (row) => [tally ? row[tally] : 0, row.id]);
+  const oldest = rows.at(-1);
+  return {
+    answer: pageOf(list, rows, cardOf, (row) => [tally ? row[tally] : 0, row.id]),
+    changesAt: section === "mid" && oldest ? oldest.created_at + MID_LIFE : undefined,
+  };
 }

@@ -8,7 +8,7 @@ import {
 } from "@tenvotes/contract";
 
 import type { Context } from "../context";
-import { posterOf, viewerIdOf, viewerOf } from "../http/access";
+import { NOBODY, posterOf, viewerOf } from "../http/access";
 import { idParams, NO_CONTENT, noContent, retryHeaders, type Api } from "../http/api";
 import { editArticle } from "./edit";
 import { listArticles } from "./feed";
@@ -23,7 +23,7 @@ export function articleRoutes(api: Api, context: Context): void {
       config: { access: "guest" },
       schema: { summary: "List articles", querystring: feedQuerySchema, response: { 200: pageSchema(cardSchema) } },
     },
-    (request) => listArticles(context, request.query),
+    (request) => api.cached(request, () => listArticles(context, request.query)),
   );
 
   api.get(
@@ -32,7 +32,11 @@ export function articleRoutes(api: Api, context: Context): void {
       config: { access: "guest" },
       schema: { summary: "An article", params: idParams, response: { 200: articleSchema } },
     },
-    (request) => readArticle(context.db, viewerIdOf(request), request.params.id),
+    (request) => {
+      const { viewer, params } = request;
+      if (viewer) return readArticle(context.db, viewer.id, params.id);
+      return api.cached(request, async () => ({ answer: await readArticle(context.db, NOBODY, params.id) }));
+    },
   );
 
   api.post(

@@ -11,9 +11,9 @@ const updateTallies = prepared((db, { id, plus, minus }: Tallied) =>
   db.updateTable("article_tags").set({ plus, minus }).where("article_id", "=", id),
 );
 
-export async function replaceTags(db: Db, { id, plus, minus }: Tallied, tags: string[]): Promise<void> {
+export async function replaceTags(db: Db, { id, author_id, plus, minus }: ArticleRow, tags: string[]): Promise<void> {
   await deleteTags.run(db, { id });
-  for (const tag of tags) await insertTag.run(db, { tag, article_id: id, plus, minus });
+  for (const tag of tags) await insertTag.run(db, { tag, article_id: id, author_id, plus, minus });
 }
 
 /** Keeps a tag's top and btm in order. Below a section's figure the copies are never read, so most votes skip this. */

@@ -25,8 +25,8 @@ export const changeCommentCount = prepared((db, { articleId, by }: { articleId: 
 export function postComment(context: Context, poster: Poster, { articleId, text }: NewComment): Promise<Comment> {
   return postOnce(context, poster, {
     content: ["comment", articleId, text],
-    async recall({ db, user }, id) {
-      const [comment] = await withMentions(db, [await findComment(db, user.id, id)]);
+    async recall({ db }, id) {
+      const [comment] = await withMentions(db, [await findComment(db, id)]);
       return found(comment);
     },
     async perform(write) {
@@ -49,7 +49,7 @@ export function postComment(context: Context, poster: Poster, { articleId, text 
       await joinArticlePeople(write, articleId);
       await recordMentions(write, comment, mentioned);
 
-      const shown = { ...comment, username: user.username, monster_seed: user.monster_seed, voted: false };
+      const shown = { ...comment, username: user.username, monster_seed: user.monster_seed };
       const mentions = mentioned.map(({ id, username }) => ({ id, username }));
       return { targetId: comment.id, result: commentOf(shown, mentions) };
     },

@@ -1,5 +1,5 @@
 import type { Comment } from "@tenvotes/contract";
-import { sql, type SelectQueryBuilder } from "kysely";
+import type { SelectQueryBuilder } from "kysely";
 
 import { findVisibleArticle } from "../articles/lookup";
 import { prepared } from "../db/prepared";
@@ -8,25 +8,17 @@ import { found } from "../http/refusal";
 import { AUTHOR_COLUMNS, authorOf, type AuthorColumns } from "../people/authors";
 import { isoTime } from "../time";
 
-export type ShownComment = CommentRow & AuthorColumns & { voted: number | boolean };
+export type ShownComment = CommentRow & AuthorColumns;
 
-export function selectComments(
-  db: Db,
-  viewerId: string,
-): SelectQueryBuilder<Tables, "comments" | "users", ShownComment> {
-  const voted = sql<number | boolean>`exists (
-    select 1 from votes where target_type = 'comment' and user_id = ${viewerId} and target_id = comments.id
-  )`;
+export function selectComments(db: Db): SelectQueryBuilder<Tables, "comments" | "users", ShownComment> {
   return db
     .selectFrom("comments")
     .innerJoin("users", "users.id", "comments.author_id")
     .select(["comments.id", "article_id", "text", "score", "status", "comments.created_at"])
-    .select([...AUTHOR_COLUMNS, voted.as("voted")]);
+    .select(AUTHOR_COLUMNS);
 }
 
-const selectOne = prepared((db, { id, viewerId }: { id: string; viewerId: string }) =>
-  selectComments(db, viewerId).where("comments.id", "=", id),
-);
+const selectOne = prepared((db, { id }: { id: string }) => selectComments(db).where("comments.id", "=", id));
 
 const selectMentions = prepared((db, range: { articleId: string; firstId: string; lastId: string }) =>
   db
@@ -42,6 +34,7 @@ const selectMentions = prepared((db, range: { articleId: string; firstId: string
     .$narrowType<{ username: string }>(),
 );
 
+/** As a guest sees it; `withVotesOf` adds what is the viewer's own. */
 export function commentOf(row: ShownComment, mentions: Comment["mentions"]): Comment {
   return {
     id: row.id,
@@ -51,7 +44,7 @@ export function commentOf(row: ShownComment, mentions: Comment["mentions"]): Com
     mentions,
     score: row.score,
     status: row.status,
-    voted: Boolean(row.voted),
+    voted: false,
     createdAt: isoTime(row.created_at),
   };
 }
@@ -73,13 +66,13 @@ export async function withMentions(db: Db, rows: ShownComment[]): Promise<Commen
 }
 
 /** A comment of a visible article, even if the comment itself was deleted. */
-export async function findComment(db: Db, viewerId: string, id: string): Promise<ShownComment> {
-  const row = found(await selectOne.first(db, { id, viewerId }));
+export async function findComment(db: Db, id: string): Promise<ShownComment> {
+  const row = found(await selectOne.first(db, { id }));
   await findVisibleArticle(db, row.article_id);
   return row;
 }
 
-export async function findVisibleComment(db: Db, viewerId: string, id: string): Promise<ShownComment> {
-  const row = await findComment(db, viewerId, id);
+export async function findVisibleComment(db: Db, id: string): Promise<ShownComment> {
+  const row = await findComment(db, id);
   return found(row.status === "visible" ? row : undefined);
 }

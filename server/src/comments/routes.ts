@@ -1,10 +1,11 @@
 import { commentSchema, newCommentSchema, threadPageSchema, threadQuerySchema } from "@tenvotes/contract";
 
 import type { Context } from "../context";
-import { posterOf, viewerIdOf, viewerOf } from "../http/access";
+import { posterOf, viewerOf } from "../http/access";
 import { idParams, NO_CONTENT, noContent, retryHeaders, type Api } from "../http/api";
 import { postComment } from "./post";
 import { listComments } from "./thread";
+import { withVotesOf } from "./voted";
 import { deleteComment } from "./withdraw";
 
 export function commentRoutes(api: Api, context: Context): void {
@@ -19,7 +20,13 @@ export function commentRoutes(api: Api, context: Context): void {
         response: { 200: threadPageSchema },
       },
     },
-    (request) => listComments(context.db, viewerIdOf(request), request.params.id, request.query),
+    async (request) => {
+      const { viewer, params, query } = request;
+      const page = await api.cached(request, async () => ({
+        answer: await listComments(context.db, params.id, query),
+      }));
+      return viewer ? withVotesOf(context.db, viewer.id, page) : page;
+    },
   );
 
   api.post(

@@ -14,7 +14,6 @@ const threadPosition = z.tuple([z.enum(["from", "before"]), z.string()]);
 
 interface Anchor {
   articleId: string;
-  viewerId: string;
   id: string;
 }
 
@@ -26,8 +25,8 @@ interface Stretch {
 }
 
 function prepareWalk(comparison: ">=" | "<", direction: "asc" | "desc"): Statement<Anchor, ShownComment> {
-  return prepared((db, { articleId, viewerId, id }: Anchor) =>
-    selectComments(db, viewerId)
+  return prepared((db, { articleId, id }: Anchor) =>
+    selectComments(db)
       .where("article_id", "=", articleId)
       .where("comments.id", comparison, id)
       .orderBy("comments.id", direction)
@@ -69,17 +68,12 @@ async function stretchAround(db: Db, anchor: Anchor): Promise<Stretch> {
 
 const STRETCHES = { from: stretchFrom, before: stretchBefore, around: stretchAround };
 
-export async function listComments(
-  db: Db,
-  viewerId: string,
-  articleId: string,
-  query: ThreadQuery,
-): Promise<ThreadPage> {
+export async function listComments(db: Db, articleId: string, query: ThreadQuery): Promise<ThreadPage> {
   const start = query.around ? (["around", query.around] as const) : (["from", ""] as const);
   const [side, id] = readCursor(LIST, threadPosition, query.cursor) ?? start;
   await findVisibleArticle(db, articleId);
 
-  const { rows, hasEarlier, nextId } = await STRETCHES[side](db, { articleId, viewerId, id });
+  const { rows, hasEarlier, nextId } = await STRETCHES[side](db, { articleId, id });
   return {
     items: await withMentions(db, rows),
     prevCursor: hasEarlier && rows[0] ? writeCursor(LIST, ["before", rows[0].id]) : null,

@@ -9,8 +9,12 @@ export interface SchemaWords {
   clustered: string;
 }
 
+/** Runs `work` as one transaction, and resolves once that is durable. */
+export type Atomically = <Result>(work: (db: Db) => Promise<Result>) => Promise<Result>;
+
 export interface Engine {
   db: Db;
+  atomically: Atomically;
   signals: Signals;
   schemaWords: SchemaWords;
   close(): Promise<void>;

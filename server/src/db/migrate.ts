@@ -7,6 +7,7 @@ import { articles } from "./migrations/002-articles";
 import { comments } from "./migrations/003-comments";
 import { community } from "./migrations/004-community";
 import { barredPictures } from "./migrations/005-barred-pictures";
+import { authorFeeds } from "./migrations/006-author-feeds";
 import type { Db } from "./tables";
 
 /** Forward only: a released step never changes. Each gives SQL statements, with semicolons between them. */
@@ -16,6 +17,7 @@ const STEPS: Record<string, (words: SchemaWords) => string> = {
   "003-comments": comments,
   "004-community": community,
   "005-barred-pictures": barredPictures,
+  "006-author-feeds": authorFeeds,
 };
 
 function migrationOf(script: string): Migration {

@@ -37,6 +37,7 @@ export async function openPostgres(url: string): Promise<Engine> {
   });
   return {
     db,
+    atomically: (work) => db.transaction().execute(work),
     signals: relay.signals,
     schemaWords: { key: 'text collate "C"', clustered: "" },
     async close() {

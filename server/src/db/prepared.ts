@@ -16,6 +16,11 @@ export function statementName(sql: string): string | undefined {
   return statementNames.get(sql);
 }
 
+export function keptPrepared<Row>(query: CompiledQuery<Row>): CompiledQuery<Row> {
+  if (!statementNames.has(query.sql)) statementNames.set(query.sql, `s${statementNames.size}`);
+  return query;
+}
+
 /**
  * A query that is built and compiled once for each engine, then only bound.
  * `build` gets a symbol in place of each argument: it may pass them to Kysely as values, but not read them.
@@ -31,9 +36,8 @@ export function prepared<Args extends object, Row>(
     let query = compiledByEngine.get(engine);
     if (!query) {
       const placeholders = Object.fromEntries(Object.keys(args).map((name) => [name, Symbol(name)]));
-      query = build(db, placeholders as Args).compile();
+      query = keptPrepared(build(db, placeholders as Args).compile());
       compiledByEngine.set(engine, query);
-      if (!statementNames.has(query.sql)) statementNames.set(query.sql, `s${statementNames.size}`);
     }
     return query;
   }
@@ -43,7 +47,7 @@ export function prepared<Args extends object, Row>(
     const parameters = query.parameters.map((value) =>
       typeof value === "symbol" ? args[value.description as keyof Args] : value,
     );
-    return db.executeQuery({ ...query, parameters });
+    return db.getExecutor().executeQuery({ ...query, parameters });
   }
 
   return {

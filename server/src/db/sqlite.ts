@@ -13,9 +13,20 @@ import {
 } from "kysely";
 
 import type { Engine } from "./engine";
+import { groupCommits } from "./group-commit";
 import { statementName } from "./prepared";
 import { Signals } from "./signals";
 import type { Tables } from "./tables";
+
+const PRAGMAS = [
+  "journal_mode = WAL",
+  // Set on every open, because a WAL database reopens at NORMAL.
+  "synchronous = FULL",
+  "foreign_keys = ON",
+  "secure_delete = ON",
+  // The pages that a savepoint may have to restore would otherwise go to a file.
+  "temp_store = MEMORY",
+];
 
 class QueuedDriver extends SqliteDriver {
   private lastTurn = Promise.resolve();
@@ -56,11 +67,31 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+/** better-sqlite3 gives a row as an array much sooner than as an object, so the objects are made here. */
+function namingColumns(statement: Sqlite.Statement): SqliteStatement {
+  if (!statement.reader) return statement;
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  function rowOf(values: unknown): object {
+    const row: Record<string, unknown> = {};
+    names.forEach((name, index) => (row[name] = (values as unknown[])[index]));
+    return row;
+  }
+  return {
+    reader: true,
+    all: (parameters) => statement.all(parameters).map(rowOf),
+    run: (parameters) => statement.run(parameters),
+    iterate: (parameters) => statement.all(parameters).map(rowOf).values(),
+  };
+}
+
 function keepingStatements(sqlite: Sqlite.Database): SqliteDatabase {
   const kept = new Map<string, SqliteStatement>();
   return {
     prepare(sql) {
-      const statement = kept.get(sql) ?? sqlite.prepare(sql);
+      const statement = kept.get(sql) ?? namingColumns(sqlite.prepare(sql));
       if (statementName(sql)) kept.set(sql, statement);
       return statement;
     },
@@ -73,10 +104,7 @@ function keepingStatements(sqlite: Sqlite.Database): SqliteDatabase {
 
 export function openSqlite(file: string): Engine {
   const sqlite = new Sqlite(file);
-  // synchronous is set on every open, because a WAL database reopens at NORMAL.
-  for (const pragma of ["journal_mode = WAL", "synchronous = FULL", "foreign_keys = ON", "secure_delete = ON"]) {
-    sqlite.pragma(pragma);
-  }
+  for (const pragma of PRAGMAS) sqlite.pragma(pragma);
   const db = new Kysely<Tables>({
     dialect: {
       createDriver: () => new QueuedDriver({ database: keepingStatements(sqlite) }),
@@ -87,6 +115,7 @@ export function openSqlite(file: string): Engine {
   });
   return {
     db,
+    atomically: groupCommits(db),
     signals: new Signals(),
     schemaWords: { key: "text", clustered: "without rowid" },
     close: () => db.destroy(),

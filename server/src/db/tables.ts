@@ -137,7 +137,7 @@ export interface Tables {
   articles: ArticleRow;
   article_bodies: { article_id: string; body: string };
   /** Only of visible articles. The tallies are copies, exact from the figure that enters a section. */
-  article_tags: { tag: string; article_id: string; plus: number; minus: number };
+  article_tags: { tag: string; article_id: string; author_id: string; plus: number; minus: number };
   images: ImageRow;
   barred_pictures: { digest: string };
   article_images: { article_id: string; image_id: string; position: number };

@@ -2,6 +2,9 @@ import type { Context } from "../context";
 import { codeOf } from "../operator-error";
 import type { Db } from "./tables";
 
+/** Heard in this process alone, after each of its transactions. */
+export const COMMIT_TOPIC = "commit";
+
 const DEADLOCK = "40P01";
 const TRIES = 3;
 
@@ -18,9 +21,10 @@ export async function transact<Result>(context: Context, work: (write: Write) =>
   for (let attempt = 1; ; attempt++) {
     const topics = new Set<string>();
     try {
-      const result = await context.db
-        .transaction()
-        .execute((db) => work({ db, now: context.clock.now(), announce: (topic) => topics.add(topic) }));
+      const result = await context.atomically((db) =>
+        work({ db, now: context.clock.now(), announce: (topic) => topics.add(topic) }),
+      );
+      context.signals.wake(COMMIT_TOPIC);
       topics.forEach((topic) => context.signals.send(topic));
       return result;
     } catch (error) {

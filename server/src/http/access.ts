@@ -21,6 +21,9 @@ declare module "fastify" {
   }
 }
 
+/** A guest's id, for queries that mark what the viewer did. It matches no row. */
+export const NOBODY = "";
+
 export async function identify(context: Context, request: FastifyRequest): Promise<Viewer | null> {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
   return token ? findViewer(context, token) : null;
@@ -29,11 +32,6 @@ export async function identify(context: Context, request: FastifyRequest): Promi
 export function viewerOf(request: FastifyRequest): Viewer {
   if (!request.viewer) throw new Refusal("unauthenticated");
   return request.viewer;
-}
-
-/** For queries that mark what the viewer did; a guest's id matches no row. */
-export function viewerIdOf(request: FastifyRequest): string {
-  return request.viewer?.id ?? "";
 }
 
 export function guardAccess(api: Api, context: Context): void {

@@ -1,5 +1,4 @@
-import Fastify, { type FastifyInstance } from "fastify";
-import { serializerCompiler } from "fastify-type-provider-zod";
+import Fastify, { type FastifyInstance, type preSerializationAsyncHookHandler } from "fastify";
 
 import { accountRoutes } from "../accounts/account-routes";
 import { signInRoutes } from "../accounts/sign-in-routes";
@@ -17,9 +16,11 @@ import { MINUTE } from "../time";
 import { voteRoutes } from "../votes/routes";
 import { guardAccess } from "./access";
 import { API_PATH, type Api } from "./api";
+import { cacheAnswers } from "./cache";
 import { answerError, answerNotFound } from "./errors";
 import { healthRoutes } from "./health";
 import { readInput } from "./input";
+import { sendJson } from "./json";
 import { logOptions, type LogStream } from "./log";
 import { describeApi } from "./openapi";
 import { secure } from "./security";
@@ -44,10 +45,15 @@ export interface AppOptions {
   /** The folder of the app's web build. */
   webRoot?: string;
   log?: LogStream;
+  /** Sees each answer before it becomes JSON. */
+  checkAnswer?: preSerializationAsyncHookHandler;
 }
 
 /** The whole HTTP side, not yet listening. */
-export function buildApp(context: Context, { webRoot, log = process.stderr }: AppOptions = {}): FastifyInstance {
+export function buildApp(
+  context: Context,
+  { webRoot, log = process.stderr, checkAnswer }: AppOptions = {},
+): FastifyInstance {
   const { trustedProxies } = context.settings;
   const app = Fastify({
     logger: logOptions(log),
@@ -62,13 +68,15 @@ export function buildApp(context: Context, { webRoot, log = process.stderr }: Ap
   });
 
   app.setErrorHandler(answerError);
-  app.setSerializerCompiler(serializerCompiler);
+  if (checkAnswer) app.addHook("preSerialization", checkAnswer);
   readInput(app);
   secure(app, context.settings);
 
   app.register(
     async (api: Api) => {
       guardAccess(api, context);
+      sendJson(api);
+      cacheAnswers(api, context);
       await describeApi(api);
       for (const addRoutes of FEATURES) api.register(async (scope: Api) => addRoutes(scope, context));
     },

@@ -32,7 +32,7 @@ async function evidenceOf({ db, user }: UserWrite, { targetType, targetId }: New
     return { target_author_id: author_id, article_id: targetId, excerpt: excerptOf(`${title}\n${body}`) };
   }
   if (targetType === "comment") {
-    const { author_id, article_id, text } = await findVisibleComment(db, user.id, targetId);
+    const { author_id, article_id, text } = await findVisibleComment(db, targetId);
     return { target_author_id: author_id, article_id, excerpt: excerptOf(text) };
   }
   const { username } = found(await findLivingUser(db, targetId));

@@ -4,6 +4,7 @@ import { IS_PUBLISHED } from "../articles/cards";
 import { findVisibleArticle } from "../articles/lookup";
 import { copyTalliesToTags } from "../articles/tags";
 import { findVisibleComment } from "../comments/read";
+import { hasVoted } from "../comments/voted";
 import type { Context } from "../context";
 import { newId } from "../db/ids";
 import { prepared, preparedInsert } from "../db/prepared";
@@ -63,13 +64,13 @@ export function voteOnComment(context: Context, poster: Poster, id: string, valu
   return postOnce(context, poster, {
     content: ["comment vote", id, value],
     async recall({ db, user, now }) {
-      const { score } = await findVisibleComment(db, user.id, id);
+      const { score } = await findVisibleComment(db, id);
       return { score, votesLeft: voteBudget.left(user, now) };
     },
     async perform(write) {
-      const comment = await findVisibleComment(write.db, write.user.id, id);
+      const comment = await findVisibleComment(write.db, id);
       if (comment.author_id === write.user.id) throw new Refusal("own_content");
-      if (comment.voted) throw new Refusal("already_voted");
+      if (await hasVoted(write.db, write.user.id, id)) throw new Refusal("already_voted");
       const votesLeft = await castVote(write, { target_type: "comment", target_id: id, value });
       const { score } = found(await addToComment.first(write.db, { id, value }));
       return { targetId: id, result: { score, votesLeft } };

@@ -1,0 +1,53 @@
+import type { FastifyRequest } from "fastify";
+import { LRUCache } from "lru-cache";
+
+import type { Context } from "../context";
+import { COMMIT_TOPIC } from "../db/transaction";
+import type { Api } from "./api";
+import { keepJson } from "./json";
+
+/** Another process's writes are not heard of, so this is how long they can stay unseen. Real milliseconds. */
+const LIFE = 500;
+const MOST_BYTES = 2 * 1024 * 1024;
+
+/** An answer that is the same for every viewer. Nobody may change it afterwards. */
+export interface Shared<Answer> {
+  answer: Answer;
+  /** The time on the server's clock from which it would differ, even with no write. */
+  changesAt?: number;
+}
+
+interface Entry extends Shared<object> {
+  /** How many transactions had been committed when reading began. */
+  commits: number;
+}
+
+declare module "fastify" {
+  interface FastifyInstance {
+    /** The answer that is held for this address, or else what `read` gives, which must not depend on the viewer. */
+    cached<Answer extends object>(request: FastifyRequest, read: () => Promise<Shared<Answer>>): Promise<Answer>;
+  }
+}
+
+/** The server's one cache. Any transaction outdates all of it, so no rule has to say which answers it changes. */
+export function cacheAnswers(api: Api, { signals, clock }: Context): void {
+  const entries = new LRUCache<string, Entry>({ maxSize: MOST_BYTES, ttl: LIFE, ttlResolution: 0 });
+  let commits = 0;
+  signals.listen(COMMIT_TOPIC, () => commits++);
+
+  async function cached<Answer extends object>(
+    { url }: FastifyRequest,
+    read: () => Promise<Shared<Answer>>,
+  ): Promise<Answer> {
+    const entry = entries.get(url);
+    if (entry?.commits === commits && clock.now() < (entry.changesAt ?? Infinity)) return entry.answer as Answer;
+
+    // Both are taken before the read, so that a write during it counts against the entry.
+    const [start, commitsAtStart] = [entries.perf.now(), commits];
+    const { answer, changesAt } = await read();
+    entries.set(url, { answer, changesAt, commits: commitsAtStart }, { start, size: url.length + keepJson(answer) });
+    return answer;
+  }
+
+  api.decorate("cached", cached);
+}

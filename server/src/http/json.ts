@@ -1,0 +1,65 @@
+import { hash } from "node:crypto";
+import { gzipSync } from "node:zlib";
+
+import { negotiate } from "@fastify/accept-negotiator";
+import type { FastifyReply, FastifyRequest } from "fastify";
+
+import type { Api } from "./api";
+
+/** A shorter answer fits one packet anyway. */
+const COMPRESSED_FROM = 1024;
+
+/** An answer's bytes, with the forms that have been made of them so far. */
+interface Json {
+  bytes: Buffer;
+  gzipped?: Buffer;
+  etag?: string;
+}
+
+const keptJson = new WeakMap<object, Json>();
+
+function jsonOf(answer: object): Json {
+  return keptJson.get(answer) ?? { bytes: Buffer.from(JSON.stringify(answer)) };
+}
+
+/** Has an answer that will never change serialised, hashed and compressed only once. Gives its size in bytes. */
+export function keepJson(answer: object): number {
+  const json = jsonOf(answer);
+  keptJson.set(answer, json);
+  return json.bytes.length;
+}
+
+/**
+ * The tag is a digest of the very bytes that this caller would get, and is compared only after their access was
+ * checked, so a 304 cannot leave one account with another's answer.
+ */
+function isUnchanged(request: FastifyRequest, reply: FastifyReply, json: Json): boolean {
+  json.etag ??= `"${hash("sha256", json.bytes, "base64url").slice(0, 22)}"`;
+  // Weak, because the compressed form has the same tag.
+  reply.headers({ etag: `W/${json.etag}`, "cache-control": "private, no-cache" });
+  return request.headers["if-none-match"]?.includes(json.etag) ?? false;
+}
+
+function bytesFor(request: FastifyRequest, reply: FastifyReply, json: Json): Buffer | null {
+  reply.header("vary", "Authorization, Accept-Encoding");
+  if (request.method === "GET" && reply.statusCode === 200 && isUnchanged(request, reply, json)) {
+    reply.code(304).removeHeader("content-type");
+    return null;
+  }
+  if (json.bytes.length < COMPRESSED_FROM || !negotiate(request.headers["accept-encoding"] ?? "", ["gzip"])) {
+    return json.bytes;
+  }
+  reply.header("content-encoding", "gzip");
+  return (json.gzipped ??= gzipSync(json.bytes, { level: 4 }));
+}
+
+/** Answers are compressed, and reads revalidate. The routes' response schemas type and describe them, but do not run. */
+export function sendJson(api: Api): void {
+  api.addHook("preSerialization", (request, reply, answer: object, done) =>
+    done(null, bytesFor(request, reply, jsonOf(answer))),
+  );
+  // Fastify sends bytes as they are, though its types expect text.
+  const asItIs = (bytes: unknown): string => bytes as string;
+  api.setReplySerializer(asItIs);
+  api.setSerializerCompiler(() => asItIs);
+}
