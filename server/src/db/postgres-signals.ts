@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import pg from "pg";
+import type pg from "pg";
 
 import { SECOND } from "../time";
 import { Signals } from "./signals";
@@ -14,6 +14,7 @@ interface SignalRelay {
 
 /** Carries signals between processes with LISTEN and NOTIFY, and listens again after a lost connection. */
 export async function relaySignals(config: pg.ClientConfig, pool: pg.Pool): Promise<SignalRelay> {
+  const { Client } = await import("pg");
   const ownName = randomUUID();
   let listener: pg.Client;
   let retry: NodeJS.Timeout | undefined;
@@ -25,7 +26,7 @@ export async function relaySignals(config: pg.ClientConfig, pool: pg.Pool): Prom
   });
 
   async function listen(): Promise<void> {
-    listener = new pg.Client(config);
+    listener = new Client(config);
     listener.on("error", () => {});
     listener.on("notification", ({ payload = "" }) => {
       const [sender, topic = ""] = payload.split(" ");

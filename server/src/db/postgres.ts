@@ -1,5 +1,5 @@
 import { Kysely, PostgresDialect, type PostgresPoolClient } from "kysely";
-import pg from "pg";
+import type pg from "pg";
 
 import { SECOND } from "../time";
 import type { Engine } from "./engine";
@@ -20,11 +20,13 @@ function namingStatements(client: pg.PoolClient): PostgresPoolClient {
 }
 
 export async function openPostgres(url: string): Promise<Engine> {
-  const types = new pg.TypeOverrides();
-  types.setTypeParser(pg.types.builtins.INT8, Number);
+  // Loaded here, so that a server on SQLite starts without it.
+  const { Pool, TypeOverrides, types: knownTypes } = await import("pg");
+  const types = new TypeOverrides();
+  types.setTypeParser(knownTypes.builtins.INT8, Number);
   const config = { connectionString: url, types, connectionTimeoutMillis: 10 * SECOND, keepAlive: true };
 
-  const pool = new pg.Pool(config);
+  const pool = new Pool(config);
   // A lost connection fails its own query and leaves the pool. Unheard, its event would end the process.
   pool.on("error", () => {});
   pool.on("connect", (client) => client.on("error", () => {}));

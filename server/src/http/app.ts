@@ -19,7 +19,7 @@ import { API_PATH, type Api } from "./api";
 import { cacheAnswers } from "./cache";
 import { answerError, answerNotFound } from "./errors";
 import { healthRoutes } from "./health";
-import { readInput } from "./input";
+import { readInput, validatorOf } from "./input";
 import { sendJson } from "./json";
 import { logOptions, type LogStream } from "./log";
 import { describeApi } from "./openapi";
@@ -40,6 +40,9 @@ const FEATURES = [
   favoriteRoutes,
   moderationRoutes,
 ];
+
+// Given at the outset, because Fastify otherwise loads Ajv and its own serialiser. Its types know only those.
+const COMPILERS: object = { buildValidator: () => validatorOf, buildSerializer: () => () => JSON.stringify };
 
 export interface AppOptions {
   /** The folder of the app's web build. */
@@ -63,6 +66,7 @@ export function buildApp(
     requestTimeout: 5 * MINUTE,
     connectionTimeout: MINUTE,
     return503OnClosing: false,
+    schemaController: { compilersFactory: COMPILERS },
     // An address that the router cannot read names nothing.
     frameworkErrors: (_error, request, reply) => answerNotFound(request, reply),
   });

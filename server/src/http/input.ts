@@ -18,6 +18,10 @@ function validate(schema: z.ZodType, input: unknown): { value: unknown } | { err
   return { error: new Refusal("invalid", { fields: Object.fromEntries(error.issues.flatMap(problemsOf)) }) };
 }
 
+export function validatorOf({ schema }: { schema: z.ZodType }): (input: unknown) => unknown {
+  return (input) => validate(schema, input);
+}
+
 /** Bodies are JSON. An empty one, or one of another type, counts as none, which only a call with input refuses. */
 export function readInput(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser("error", "error");
@@ -26,9 +30,4 @@ export function readInput(app: FastifyInstance): void {
     body === "" ? done(null) : parseJson(request, body, done),
   );
   app.addContentTypeParser("*", { parseAs: "buffer" }, (_request, _body, done) => done(null));
-  app.setValidatorCompiler<z.ZodType>(
-    ({ schema }) =>
-      (input) =>
-        validate(schema, input),
-  );
 }

@@ -59,7 +59,5 @@ export function sendJson(api: Api): void {
     done(null, bytesFor(request, reply, jsonOf(answer))),
   );
   // Fastify sends bytes as they are, though its types expect text.
-  const asItIs = (bytes: unknown): string => bytes as string;
-  api.setReplySerializer(asItIs);
-  api.setSerializerCompiler(() => asItIs);
+  api.setReplySerializer((bytes) => bytes as string);
 }

@@ -1,6 +1,6 @@
 import { LARGE_PICTURE, LIMITS } from "@tenvotes/contract";
 import pLimit from "p-limit";
-import sharp, { type Sharp } from "sharp";
+import type { Sharp } from "sharp";
 
 import type { ImageRow } from "../db/tables";
 import { Refusal } from "../http/refusal";
@@ -18,8 +18,6 @@ export interface ConvertedPicture {
 
 // One picture at a time on one thread: a single photo can take 300 MB, and readers need the other cores.
 const converting = pLimit(1);
-sharp.concurrency(1);
-sharp.cache(false);
 
 /** Judged here because sharp would also open SVG, GIF and TIFF. */
 function formatOf(upload: Buffer): Format {
@@ -36,15 +34,21 @@ function encode(picture: Sharp, format: Format, quality: number): Promise<Buffer
   return picture.toFormat(format, options[format]).toBuffer();
 }
 
-function open(file: Buffer): Sharp {
-  return sharp(file, { autoOrient: true, limitInputPixels: false }).timeout({ seconds: 60 });
+type Open = (file: Buffer) => Sharp;
+
+/** sharp is loaded by the first upload, which spares every start its time and memory. */
+async function loadOpener(): Promise<Open> {
+  const { default: sharp } = await import("sharp");
+  sharp.concurrency(1);
+  sharp.cache(false);
+  return (file) => sharp(file, { autoOrient: true, limitInputPixels: false }).timeout({ seconds: 60 });
 }
 
 function greyCopyOf(picture: Sharp): Sharp {
   return picture.resize({ width: LARGE_PICTURE.width, withoutEnlargement: true }).greyscale().toColourspace("b-w");
 }
 
-async function convert(upload: Buffer, format: Format): Promise<ConvertedPicture> {
+async function convert(open: Open, upload: Buffer, format: Format): Promise<ConvertedPicture> {
   const { width, height } = (await open(upload).metadata()).autoOrient;
   if (width * height > LIMITS.picturePixels) throw new Refusal("too_large");
   const isLarge = width > LARGE_PICTURE.width || upload.length > LARGE_PICTURE.bytes;
@@ -60,8 +64,9 @@ async function convert(upload: Buffer, format: Format): Promise<ConvertedPicture
 /** Both copies are encoded anew, which turns them upright and leaves all metadata behind. */
 export async function convertPicture(upload: Buffer): Promise<ConvertedPicture> {
   const format = formatOf(upload);
+  const open = await loadOpener();
   try {
-    return await converting(convert, upload, format);
+    return await converting(convert, open, upload, format);
   } catch (error) {
     throw error instanceof Refusal ? error : new Refusal("unsupported_image");
   }

@@ -1,7 +1,7 @@
 import { rename, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
-import { createTransport, type SendMailOptions } from "nodemailer";
+import type { SendMailOptions, Transporter } from "nodemailer";
 
 import { mailDir, makeFolder } from "../data-dir";
 import type { Settings } from "../settings";
@@ -43,21 +43,26 @@ function messageOf(
 
 export function smtpTransport(settings: Settings): MailTransport {
   // nodemailer's own time-outs run to ten minutes.
-  const smtp = createTransport({
+  const options = {
     url: settings.smtpUrl,
     connectionTimeout: 15 * SECOND,
     greetingTimeout: 15 * SECOND,
     socketTimeout: 60 * SECOND,
-  });
+  };
+  let smtp: Transporter | undefined;
   return async (letter) => {
+    // Loaded by the first letter, which spares every start its time and memory.
+    const { createTransport } = await import("nodemailer");
+    smtp ??= createTransport(options);
     await smtp.sendMail(messageOf(settings, letter));
   };
 }
 
 /** Writes each letter as an .eml file, for a server with no mail server. */
 export function folderTransport(settings: Settings, onWritten: (path: string) => void): MailTransport {
-  const composer = createTransport({ streamTransport: true, buffer: true, newline: "windows" });
   return async (letter) => {
+    const { createTransport } = await import("nodemailer");
+    const composer = createTransport({ streamTransport: true, buffer: true, newline: "windows" });
     const { message } = await composer.sendMail(messageOf(settings, letter));
     const path = join(mailDir(settings), `${letter.id}.eml`);
     await makeFolder(mailDir(settings));
