@@ -16,8 +16,8 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
   return (
     <Row
       gap={8}
-      paddingLeft={16}
       padding={4}
+      paddingLeft={16}
       borderRadius="$toastCorner"
       backgroundColor={`$${tone}Toast`}
       pointerEvents="auto"
