@@ -18,7 +18,13 @@ function project({ watchPlugins: _, ...preset }) {
       ]),
     ),
     transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_UNCOMPILED})`, ...preset.transformIgnorePatterns.slice(1)],
-    moduleNameMapper: { ...preset.moduleNameMapper, "^@/(.*)$": "<rootDir>/src/$1" },
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      "^@/(.*)$": "<rootDir>/src/$1",
+      // Metro takes this from its source. The compiled copy has lost the marks that make its callbacks worklets.
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    },
     setupFiles: [...preset.setupFiles, "<rootDir>/src/testing/native-parts.ts"],
   };
 }

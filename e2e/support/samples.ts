@@ -1,7 +1,7 @@
 import sharp from "sharp";
 
 /** Uploads black lines on transparency. */
-export async function uploadDrawing(community, member, width = 1200) {
+export async function uploadDrawing(community: { origin: string }, member: { token: string }, width = 1200) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="600"><path d="M0 300H${width}" stroke="#000" stroke-width="120"/></svg>`;
   const body = new FormData();
   body.set("file", new Blob([await sharp(Buffer.from(svg)).png().toBuffer()]), "lines.png");

@@ -1,11 +1,13 @@
-import { useRef, useState, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
+import { useRef, useState, type ReactElement, type ReactNode, type SyntheticEvent } from "react";
+import { Platform } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { Icon } from "@/components/ui/icon";
 import { Box } from "@/components/ui/layout";
 
 const SWIPE_DISTANCE = 96;
+/** A mouse that lets go after a swipe would otherwise also press the row. */
+const SWALLOW_CLICK = Platform.OS === "web" && { onClickCapture: (event: SyntheticEvent) => event.stopPropagation() };
 
 function renderBackdrop(): ReactElement {
   return (
@@ -40,8 +42,7 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
       onSwipeableClose={() => setSwiping(false)}
       onSwipeableOpen={() => void onRemove().then(() => row.current?.close())}
     >
-      {/* A mouse that lets go after a swipe would otherwise also press the row. */}
-      <View pointerEvents={swiping ? "none" : "auto"}>{children}</View>
+      <Box {...(swiping && SWALLOW_CLICK)}>{children}</Box>
     </Swipeable>
   );
 }

@@ -18,18 +18,17 @@ export function PullToRefresh({ refreshing, onRefresh, children }: RefreshContro
     startY.current = atTop ? (touches[0]?.clientY ?? Infinity) : Infinity;
   }
 
-  function release(): void {
-    if (pulled) onRefresh?.();
+  function isFarEnough({ changedTouches }: TouchEvent): boolean {
+    return (changedTouches[0]?.clientY ?? 0) - startY.current > PULL_DISTANCE;
+  }
+
+  function release(event: TouchEvent): void {
+    if (isFarEnough(event)) onRefresh?.();
     setPulled(false);
   }
 
   return (
-    <div
-      style={FILL}
-      onTouchStart={begin}
-      onTouchMove={({ touches }) => setPulled((touches[0]?.clientY ?? 0) - startY.current > PULL_DISTANCE)}
-      onTouchEnd={release}
-    >
+    <div style={FILL} onTouchStart={begin} onTouchMove={(event) => setPulled(isFarEnough(event))} onTouchEnd={release}>
       {children}
       {(pulled || refreshing) && (
         <Box

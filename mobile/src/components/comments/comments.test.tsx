@@ -1,0 +1,109 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { closeApp, community, fill, openApp, press, see, seeNo, setAppState } from "@/testing/app";
+
+let anna, boris, article;
+
+beforeEach(async () => {
+  anna = await community.join("anna");
+  boris = await community.join("boris");
+  article = await anna.publish();
+});
+
+function expectInBox(text) {
+  return waitFor(() => expect(screen.getByLabelText("Comment")).toHaveDisplayValue(text));
+}
+
+async function storedTexts() {
+  return (await anna.read(`/articles/${article.id}/comments`)).items.map(({ text }) => text);
+}
+
+test("a bare @ offers the people on the article, and Reply adds the commenter", async () => {
+  await (await community.join("vera")).comment(article);
+  await openApp(`/article/${article.id}`, boris);
+  await fill("Comment", "Hello @");
+  await press("anna", "menuitem");
+  await press("Reply");
+  await expectInBox("Hello @anna @vera ");
+  await press("Send");
+  await see("Hello @anna @vera");
+  await see(/comment again in (1:00|0:5\d)/);
+  await expectInBox("");
+});
+
+test("a late answer for an earlier prefix offers nobody who does not fit", async () => {
+  await community.join("vera");
+  community.faults.delay("GET /api/users?prefix=a", 500);
+  await openApp(`/article/${article.id}`, boris);
+  await fill("Comment", "@a");
+  await waitFor(() => expect(community.network.calls.join()).toContain("prefix=a"));
+  await fill("Comment", "@v");
+  await screen.findByRole("menuitem", { name: "vera" });
+  await new Promise((resolve) => setTimeout(resolve, 700));
+  expect(screen.getAllByRole("menuitem")).toEqual([screen.getByRole("menuitem", { name: "vera" })]);
+});
+
+test("empty, overlong and over-mentioning comments get a message and keep their text", async () => {
+  const names = [];
+  for (let number = 0; number < 21; number++) names.push(`@${(await community.join(`user${number}`)).username}`);
+  await openApp(`/article/${article.id}`, boris);
+  for (const [text, message] of [
+    [" \n ", "Write a comment first."],
+    ["я".repeat(5001), "A comment can have at most 5,000 characters."],
+    [`${names.join(" ")} `, "A comment can mention at most 20 people."],
+  ]) {
+    await fill("Comment", text);
+    await press("Send");
+    await see(message);
+    expect(screen.getByLabelText("Comment").props.value).toBe(text);
+  }
+});
+
+test("a comment whose answer was lost is posted once, even when retried after a restart", async () => {
+  community.faults.loseAnswer("POST /api/comments");
+  await openApp(`/article/${article.id}`, boris);
+  await fill("Comment", "Only once");
+  await press("Send");
+  await screen.findByRole("alert");
+  await setAppState("background");
+  closeApp();
+
+  community.faults.clear();
+  await setAppState("active");
+  await openApp(`/article/${article.id}`);
+  await expectInBox("Only once");
+  await press("Send");
+  await expectInBox("");
+  await see("Comments · 1");
+  expect(await storedTexts()).toEqual(["Only once"]);
+});
+
+test("a retry with changed text says that the first arrived, and keeps the change", async () => {
+  community.faults.loseAnswer("POST /api/comments");
+  await openApp(`/article/${article.id}`, boris);
+  await fill("Comment", "First wording");
+  await press("Send");
+  await screen.findByRole("alert");
+  community.faults.clear();
+  await fill("Comment", "Second wording");
+  await press("Send");
+  await see(/had already been posted/);
+  await see("First wording");
+
+  community.clock.advance(60_000);
+  await press("Send");
+  await expectInBox("");
+  expect(await storedTexts()).toEqual(["First wording", "Second wording"]);
+});
+
+test("a commenter deletes their own comment and nobody else's", async () => {
+  await anna.comment(article, "Hers");
+  await boris.comment(article, "His");
+  await openApp(`/article/${article.id}`, boris);
+  expect(await screen.findAllByRole("button", { name: "Delete comment" })).toHaveLength(1);
+  await press("Delete comment");
+  await press("Delete");
+  await see("comment deleted");
+  await seeNo("His");
+  await see("Comments · 1");
+});
