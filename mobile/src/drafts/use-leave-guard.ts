@@ -53,7 +53,7 @@ export function useLeaveGuard(open: OpenDraft): void {
     return () => {
       unlistenRemove();
       unlistenBlur();
-      void release().then((saved) => saved || mayLeave.current || askAfterLeaving(open));
+      void release().then((saved) => (saved || mayLeave.current ? undefined : askAfterLeaving(open)));
     };
   }, [open, navigation, saveAndLeave]);
 }

@@ -33,7 +33,10 @@ export function HeadingFields({ hidden, onDone, ...field }: HeadingFieldsProps):
   const tagsProblem = typingTags && !refusal && tags.problem === "tag_length" ? undefined : tags.problem;
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" style={[styles.fields, hidden && styles.hidden]}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={[styles.fields, Boolean(tagsProblem) && styles.invalid, hidden && styles.hidden]}
+    >
       <Box paddingBottom={6} borderBottomWidth={1} borderColor={title.problem ? "$errorToast" : "$border"}>
         <WritingInput
           multiline
@@ -56,42 +59,47 @@ export function HeadingFields({ hidden, onDone, ...field }: HeadingFieldsProps):
           <Counter used={countCodePoints(title.value.trim())} limit={LIMITS.title} />
         </Row>
       </Box>
-      <Box borderBottomWidth={1} borderColor={tagsProblem ? "$errorToast" : "$border"}>
-        <Row gap={12}>
-          <Words aria-hidden kind="label" color="$secondary" flexShrink={0}>
-            {t("editor.tags")}
-          </Words>
-          <WritingInput
-            ref={tagsInput}
-            autoCapitalize="none"
-            autoCorrect={false}
-            submitBehavior="submit"
-            enterKeyHint="next"
-            label={t("editor.tags")}
-            placeholder={t("editor.tagsHint")}
-            value={tags.value}
-            invalid={Boolean(tagsProblem)}
-            readOnly={readOnly}
-            onChangeText={(typed) => open.type({ tags: typed })}
-            onFocus={() => setTypingTags(true)}
-            onBlur={() => setTypingTags(false)}
-            onSubmitEditing={onDone}
-            style={styles.tags}
-          />
-          <Counter used={splitTagsField(tags.value).length} limit={LIMITS.tags} />
-        </Row>
-        {tagsProblem && (
-          <Box paddingBottom={6}>
-            <FieldError error={tagsProblem} />
-          </Box>
-        )}
-      </Box>
+      <Row gap={12}>
+        <Words aria-hidden kind="label" color="$secondary" flexShrink={0}>
+          {t("editor.tags")}
+        </Words>
+        <WritingInput
+          ref={tagsInput}
+          autoCapitalize="none"
+          autoCorrect={false}
+          submitBehavior="submit"
+          enterKeyHint="next"
+          label={t("editor.tags")}
+          placeholder={t("editor.tagsHint")}
+          value={tags.value}
+          invalid={Boolean(tagsProblem)}
+          readOnly={readOnly}
+          onChangeText={(typed) => open.type({ tags: typed })}
+          onFocus={() => setTypingTags(true)}
+          onBlur={() => setTypingTags(false)}
+          onSubmitEditing={onDone}
+          style={styles.tags}
+        />
+        <Counter used={splitTagsField(tags.value).length} limit={LIMITS.tags} />
+      </Row>
+      {tagsProblem && (
+        <Box paddingBottom={6}>
+          <FieldError error={tagsProblem} />
+        </Box>
+      )}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { flexGrow: 0, flexShrink: 1, paddingHorizontal: sizes.gutter },
+  fields: {
+    flexGrow: 0,
+    flexShrink: 1,
+    marginHorizontal: sizes.gutter,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  invalid: { borderColor: colors.errorToast },
   hidden: { display: "none" },
   title: {
     minHeight: sizes.touch,

@@ -12,16 +12,16 @@ import { useDraftValue } from "@/drafts/use-draft-value";
 import { clockText, dateAndClockText } from "@/utils/time";
 
 const MARKS = {
+  empty: { name: "ellipse-outline", color: "hint" },
   saving: { name: "ellipse-outline", color: "hint" },
   saved: { name: "checkmark-circle", color: "successToast" },
   failed: { name: "alert-circle-outline", color: "errorToast" },
 } as const;
 
 /** Not a live region: it changes with every pause. A failure is announced by its notice. */
-function SaveStatus({ open }: { open: OpenDraft }): ReactElement | null {
+function SaveStatus({ open }: { open: OpenDraft }): ReactElement {
   const { t } = useTranslation();
   const status = useDraftValue(open, () => open.status);
-  if (status.phase === "empty") return null;
   const time = status.phase === "saved" && (isToday(status.at) ? clockText : dateAndClockText)(status.at);
   return (
     <>

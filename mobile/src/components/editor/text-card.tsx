@@ -77,10 +77,11 @@ export function TextCard({ caption, at, text, comparedWith, children }: TextCard
           aria-expanded={whole}
           label={t(whole ? "editor.collapse" : "editor.view")}
           onPress={() => setWhole(!whole)}
+          style={styles.toggle}
         />
       </Row>
     </Box>
   );
 }
 
-const styles = StyleSheet.create({ whole: { maxHeight: 280 } });
+const styles = StyleSheet.create({ whole: { maxHeight: 280 }, toggle: { paddingHorizontal: 8 } });

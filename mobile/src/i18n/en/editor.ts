@@ -26,7 +26,7 @@ export const editor = {
   latestDraft: "Latest draft · {{age}}",
   continue: "Continue",
 
-  status: { saving: "Saving…", saved: "Saved {{time}}", failed: "Not saved" },
+  status: { empty: "Autosave is on", saving: "Saving…", saved: "Saved {{time}}", failed: "Not saved" },
   saveProblems: {
     full: "Storage is full. Delete a draft that you no longer need, or copy this text.",
     too_large: "This text is too long to store. Shorten it, or copy it somewhere safe.",

@@ -26,7 +26,7 @@ export const editor = {
   latestDraft: "Последний черновик · {{age}}",
   continue: "Продолжить",
 
-  status: { saving: "Сохранение…", saved: "Сохранено {{time}}", failed: "Не сохранено" },
+  status: { empty: "Автосохранение", saving: "Сохранение…", saved: "Сохранено {{time}}", failed: "Не сохранено" },
   saveProblems: {
     full: "Место закончилось. Удалите ненужный черновик или скопируйте этот текст.",
     too_large: "Такой длинный текст не сохранить. Сократите его или скопируйте в надёжное место.",
@@ -71,7 +71,7 @@ export const editor = {
   publish: "Опубликовать",
   publishIn: "Опубликовать через {{time}}",
   publishInShort: "Через {{time}}",
-  cooldown_one: "Следующая статья — через {{count}} минуту.",
+  cooldown_one: "Снова опубликовать можно через {{count}} минуту.",
   cooldown_few: "Снова опубликовать можно через {{count}} минуты.",
   cooldown_many: "Снова опубликовать можно через {{count}} минут.",
   cooldown_other: "Снова опубликовать можно через {{count}} минуты.",
