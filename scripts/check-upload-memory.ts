@@ -15,11 +15,11 @@ const UPLOADS = 20;
 const MEMORY_LIMIT_MB = 700;
 const PROGRAM_FOLDER = ".cache/upload-memory";
 
-/** Each comes close to the limit of 10 MB. A progressive JPEG with full colour is the dearest to decode. */
+/** Each is 5 to 10 MB. A progressive JPEG with full colour is the dearest to decode. */
 const FORMATS: Record<string, (photo: Sharp) => Sharp> = {
   JPEG: (photo) => photo.jpeg({ quality: 95 }),
   "turned progressive JPEG": (photo) =>
-    photo.withMetadata({ orientation: 6 }).jpeg({ quality: 88, progressive: true, chromaSubsampling: "4:4:4" }),
+    photo.withMetadata({ orientation: 6 }).jpeg({ quality: 92, progressive: true, chromaSubsampling: "4:4:4" }),
   "interlaced PNG": (photo) => photo.threshold(128, { greyscale: false }).ensureAlpha().png({ progressive: true }),
   WebP: (photo) => photo.webp({ quality: 95, effort: 0 }),
 };

@@ -30,7 +30,12 @@ function formatOf(upload: Buffer): Format {
 
 function encode(picture: Sharp, format: Format, quality: number): Promise<Buffer> {
   // Optimised coding holds a whole JPEG in memory. For PNG a quality would mean a palette, and lost colours.
-  const options = { jpeg: { quality, optimiseCoding: false }, png: { adaptiveFiltering: true }, webp: { quality } };
+  // WebP's usual effort takes 90 MB more for a photo, and half as long again, for a file of the same size.
+  const options = {
+    jpeg: { quality, optimiseCoding: false },
+    png: { adaptiveFiltering: true },
+    webp: { quality, effort: 2 },
+  };
   return picture.toFormat(format, options[format]).toBuffer();
 }
 

@@ -1,5 +1,7 @@
+import { once } from "node:events";
 import { readdirSync } from "node:fs";
 import files from "node:fs/promises";
+import { request } from "node:http";
 import { syncBuiltinESMExports } from "node:module";
 import { setTimeout as sleep } from "node:timers/promises";
 
@@ -42,6 +44,20 @@ test("an upload that waits for the server is not dropped as an idle connection",
   const { statfs } = files;
   spyOnFiles("statfs").mockImplementation((folder) => sleep(1200).then(() => statfs(folder)));
   expect(await outcome(remoteClient(await listen(), anna.token).upload(PICTURE))).toBe("201");
+});
+
+test("uploads whose sender falls silent are dropped, and give up their places", async () => {
+  const { anna, app, listen } = await openWithArticle();
+  app.server.timeout = 200;
+  const url = `${await listen()}/api/images`;
+  const headers = { authorization: `Bearer ${anna.token}`, "content-type": "multipart/form-data; boundary=b" };
+  const drops = [1, 2].map(() => {
+    const call = request(url, { method: "POST", headers });
+    call.write('--b\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\nabc');
+    return once(call, "error");
+  });
+  expect(await Promise.all(drops)).toMatchObject(Array(2).fill([{ code: "ECONNRESET" }]));
+  expect(await outcome(anna.upload(PICTURE))).toBe("201");
 });
 
 test("the last 200 MB of the disk are kept from pictures, and still take text", async () => {

@@ -9,15 +9,12 @@ import type { Context } from "../context";
 import { viewerOf } from "../http/access";
 import type { Api } from "../http/api";
 import { invalidField, Refusal } from "../http/refusal";
-import { MINUTE } from "../time";
 import { storePicture } from "./upload";
 
 /** Each upload is held in memory until its turn to be converted. Further ones wait unread on their sockets. */
-const UPLOADS_IN_MEMORY = 8;
+const UPLOADS_IN_MEMORY = 6;
 /** So that one person's slow connections cannot take every place. */
 const UPLOADS_OF_ONE_USER = 2;
-/** A connection is silent while its upload waits for a turn, and would be dropped as idle after a minute. */
-const LONGEST_WAIT = 5 * MINUTE;
 
 async function readUpload(request: FastifyRequest): Promise<Buffer> {
   try {
@@ -50,11 +47,16 @@ export function uploadRoutes(api: Api, context: Context): void {
     },
     async (request, reply) => {
       const viewer = viewerOf(request);
-      reply.raw.setTimeout(LONGEST_WAIT, () => reply.raw.destroy());
+      // A connection is also silent while its upload waits for the server, and is then not to be dropped as idle.
+      let isReading = false;
+      reply.raw.on("timeout", () => isReading && reply.raw.destroy());
       const picture = await turns.memo(viewer.id)(receiving, async () => {
         // The form of a client that left while waiting would never end.
         if (request.raw.destroyed) throw invalidField("file", "required");
-        return storePicture(context, viewer, await readUpload(request));
+        isReading = true;
+        const upload = await readUpload(request);
+        isReading = false;
+        return storePicture(context, viewer, upload);
       });
       return reply.code(201).send(picture);
     },
