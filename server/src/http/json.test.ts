@@ -33,7 +33,9 @@ test("an unchanged answer revalidates, and a changed one is sent", async () => {
     body: "",
     headers: { etag: headers.etag },
   });
-  expect((await app.inject({ method: "HEAD", url: "/api/articles", headers: unless(headers.etag) })).statusCode).toBe(200);
+  expect((await app.inject({ method: "HEAD", url: "/api/articles", headers: unless(headers.etag) })).statusCode).toBe(
+    200,
+  );
 
   await boris.vote(article, 1);
   expect((await guest.get("/articles", undefined, unless(headers.etag))).body.items).toMatchObject([{ plus: 1 }]);
