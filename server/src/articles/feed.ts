@@ -9,6 +9,7 @@ import type { Shared } from "../http/cache";
 import { PAGE_LIMIT, pageOf, readCursor } from "../http/paging";
 import { HOUR } from "../time";
 import { cardOf, selectCards, type CardRow } from "./cards";
+import type { Tally } from "./tallies";
 
 const TALLY_OF_SECTION = { mid: null, top: "plus", btm: "minus" } as const;
 const MID_LIFE = MID_HOURS * HOUR;
@@ -16,7 +17,7 @@ const PAST_EVERY_TALLY = 2 ** 31 - 1;
 const feedPosition = z.tuple([z.int32(), z.string()]);
 
 interface FeedKind {
-  tally: "plus" | "minus" | null;
+  tally: Tally | null;
   byTag: boolean;
   byAuthor: boolean;
 }
@@ -32,8 +33,10 @@ interface FeedArgs {
 /** Each kind of feed walks one index in its own order, so a page costs the same at any depth. */
 function prepareFeed({ tally, byTag, byAuthor }: FeedKind): Statement<FeedArgs, CardRow> {
   return prepared((db, { tag, authorId, oldestId, beforeTally, beforeId }: FeedArgs) => {
-    const walked = byTag ? "article_tags" : "articles";
-    const id = sql.ref<string>(byTag ? "article_tags.article_id" : "articles.id");
+    // The exception is an author's section for a tag, which tests that author's articles in the section.
+    const walksTags = byTag && !(byAuthor && tally);
+    const walked = walksTags ? "article_tags" : "articles";
+    const id = sql.ref<string>(walksTags ? "article_tags.article_id" : "articles.id");
     const cards = selectCards(db)
       .$if(byAuthor, (query) =>
         query.where(sql.ref(`${walked}.author_id`), "=", authorId).where("username", "is not", null),

@@ -8,6 +8,7 @@ import { comments } from "./migrations/003-comments";
 import { community } from "./migrations/004-community";
 import { barredPictures } from "./migrations/005-barred-pictures";
 import { authorFeeds } from "./migrations/006-author-feeds";
+import { shownUsers } from "./migrations/007-shown-users";
 import type { Db } from "./tables";
 
 /** Forward only: a released step never changes. Each gives SQL statements, with semicolons between them. */
@@ -18,6 +19,7 @@ const STEPS: Record<string, (words: SchemaWords) => string> = {
   "004-community": community,
   "005-barred-pictures": barredPictures,
   "006-author-feeds": authorFeeds,
+  "007-shown-users": shownUsers,
 };
 
 function migrationOf(script: string): Migration {

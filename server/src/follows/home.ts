@@ -22,7 +22,7 @@ interface HomeArgs {
   authorId: string;
 }
 
-// The page is chosen from the authors' rows alone; only its twenty authors have their articles counted.
+// The page is chosen from the authors' rows alone; only those on it with unread articles have them counted.
 const selectHome = prepared((db, { userId, hasUnread, latestAt, authorId }: HomeArgs) =>
   db
     .selectFrom(
@@ -46,9 +46,11 @@ const selectHome = prepared((db, { userId, hasUnread, latestAt, authorId }: Home
         .whereRef("articles.author_id", "=", "page.author_id")
         .whereRef("articles.created_at", ">", "page.last_read_at")
         .where(IS_PUBLISHED);
+      const count = unread.select(eb.fn.countAll<number>().as("count"));
+      const first = unread.select("articles.id").orderBy("articles.created_at").limit(sql.lit(1));
       return [
-        unread.select(eb.fn.countAll<number>().as("count")).as("unread_count"),
-        unread.select("articles.id").orderBy("articles.created_at").limit(sql.lit(1)).as("first_unread_id"),
+        sql<number | null>`case when has_unread = 1 then ${count} end`.as("unread_count"),
+        sql<string | null>`case when has_unread = 1 then ${first} end`.as("first_unread_id"),
       ];
     })
     .orderBy("has_unread", "desc")

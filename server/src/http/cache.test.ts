@@ -1,17 +1,23 @@
 import { expect, test, vi } from "vitest";
 
 import { setRole } from "../moderation/roles";
-import { bodyOf, clientOf, idsOf, outcome } from "../testing/client";
+import { bodyOf, clientOf, idsOf, outcome, type Client } from "../testing/client";
 import { openCommunity, openWithArticle } from "../testing/community";
 import { lastingStorage } from "../testing/storage";
 import { HOUR } from "../time";
+
+/** An answer is held from the second time that it is asked for. */
+async function hold(client: Client, path: string) {
+  await client.read(path);
+  return client.read(path);
+}
 
 test("a repeated read is answered without the database", async () => {
   const { guest, db, article } = await openWithArticle();
   const paths = ["/articles", `/articles/${article.id}`, `/articles/${article.id}/comments`];
   // Entries age on this clock, so a slow machine cannot outlive them.
   const realTime = vi.spyOn(performance, "now").mockReturnValue(1);
-  const first = await Promise.all(paths.map(guest.read));
+  const first = await Promise.all(paths.map((path) => hold(guest, path)));
   const queries = vi.spyOn(db.getExecutor(), "executeQuery");
   const second = await Promise.all(paths.map(guest.read)).finally(() => realTime.mockRestore());
   expect(second).toEqual(first);
@@ -26,6 +32,7 @@ test("every write shows in the very next answer", async () => {
     expect((await guest.read("/articles")).items).toMatchObject([card]);
     expect(await guest.read(path)).toMatchObject(card);
     expect((await guest.read(`${path}/comments`)).items).toMatchObject(comments);
+    for (const read of ["/articles", path, `${path}/comments`]) await hold(guest, read);
   }
 
   await expectShown({ plus: 0 }, []);
@@ -48,7 +55,8 @@ test("every write shows in the very next answer", async () => {
 });
 
 test("an answer that was being read during a write is not kept", async () => {
-  const { app, guest, boris, db, article } = await openWithArticle();
+  const { guest, boris, db, article } = await openWithArticle();
+  await guest.read(`/articles/${article.id}`);
   const executor = db.getExecutor();
   const execute = executor.executeQuery.bind(executor);
   let written: Promise<void> | undefined;
@@ -57,7 +65,7 @@ test("an answer that was being read during a write is not kept", async () => {
     if (query.sql.includes("article_bodies")) await (written ??= boris.vote(article, 1));
     return result;
   });
-  expect(await clientOf(app).read(`/articles/${article.id}`)).toMatchObject({ plus: 0 });
+  expect(await guest.read(`/articles/${article.id}`)).toMatchObject({ plus: 0 });
   expect(await guest.read(`/articles/${article.id}`)).toMatchObject({ plus: 1 });
 });
 
@@ -67,7 +75,7 @@ test("another process's removal shows within a second, and its change of a role 
   const other = await openCommunity({ env });
   const realTime = vi.spyOn(performance, "now").mockReturnValue(1);
   try {
-    expect(idsOf((await guest.read("/articles")).items)).toEqual([article.id]);
+    expect(idsOf((await hold(guest, "/articles")).items)).toEqual([article.id]);
     await bodyOf(clientOf(other.app, anna.token).delete(`/articles/${article.id}`));
     realTime.mockReturnValue(1000);
     expect((await guest.read("/articles")).items).toEqual([]);
@@ -84,7 +92,7 @@ test("mid follows the server's clock to the millisecond, its cursor too", async 
   const { guest, anna, clock, article } = await openWithArticle();
   for (let more = 0; more < 20; more++) await anna.publish();
   clock.advance(Date.parse(article.createdAt) + 48 * HOUR - 1 - clock.now());
-  expect((await guest.read("/articles?section=mid")).nextCursor).not.toBeNull();
+  expect((await hold(guest, "/articles?section=mid")).nextCursor).not.toBeNull();
   clock.advance(1);
   expect((await guest.read("/articles?section=mid")).nextCursor).toBeNull();
 });
@@ -97,7 +105,7 @@ test("no viewer gets another's fields, whoever asks first", async () => {
   await boris.put(`/favorites/${article.id}`);
   await boris.put(`/follows/${anna.id}`);
 
-  for (const viewer of [boris, guest, vera, boris, guest]) {
+  for (const viewer of [boris, boris, guest, guest, vera, boris, guest]) {
     const isBoris = viewer === boris;
     expect(await viewer.read(path)).toMatchObject({ favorited: isBoris, following: isBoris });
     expect((await viewer.read(`${path}/comments`)).items).toMatchObject([{ voted: false }, { voted: isBoris }]);
@@ -107,6 +115,6 @@ test("no viewer gets another's fields, whoever asks first", async () => {
 test("a held answer is still refused to a session that has ended", async () => {
   const { guest, anna } = await openWithArticle();
   await anna.post("/auth/logout");
-  await guest.read("/articles");
+  await hold(guest, "/articles");
   expect(await outcome(anna.get("/articles"))).toBe("401 unauthenticated");
 });

@@ -9,6 +9,8 @@ import { keepJson } from "./json";
 /** Another process's writes are not heard of, so this is how long they can stay unseen. Real milliseconds. */
 const LIFE = 500;
 const MOST_BYTES = 2 * 1024 * 1024;
+/** Roughly what an entry takes beside its address and its JSON. */
+const ENTRY_BYTES = 200;
 
 /** An answer that is the same for every viewer. Nobody may change it afterwards. */
 export interface Shared<Answer> {
@@ -21,6 +23,8 @@ interface Entry extends Shared<object> {
   /** How many transactions had been committed when reading began. */
   commits: number;
 }
+
+const ASKED_ONCE: Entry = { answer: {}, commits: NaN };
 
 declare module "fastify" {
   interface FastifyInstance {
@@ -42,10 +46,20 @@ export function cacheAnswers(api: Api, { signals, clock }: Context): void {
     const entry = entries.get(url);
     if (entry?.commits === commits && clock.now() < (entry.changesAt ?? Infinity)) return entry.answer as Answer;
 
+    // Most addresses are asked for once, and holding their answers would only keep the garbage collector busy.
+    if (!entry) {
+      entries.set(url, ASKED_ONCE, { size: url.length + ENTRY_BYTES });
+      return (await read()).answer;
+    }
+
     // Both are taken before the read, so that a write during it counts against the entry.
     const [start, commitsAtStart] = [entries.perf.now(), commits];
     const { answer, changesAt } = await read();
-    entries.set(url, { answer, changesAt, commits: commitsAtStart }, { start, size: url.length + keepJson(answer) });
+    entries.set(
+      url,
+      { answer, changesAt, commits: commitsAtStart },
+      { start, size: url.length + ENTRY_BYTES + keepJson(answer) },
+    );
     return answer;
   }
 

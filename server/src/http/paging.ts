@@ -18,11 +18,11 @@ export function readCursor<Position>(list: string, shape: z.ZodType<Position>, c
   if (cursor === undefined) return undefined;
   try {
     const [name, ...position] = JSON.parse(Buffer.from(cursor, "base64url").toString()) as unknown[];
-    z.literal(list).parse(name);
-    return shape.parse(position);
+    if (name === list) return shape.parse(position);
   } catch {
-    throw invalidField("cursor", "not_valid");
+    // Refused below, as a cursor of another list is.
   }
+  throw invalidField("cursor", "not_valid");
 }
 
 export function pageOf<Row, Item>(

@@ -1,8 +1,7 @@
 import type { ArticleTally, CommentTally, VoteValue } from "@tenvotes/contract";
 
-import { IS_PUBLISHED } from "../articles/cards";
-import { findVisibleArticle } from "../articles/lookup";
-import { copyTalliesToTags } from "../articles/tags";
+import { findVisibleArticle, lockVisibleArticle } from "../articles/lookup";
+import { RAISE_TALLY } from "../articles/tallies";
 import { findVisibleComment } from "../comments/read";
 import { hasVoted } from "../comments/voted";
 import type { Context } from "../context";
@@ -15,15 +14,6 @@ import { postOnce, type Poster } from "../writes/post-once";
 import type { UserWrite } from "../writes/write-as";
 
 const insertVote = preparedInsert("votes");
-
-const addToArticle = prepared((db, { id, plus, minus }: { id: string; plus: number; minus: number }) =>
-  db
-    .updateTable("articles")
-    .set((eb) => ({ plus: eb("plus", "+", plus), minus: eb("minus", "+", minus) }))
-    .where("id", "=", id)
-    .where(IS_PUBLISHED)
-    .returning(["id", "author_id", "plus", "minus"]),
-);
 
 const addToComment = prepared((db, { id, value }: { id: string; value: number }) =>
   db
@@ -49,13 +39,11 @@ export function voteOnArticle(context: Context, poster: Poster, id: string, valu
       return { plus, minus, votesLeft: voteBudget.left(user, now) };
     },
     async perform(write) {
-      const article = found(
-        await addToArticle.first(write.db, { id, plus: Number(value > 0), minus: Number(value < 0) }),
-      );
+      const article = await lockVisibleArticle(write.db, id);
       if (article.author_id === write.user.id) throw new Refusal("own_content");
       const votesLeft = await castVote(write, { target_type: "article", target_id: id, value });
-      await copyTalliesToTags(write.db, article);
-      return { targetId: id, result: { plus: article.plus, minus: article.minus, votesLeft } };
+      const { plus, minus } = await RAISE_TALLY[value > 0 ? "plus" : "minus"](write.db, article);
+      return { targetId: id, result: { plus, minus, votesLeft } };
     },
   });
 }

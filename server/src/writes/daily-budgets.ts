@@ -30,15 +30,17 @@ function dailyBudget(
       .set(used, sql`${usedToday} + 1`)
       .set(day, today)
       .where("id", "=", id)
-      .where(usedToday, "<", size)
-      .returning(used);
+      .where(usedToday, "<", size);
   });
+  function left(user: UserRow, now: number): number {
+    return size - (user[day] === startOfUtcDay(now) ? user[used] : 0);
+  }
   return {
-    left: (user, now) => size - (user[day] === startOfUtcDay(now) ? user[used] : 0),
+    left,
     async spend({ db, user, now }) {
-      const row = await spendOne.first(db, { id: user.id, today: startOfUtcDay(now) });
-      if (!row) throw refusal(now);
-      return size - row[used];
+      if (!(await spendOne.run(db, { id: user.id, today: startOfUtcDay(now) }))) throw refusal(now);
+      // The user's row has been locked since it was read.
+      return left(user, now) - 1;
     },
   };
 }
