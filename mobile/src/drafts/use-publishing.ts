@@ -34,6 +34,7 @@ export function usePublishing(open: OpenDraft, onFailure: (error: unknown) => vo
 
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: (_edits: boolean) => publishDraft(open),
+    gcTime: 0,
     onSuccess(article, edits) {
       if (open.ownerId !== currentSession.get()?.userId) return;
       storeArticle(article);

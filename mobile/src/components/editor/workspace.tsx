@@ -1,16 +1,17 @@
 import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { failedWith } from "@/api/call-failure";
 import { Screen } from "@/components/navigation/screen";
 import { AboveKeyboard } from "@/components/ui/keyboard";
-import { Box, Column } from "@/components/ui/layout";
+import { Box } from "@/components/ui/layout";
 import type { OpenDraft } from "@/drafts/open-draft";
 import { useDraftValue } from "@/drafts/use-draft-value";
 import { useLeaveGuard } from "@/drafts/use-leave-guard";
 import { usePublishing } from "@/drafts/use-publishing";
+import { sizes } from "@/theme/tokens";
 
 import { BodyField } from "./body-field";
 import { BodyHandle } from "./body-handle";
@@ -72,9 +73,8 @@ export function Workspace({ open, onReload }: { open: OpenDraft; onReload: () =>
         bar={fullScreen ? <Box height={top} /> : undefined}
         actions={<PublishButton publishing={{ ...publishing, publish }} />}
       >
-        <Column
-          flex={1}
-          minHeight={0}
+        <View
+          style={styles.column}
           onLayout={({ nativeEvent }) => setCramped(nativeEvent.layout.height < ROOMY_HEIGHT)}
         >
           {folded ? (
@@ -114,7 +114,7 @@ export function Workspace({ open, onReload }: { open: OpenDraft; onReload: () =>
             <UploadNotices open={open} pictures={pictures} />
             {!folded && !cramped && <ContinueOffer open={open} />}
           </NoticeStack>
-        </Column>
+        </View>
         <Toolbar
           open={open}
           body={body}
@@ -127,3 +127,5 @@ export function Workspace({ open, onReload }: { open: OpenDraft; onReload: () =>
     </AboveKeyboard>
   );
 }
+
+const styles = StyleSheet.create({ column: { flex: 1, width: "100%", maxWidth: sizes.column, alignSelf: "center" } });
