@@ -9,7 +9,10 @@ export interface SchemaWords {
   clustered: string;
 }
 
-/** Runs `work` as one transaction, and resolves once that is durable. */
+/**
+ * Runs `work` as one transaction, and resolves once that is durable. It leaves the cache of answers alone, so
+ * whatever other people can see is written through `transact` instead.
+ */
 export type Atomically = <Result>(work: (db: Db) => Promise<Result>) => Promise<Result>;
 
 export interface Engine {

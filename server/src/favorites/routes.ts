@@ -30,6 +30,10 @@ export function favoriteRoutes(api: Api, context: Context): void {
   api.delete(
     "/favorites/:articleId",
     { schema: { summary: "Remove a favorite", params, response: NO_CONTENT } },
-    (request, reply) => noContent(reply, removeFavorite(context.db, viewerOf(request).id, request.params.articleId)),
+    (request, reply) =>
+      noContent(
+        reply,
+        context.atomically((db) => removeFavorite(db, viewerOf(request).id, request.params.articleId)),
+      ),
   );
 }

@@ -41,6 +41,10 @@ export function followRoutes(api: Api, context: Context): void {
         response: NO_CONTENT,
       },
     },
-    (request, reply) => noContent(reply, markArticleRead(context.db, viewerOf(request).id, request.params.id)),
+    (request, reply) =>
+      noContent(
+        reply,
+        context.atomically((db) => markArticleRead(db, viewerOf(request).id, request.params.id)),
+      ),
   );
 }

@@ -33,7 +33,7 @@ declare module "fastify" {
   }
 }
 
-/** The server's one cache. Any transaction outdates all of it, so no rule has to say which answers it changes. */
+/** The server's one cache. Any `transact` outdates all of it, so no rule has to say which answers it changes. */
 export function cacheAnswers(api: Api, { signals, clock }: Context): void {
   const entries = new LRUCache<string, Entry>({ maxSize: MOST_BYTES, ttl: LIFE, ttlResolution: 0 });
   let commits = 0;

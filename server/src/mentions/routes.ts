@@ -84,7 +84,10 @@ function muteRoutes(api: Api, context: Context): void {
   );
 
   api.delete("/mutes/:userId", { schema: { summary: "Unmute", params, response: NO_CONTENT } }, (request, reply) =>
-    noContent(reply, unmute(context.db, viewerOf(request).id, request.params.userId)),
+    noContent(
+      reply,
+      context.atomically((db) => unmute(db, viewerOf(request).id, request.params.userId)),
+    ),
   );
 }
 
