@@ -38,6 +38,11 @@ test("a mention deep in a long thread is on screen at the first try, and stays",
   await button(page, "Show earlier comments").click();
   await expect(shown(page, `Number ${Math.min(...numbers) - 1}.`)).toBeAttached();
   await expect(shown(page, `Number ${Math.min(...numbers)}.`)).toBeInViewport();
+
+  await button(page, "Show the whole article").click();
+  await expect(shown(page, "The very end.")).toBeAttached();
+  await button(page, "Go to the discussion").click();
+  await expect(shown(page, `Number ${Math.min(...numbers) - 50}.`)).toBeInViewport();
 });
 
 test("a sent comment is in view at once at the end of a long thread", async ({ page, community }) => {

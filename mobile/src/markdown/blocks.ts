@@ -60,3 +60,8 @@ export function showMoreBlocks(blocks: Block[], shown: number, weight: number): 
   while (count < blocks.length && added < weight) added += blocks[count++]?.weight ?? 0;
   return count;
 }
+
+/** The parser compiles its patterns at first use, which is better done before the first tap on a card. */
+export function warmUpParser(): void {
+  splitIntoBlocks("# A\n\n- **Б** [c](https://example.org) www.example.org `d`");
+}

@@ -17,6 +17,8 @@ interface ArticleContentProps {
   article: Article;
   /** Reached from Home, where an author is read in order. */
   inOrder: boolean;
+  /** Reached by a link to one of its comments. */
+  forComment: boolean;
   /** What follows the text waits for its end, or it would slide down the screen. */
   drawn: boolean;
   onDrawn: () => void;
@@ -25,6 +27,7 @@ interface ArticleContentProps {
 export const ArticleContent = memo(function ArticleContent({
   article,
   inOrder,
+  forComment,
   drawn,
   onDrawn,
 }: ArticleContentProps): ReactElement {
@@ -32,7 +35,7 @@ export const ArticleContent = memo(function ArticleContent({
   const { id, nextUnreadId } = article;
   return (
     <>
-      <ArticleBody body={article.body} pictures={article.images} onComplete={onDrawn} />
+      <ArticleBody body={article.body} pictures={article.images} startFolded={forComment} onComplete={onDrawn} />
       {drawn && (
         <>
           <TagChips tags={article.tags} />

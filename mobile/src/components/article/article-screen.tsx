@@ -47,7 +47,13 @@ function OpenArticle({ id, comment, from }: ArticleParams): ReactElement {
             )}
             <ThreadList thread={thread} articleAuthorId={article.author?.id} headerDrawn={drawn} onReply={replyTo.set}>
               <ArticleHeading article={article} />
-              <ArticleContent article={article} inOrder={from === "home"} drawn={drawn} onDrawn={markDrawn} />
+              <ArticleContent
+                article={article}
+                inOrder={from === "home"}
+                forComment={comment !== undefined}
+                drawn={drawn}
+                onDrawn={markDrawn}
+              />
             </ThreadList>
             <CommentComposer articleId={id} replyTo={replyTo} onSent={thread.showSent} />
           </>

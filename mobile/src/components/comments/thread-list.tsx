@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import type { Comment } from "@tenvotes/contract";
 import { useCallback, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
+import { Platform, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Box, Column } from "@/components/ui/layout";
@@ -65,24 +65,21 @@ export function ThreadList({ thread, articleAuthorId, headerDrawn, onReply, chil
         onEndReached={() => headerDrawn && loadNextPage(query)}
         onEndReachedThreshold={2}
         ListHeaderComponent={
-          <Column
-            padding="$gutter"
-            paddingBottom={8}
-            gap={16}
-            onLayout={({ nativeEvent }) => headerDrawn && setHeaderHeight(nativeEvent.layout.height)}
-          >
-            {children}
-            {query.isFetchPreviousPageError && <FailureNotice error={query.error} />}
-            {headerDrawn && query.hasPreviousPage && (
-              <Button
-                pill
-                icon="arrow-up"
-                label={t("comments.earlier")}
-                busy={query.isFetchingPreviousPage}
-                onPress={thread.showEarlier}
-              />
-            )}
-          </Column>
+          <View onLayout={({ nativeEvent }) => headerDrawn && setHeaderHeight(nativeEvent.layout.height)}>
+            <Column padding="$gutter" paddingBottom={8} gap={16}>
+              {children}
+              {query.isFetchPreviousPageError && <FailureNotice error={query.error} />}
+              {headerDrawn && query.hasPreviousPage && (
+                <Button
+                  pill
+                  icon="arrow-up"
+                  label={t("comments.earlier")}
+                  busy={query.isFetchingPreviousPage}
+                  onPress={thread.showEarlier}
+                />
+              )}
+            </Column>
+          </View>
         }
         ListFooterComponent={
           <Column paddingHorizontal="$gutter" paddingBottom={12}>

@@ -1,7 +1,7 @@
 import Sheet, { BottomSheetBackdrop, BottomSheetScrollView, type BottomSheetBackdropProps } from "@gorhom/bottom-sheet";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, StyleSheet, View } from "react-native";
+import { Modal, Platform, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -41,6 +41,8 @@ export function BottomSheet({ title, onClose, children }: DialogProps): ReactEle
           accessible={false}
           accessibilityRole="none"
           accessibilityLabel={null}
+          // A browser would scroll after the focused button while it is still below the screen.
+          animateOnMount={Platform.OS !== "web"}
           enablePanDownToClose
           topInset={top + sizes.gutter}
           backdropComponent={Backdrop}

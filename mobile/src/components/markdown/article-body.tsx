@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { AstRenderer, tokensToAST } from "react-native-markdown-display";
 
+import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { showMoreBlocks, splitIntoBlocks, type Block } from "@/markdown/blocks";
 
@@ -12,7 +13,7 @@ import { blockRules } from "./block-rules";
 import { textRules } from "./text-rules";
 
 const FIRST_SCREEN_WEIGHT = 24;
-const STEP_WEIGHT = 100;
+const STEP_WEIGHT = 50;
 
 function AsTyped({ source }: { source: string }): ReactElement {
   const { t } = useTranslation();
@@ -35,27 +36,34 @@ interface ArticleBodyProps {
   body: string;
   /** The uploads that the body may show. Keep the array the same between renders. */
   pictures: readonly Picture[];
-  /** Called once all of the body is drawn. */
+  /** Stops after the first screen until the reader asks for more, so that what lies below is reached at once. */
+  startFolded?: boolean;
+  /** Called once the body has its full height, folded or whole. */
   onComplete?: () => void;
 }
 
 /** Draws the first screen at once and the rest in short steps, so that a long article never blocks a tap. */
-export function ArticleBody({ body, pictures, onComplete }: ArticleBodyProps): ReactElement {
+export function ArticleBody({ body, pictures, startFolded, onComplete }: ArticleBodyProps): ReactElement {
+  const { t } = useTranslation();
+  const [folded, setFolded] = useState(startFolded);
   const blocks = useMemo(() => splitIntoBlocks(body), [body]);
   const renderer = useMemo(() => new AstRenderer({ ...blockRules, ...textRules(pictures) }, {}), [pictures]);
   const [shown, setShown] = useState(() => showMoreBlocks(blocks, 0, FIRST_SCREEN_WEIGHT));
 
   useEffect(() => {
-    if (shown >= blocks.length) return onComplete?.();
+    if (folded || shown >= blocks.length) return onComplete?.();
     const frame = requestAnimationFrame(() => setShown(showMoreBlocks(blocks, shown, STEP_WEIGHT)));
     return () => cancelAnimationFrame(frame);
-  }, [blocks, shown, onComplete]);
+  }, [blocks, shown, folded, onComplete]);
 
   return (
     <View style={styles.blocks}>
       {blocks.slice(0, shown).map((block, index) => (
         <BlockView key={index} block={block} renderer={renderer} />
       ))}
+      {folded && shown < blocks.length && (
+        <Button icon="chevron-down" label={t("article.unfold")} onPress={() => setFolded(false)} />
+      )}
     </View>
   );
 }

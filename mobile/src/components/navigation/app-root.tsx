@@ -11,11 +11,14 @@ import { ConfirmationHost } from "@/components/ui/confirmation-host";
 import { InputRoot } from "@/components/ui/keyboard";
 import { ToastHost } from "@/components/ui/toast-host";
 import { useMentionWatch } from "@/hooks/use-mentions";
+import { warmUpParser } from "@/markdown/blocks";
 import { followSurroundings, restoreApp } from "@/session/start-app";
 import { tamagui } from "@/theme/tamagui";
 import { colors } from "@/theme/tokens";
 
 import { coveredScreens } from "./covered-screens";
+
+const AFTER_FIRST_SCREEN_MS = 1000;
 
 const navigationTheme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page } };
 
@@ -36,6 +39,11 @@ export function AppRoot(): ReactElement | null {
     });
     return followSurroundings();
   }, []);
+
+  useEffect(() => {
+    const pause = setTimeout(warmUpParser, AFTER_FIRST_SCREEN_MS);
+    return () => clearTimeout(pause);
+  }, [restored]);
 
   if (!restored) return null;
   return (

@@ -13,6 +13,7 @@ export const article = {
   votesLeft_other: "{{count}} votes left today",
   votesGuest: "Members have ten votes a day",
   nextUnread: "Next unread from this author",
+  unfold: "Show the whole article",
   picture: "Picture",
   openPicture: "Open in full: {{name}}",
   inColour: "Tap for colour",

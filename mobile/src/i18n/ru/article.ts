@@ -15,6 +15,7 @@ export const article = {
   votesLeft_other: "Сегодня осталось {{count}} голоса",
   votesGuest: "У участников десять голосов в день",
   nextUnread: "Следующая непрочитанная у автора",
+  unfold: "Показать статью целиком",
   picture: "Изображение",
   openPicture: "Открыть целиком: {{name}}",
   inColour: "Открыть в цвете",
