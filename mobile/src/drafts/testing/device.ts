@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- a restart loads the modules anew */
 import { AppState, type AppStateStatus } from "react-native";
 
 import { AndroidDisk, androidStore } from "./android-store";
