@@ -33,10 +33,8 @@ interface FeedArgs {
 /** Each kind of feed walks one index in its own order, so a page costs the same at any depth. */
 function prepareFeed({ tally, byTag, byAuthor }: FeedKind): Statement<FeedArgs, CardRow> {
   return prepared((db, { tag, authorId, oldestId, beforeTally, beforeId }: FeedArgs) => {
-    // The exception is an author's section for a tag, which tests that author's articles in the section.
-    const walksTags = byTag && !(byAuthor && tally);
-    const walked = walksTags ? "article_tags" : "articles";
-    const id = sql.ref<string>(walksTags ? "article_tags.article_id" : "articles.id");
+    const walked = byTag ? "article_tags" : "articles";
+    const id = sql.ref<string>(byTag ? "article_tags.article_id" : "articles.id");
     const cards = selectCards(db)
       .$if(byAuthor, (query) =>
         query.where(sql.ref(`${walked}.author_id`), "=", authorId).where("username", "is not", null),

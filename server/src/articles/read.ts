@@ -15,9 +15,16 @@ const NEXT_UNREAD_ID = sql<string | null>`case when follows.follower_id is not n
   order by later.created_at limit 1
 ) end`;
 
-const selectWholeArticle = prepared((db, { id, viewerId }: { id: string; viewerId: string }) =>
+const selectWholeArticle = prepared((db, { id }: { id: string }) =>
   selectCards(db)
     .innerJoin("article_bodies", "article_bodies.article_id", "articles.id")
+    .where("articles.id", "=", id)
+    .select(["body", "revision"]),
+);
+
+const selectTies = prepared((db, { id, viewerId }: { id: string; viewerId: string }) =>
+  db
+    .selectFrom("articles")
     .leftJoin("favorites", (join) =>
       join.onRef("favorites.article_id", "=", "articles.id").on("favorites.user_id", "=", viewerId),
     )
@@ -25,18 +32,29 @@ const selectWholeArticle = prepared((db, { id, viewerId }: { id: string; viewerI
       join.onRef("follows.author_id", "=", "articles.author_id").on("follows.follower_id", "=", viewerId),
     )
     .where("articles.id", "=", id)
-    .select(["body", "revision", "favorites.id as favorite_id", "follower_id", NEXT_UNREAD_ID.as("next_unread_id")]),
+    .select(["favorites.id as favorite_id", "follower_id", NEXT_UNREAD_ID.as("next_unread_id")]),
 );
 
-export async function readArticle(db: Db, viewerId: string, id: string): Promise<Article> {
-  const row = found(await selectWholeArticle.first(db, { id, viewerId }));
+export async function readArticleAsGuest(db: Db, id: string): Promise<Article> {
+  const row = found(await selectWholeArticle.first(db, { id }));
   return {
     ...cardOf(row),
     body: row.body,
     images: row.body.includes("![") ? await picturesOfArticle(db, id) : [],
     revision: row.revision,
-    favorited: row.favorite_id !== null,
-    following: row.follower_id !== null,
-    nextUnreadId: row.next_unread_id,
+    favorited: false,
+    following: false,
+    nextUnreadId: null,
   };
+}
+
+/** Puts what is the viewer's own in a copy of a guest's article. With nothing to put, gives the article itself. */
+export async function withTiesOf(db: Db, viewerId: string, article: Article): Promise<Article> {
+  const ties = found(await selectTies.first(db, { id: article.id, viewerId }));
+  const [favorited, following] = [ties.favorite_id !== null, ties.follower_id !== null];
+  return favorited || following ? { ...article, favorited, following, nextUnreadId: ties.next_unread_id } : article;
+}
+
+export async function readArticle(db: Db, viewerId: string, id: string): Promise<Article> {
+  return withTiesOf(db, viewerId, await readArticleAsGuest(db, id));
 }

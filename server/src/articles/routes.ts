@@ -8,12 +8,12 @@ import {
 } from "@tenvotes/contract";
 
 import type { Context } from "../context";
-import { NOBODY, posterOf, viewerOf } from "../http/access";
+import { posterOf, viewerOf } from "../http/access";
 import { idParams, NO_CONTENT, noContent, retryHeaders, type Api } from "../http/api";
 import { editArticle } from "./edit";
 import { listArticles } from "./feed";
 import { publishArticle } from "./publish";
-import { readArticle } from "./read";
+import { readArticleAsGuest, withTiesOf } from "./read";
 import { deleteArticle } from "./withdraw";
 
 export function articleRoutes(api: Api, context: Context): void {
@@ -32,10 +32,12 @@ export function articleRoutes(api: Api, context: Context): void {
       config: { access: "guest" },
       schema: { summary: "An article", params: idParams, response: { 200: articleSchema } },
     },
-    (request) => {
+    async (request) => {
       const { viewer, params } = request;
-      if (viewer) return readArticle(context.db, viewer.id, params.id);
-      return api.cached(request, async () => ({ answer: await readArticle(context.db, NOBODY, params.id) }));
+      const article = await api.cached(request, async () => ({
+        answer: await readArticleAsGuest(context.db, params.id),
+      }));
+      return viewer ? withTiesOf(context.db, viewer.id, article) : article;
     },
   );
 

@@ -9,6 +9,7 @@ import { community } from "./migrations/004-community";
 import { barredPictures } from "./migrations/005-barred-pictures";
 import { authorFeeds } from "./migrations/006-author-feeds";
 import { shownUsers } from "./migrations/007-shown-users";
+import { authorTagSections } from "./migrations/008-author-tag-sections";
 import type { Db } from "./tables";
 
 /** Forward only: a released step never changes. Each gives SQL statements, with semicolons between them. */
@@ -20,6 +21,7 @@ const STEPS: Record<string, (words: SchemaWords) => string> = {
   "005-barred-pictures": barredPictures,
   "006-author-feeds": authorFeeds,
   "007-shown-users": shownUsers,
+  "008-author-tag-sections": authorTagSections,
 };
 
 function migrationOf(script: string): Migration {

@@ -47,7 +47,7 @@ export function prepared<Args extends object, Row>(
     const parameters = query.parameters.map((value) =>
       typeof value === "symbol" ? args[value.description as keyof Args] : value,
     );
-    return db.getExecutor().executeQuery({ ...query, parameters });
+    return db.getExecutor().executeQuery({ query: query.query, queryId: query.queryId, sql: query.sql, parameters });
   }
 
   return {

@@ -31,19 +31,19 @@ const PRAGMAS = [
 class QueuedDriver extends SqliteDriver {
   private lastTurn = Promise.resolve();
   private endTurn = (): void => {};
+  private connection?: DatabaseConnection;
 
-  /** Kysely's own lock wakes every waiter at each release, which takes seconds once thousands wait. */
+  /** Kysely's own lock is taken for good, since it wakes every waiter at each release, and thousands may wait. */
   override async acquireConnection(): Promise<DatabaseConnection> {
     const previousTurn = this.lastTurn;
     let endTurn = (): void => {};
     this.lastTurn = new Promise((resolve) => (endTurn = resolve));
     await previousTurn;
     this.endTurn = endTurn;
-    return super.acquireConnection();
+    return (this.connection ??= await super.acquireConnection());
   }
 
   override async releaseConnection(): Promise<void> {
-    await super.releaseConnection();
     this.endTurn();
   }
 

@@ -21,9 +21,6 @@ declare module "fastify" {
   }
 }
 
-/** A guest's id, for queries that mark what the viewer did. It matches no row. */
-export const NOBODY = "";
-
 export async function identify(context: Context, request: FastifyRequest): Promise<Viewer | null> {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
   return token ? findViewer(context, token) : null;
@@ -45,10 +42,9 @@ export function guardAccess(api: Api, context: Context): void {
   });
 
   // Permission is checked after the shape of the input.
-  api.addHook("preHandler", async (request) => {
-    if (request.routeOptions.config.access === "moderator" && viewerOf(request).role !== "moderator") {
-      throw new Refusal("forbidden");
-    }
+  api.addHook("preHandler", (request, _reply, done) => {
+    const isRefused = request.routeOptions.config.access === "moderator" && request.viewer?.role !== "moderator";
+    done(isRefused ? new Refusal("forbidden") : undefined);
   });
 }
 

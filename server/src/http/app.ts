@@ -60,6 +60,8 @@ export function buildApp(
   const { trustedProxies } = context.settings;
   const app = Fastify({
     logger: logOptions(log),
+    // Only faults are logged, each on one line, so a request needs no logger of its own.
+    childLoggerFactory: (logger) => logger,
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     bodyLimit: 1024 * 1024,
     // Enough for a 10 MB picture on a slow mobile connection.

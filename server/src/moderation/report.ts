@@ -1,17 +1,16 @@
 import type { NewReport } from "@tenvotes/contract";
 
 import { findLivingUser } from "../accounts/users";
-import { readArticle } from "../articles/read";
+import { readArticleAsGuest } from "../articles/read";
 import { findVisibleArticle } from "../articles/lookup";
 import { findVisibleComment } from "../comments/read";
 import type { Context } from "../context";
 import { newId } from "../db/ids";
 import { preparedInsert } from "../db/prepared";
-import type { ReportRow } from "../db/tables";
+import type { Db, ReportRow } from "../db/tables";
 import { found } from "../http/refusal";
 import { reportBudget } from "../writes/daily-budgets";
 import { postOnce, type Poster } from "../writes/post-once";
-import type { UserWrite } from "../writes/write-as";
 
 const EXCERPT_LENGTH = 500;
 
@@ -25,10 +24,10 @@ function excerptOf(text: string): string {
 }
 
 /** Copied into the report, so that deleting the target does not hide it from the moderator. */
-async function evidenceOf({ db, user }: UserWrite, { targetType, targetId }: NewReport): Promise<Evidence> {
+async function evidenceOf(db: Db, { targetType, targetId }: NewReport): Promise<Evidence> {
   if (targetType === "article") {
     const { author_id } = await findVisibleArticle(db, targetId);
-    const { title, body } = await readArticle(db, user.id, targetId);
+    const { title, body } = await readArticleAsGuest(db, targetId);
     return { target_author_id: author_id, article_id: targetId, excerpt: excerptOf(`${title}\n${body}`) };
   }
   if (targetType === "comment") {
@@ -44,7 +43,7 @@ export function fileReport(context: Context, poster: Poster, report: NewReport):
     content: ["report", report.targetType, report.targetId, report.reason],
     recall: async (_write, id) => ({ id }),
     async perform(write) {
-      const evidence = await evidenceOf(write, report);
+      const evidence = await evidenceOf(write.db, report);
       await reportBudget.spend(write);
       const id = newId(write.now);
       await insertReport.run(write.db, {

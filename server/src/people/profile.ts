@@ -3,7 +3,6 @@ import type { Profile } from "@tenvotes/contract";
 import type { Viewer } from "../accounts/sessions";
 import type { Context } from "../context";
 import { prepared } from "../db/prepared";
-import { NOBODY } from "../http/access";
 import { found } from "../http/refusal";
 import { isoTime } from "../time";
 import { activeBanEnd } from "../writes/write-as";
@@ -19,7 +18,7 @@ const selectProfile = prepared((db, { key, viewerId }: { key: string; viewerId: 
 );
 
 export async function readProfile({ db, clock }: Context, viewer: Viewer | null, username: string): Promise<Profile> {
-  const row = found(await selectProfile.first(db, { key: username.toLowerCase(), viewerId: viewer?.id ?? NOBODY }));
+  const row = found(await selectProfile.first(db, { key: username.toLowerCase(), viewerId: viewer?.id ?? "" }));
   return {
     ...livingAuthorOf(row),
     createdAt: isoTime(row.created_at),

@@ -59,10 +59,13 @@ export async function suggestPeople(db: Db, viewerId: string, prefix = "", artic
   const anyone = await selectAnyone.all(db, search);
   if (anyone.length === 0) return [];
 
+  const onArticle = articleId ? await selectOnArticle.all(db, search) : [];
+  // The dearest query, since it looks at every follow, is left out where it cannot change the list.
+  const followed = onArticle.length < SUGGESTED_PEOPLE && anyone.length > 1 ? await selectFollowed.all(db, search) : [];
   const ranked = [
     ...anyone.filter((row) => row.username?.toLowerCase() === first),
-    ...(articleId ? await selectOnArticle.all(db, search) : []),
-    ...(await selectFollowed.all(db, search)),
+    ...onArticle,
+    ...followed,
     ...anyone,
   ];
   const people = new Map(ranked.map((row) => [row.author_id, livingAuthorOf(row)]));
