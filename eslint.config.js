@@ -16,6 +16,12 @@ export default defineConfig(
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
     },
   },
+  // Metro finds assets, and Jest its mocks, only through `require`.
+  {
+    files: ["mobile/src/theme/font-files*", "mobile/**/testing/**/*.ts", "mobile/**/*.test.{ts,tsx}"],
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
+  { files: ["mobile/**/*.mjs"], languageOptions: { ecmaVersion: "latest", parserOptions: { ecmaVersion: "latest" } } },
   // tsc already proves that imports resolve, and knows the platform twins.
   { files: ["mobile/**"], rules: { "import/no-unresolved": "off", "import/namespace": "off" } },
 );

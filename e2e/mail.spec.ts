@@ -5,7 +5,6 @@ import { button, expect, shown, signIn, tab, test as base } from "./support/fixt
 
 const test = base.extend({
   /** What a real SMTP server on loopback has accepted. */
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   mailbox: async ({}, provide) => {
     const letters = [];
     const server = new SMTPServer({

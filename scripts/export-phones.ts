@@ -4,4 +4,5 @@ import { runExpo } from "./expo";
 // React Native ships no Hermes compiler for Linux on Arm.
 const bytecode = process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
 
-await runExpo(["export", "--platform", "android", "--platform", "ios", "--output-dir", ".cache/phones", ...bytecode]);
+// With source maps the debug tables stand beside the bytecode rather than in it, as in an Android release build.
+await runExpo(["export", "-p", "android", "-p", "ios", "--source-maps", "--output-dir", ".cache/phones", ...bytecode]);

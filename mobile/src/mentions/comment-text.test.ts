@@ -1,5 +1,5 @@
 import { findMentions } from "@tenvotes/contract";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { splitComment } from "./comment-parts";
 import { insertMention } from "./insert-mention";

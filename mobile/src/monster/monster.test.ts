@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { drawMonster } from "./draw-monster";
 import { TRAIT_CHOICES, traitsOf } from "./traits";

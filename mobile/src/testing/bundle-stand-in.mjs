@@ -1,18 +1,13 @@
 import { fileURLToPath } from "node:url";
 
-import { build } from "esbuild";
+import { tsImport } from "tsx/esm/api";
 
-import manifest from "../../../package.json" with { type: "json" };
+const ROOT = new URL("../../../", import.meta.url);
 
-export const STAND_IN_BUNDLE = new URL("../../../.cache/stand-in.mjs", import.meta.url);
+export const STAND_IN_BUNDLE = new URL(".cache/jest/stand-in.js", ROOT);
 
 export default async function bundleStandIn() {
-  await build({
-    entryPoints: [fileURLToPath(new URL("../../../server/src/stand-in/index.ts", import.meta.url))],
-    outfile: fileURLToPath(STAND_IN_BUNDLE),
-    bundle: true,
-    platform: "node",
-    format: "esm",
-    external: Object.keys(manifest.dependencies),
-  });
+  const { bundle } = await tsImport(new URL("scripts/bundle.ts", ROOT).href, import.meta.url);
+  const source = fileURLToPath(new URL("server/src/stand-in/index.ts", ROOT));
+  await bundle({ "stand-in": source }, fileURLToPath(new URL(".", STAND_IN_BUNDLE)));
 }

@@ -1,4 +1,4 @@
-import { passwordChangeSchema } from "@tenvotes/contract";
+import { passwordChangeSchema, type PasswordChange } from "@tenvotes/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -21,14 +21,17 @@ export function PasswordForm({ onSaved }: { onSaved?: () => void }): ReactElemen
   const { form, submit, busy, failure } = useServerForm(
     passwordChangeSchema,
     { currentPassword: "", password: "" },
-    async (change) => {
-      await accountCalls.changePassword({ ...change, currentPassword: change.currentPassword || undefined });
-      editMe({ hasPassword: true });
-      form.reset();
-      showToast({ tone: "success", text: t("settings.passwordSaved") });
-      onSaved?.();
-    },
+    save,
   );
+
+  async function save(change: PasswordChange): Promise<void> {
+    await accountCalls.changePassword({ ...change, currentPassword: change.currentPassword || undefined });
+    editMe({ hasPassword: true });
+    form.reset();
+    showToast({ tone: "success", text: t("settings.passwordSaved") });
+    onSaved?.();
+  }
+
   return (
     <>
       {me?.hasPassword && (

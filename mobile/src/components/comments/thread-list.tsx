@@ -1,6 +1,6 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { FlashList } from "@shopify/flash-list";
 import type { Comment } from "@tenvotes/contract";
-import { useCallback, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useCallback, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 
@@ -32,8 +32,7 @@ interface ThreadListProps {
 export function ThreadList({ thread, articleAuthorId, headerDrawn, onReply, children }: ThreadListProps): ReactElement {
   const { t } = useTranslation();
   const { query, comments, highlightedId } = thread;
-  const list = useRef<FlashListRef<Comment>>(null);
-  const { hold, release } = useHeldTarget(list, thread.target, comments, headerDrawn);
+  const { list, hold, release } = useHeldTarget(thread.target, comments, headerDrawn);
   // FlashList measures its header only when it renders, so a change of height has to make it.
   const [, setHeaderHeight] = useState(0);
 

@@ -10,6 +10,7 @@ const ABOVE_START = 220;
 const ABOVE_COMMENT = 56;
 
 interface HeldTarget {
+  list: RefObject<FlashListRef<Comment> | null>;
   /** Call when the content's size changed, which may have pushed the target away. */
   hold: () => void;
   /** Call when the reader takes over. */
@@ -17,28 +18,26 @@ interface HeldTarget {
 }
 
 /** Brings the target into view and holds it there while rows are measured, fonts arrive and pages load. */
-export function useHeldTarget(
-  list: RefObject<FlashListRef<Comment> | null>,
-  target: ThreadTarget | null,
-  comments: Comment[],
-  headerDrawn: boolean,
-): HeldTarget {
+export function useHeldTarget(target: ThreadTarget | null, comments: Comment[], headerDrawn: boolean): HeldTarget {
+  const list = useRef<FlashListRef<Comment>>(null);
   const released = useRef<ThreadTarget | null>(null);
   const index = comments.findIndex(({ id }) => id === target?.commentId);
 
   const hold = useCallback(() => {
-    if (!list.current || !target || target === released.current || !headerDrawn) return;
-    if (index >= 0) void list.current.scrollToIndex({ index, viewOffset: -ABOVE_COMMENT });
+    const view = list.current;
+    if (!view || !target || target === released.current || !headerDrawn) return;
+    if (index >= 0) void view.scrollToIndex({ index, viewOffset: -ABOVE_COMMENT });
     else
-      list.current.scrollToOffset({
-        offset: list.current.getFirstItemOffset() - ABOVE_START,
+      view.scrollToOffset({
+        offset: view.getFirstItemOffset() - ABOVE_START,
         skipFirstItemOffset: true,
       });
-  }, [list, target, index, headerDrawn]);
+  }, [target, index, headerDrawn]);
 
   useEffect(hold, [hold]);
 
   return {
+    list,
     hold,
     release() {
       released.current = target;

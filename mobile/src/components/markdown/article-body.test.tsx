@@ -1,6 +1,6 @@
 import { TamaguiProvider } from "@tamagui/core";
 import { render, screen } from "@testing-library/react-native";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import "@/i18n";
 import { HEAVIEST_ARTICLE, HEAVIEST_BLOCK, splitIntoBlocks } from "@/markdown/blocks";
