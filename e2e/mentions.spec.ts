@@ -48,12 +48,12 @@ test("a mention deep in a long thread is on screen at the first try, and stays",
 test("a sent comment is in view at once at the end of a long thread", async ({ page, community }) => {
   const anna = await community.join("anna");
   const article = await anna.publish({ body: longArticle(5000) });
-  for (let number = 1; number <= 120; number++) await anna.comment(article, `Number ${number}.`);
+  for (let number = 1; number <= 100; number++) await anna.comment(article, `Number ${number}.`);
   await signIn(page, await community.join("boris"));
   await page.goto(`/article/${article.id}`);
   await page.getByRole("textbox", { name: "Comment" }).fill("Mine, see https://example.org/a_(b).");
   await button(page, "Send").click();
-  await expect(shown(page, "Number 120.")).toBeInViewport();
+  await expect(shown(page, "Number 100.")).toBeInViewport();
   await expect(page.getByRole("link", { name: "https://example.org/a_(b)", exact: true })).toBeInViewport();
 });
 

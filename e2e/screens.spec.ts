@@ -63,6 +63,7 @@ for (const [locale, width] of [
       await visit(page, "/moderation");
       await page.getByRole("link", { name: /ыыы/ }).click();
       await button(page, /^(Dismiss|Отклонить)/).click({ trial: true });
+      await expect(page.getByRole("dialog").getByRole("heading")).toBeInViewport();
       await expectAccessible(page);
     });
   });

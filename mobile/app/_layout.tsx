@@ -1,1 +1,2 @@
 export { AppRoot as default } from "@/components/navigation/app-root";
+export { CrashScreen as ErrorBoundary } from "@/components/navigation/crash-screen";

@@ -1,6 +1,6 @@
 import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from "@tanstack/react-query";
 import type { Comment, ThreadPage, ThreadQuery } from "@tenvotes/contract";
-import { useCallback, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 
 import { refetchUnder } from "@/api/cache-edits";
 import { queryClient } from "@/api/query-client";
@@ -26,14 +26,6 @@ export interface Thread {
   showSent: (comment: Comment) => void;
 }
 
-function withComment(window: Window, comment: Comment): Window {
-  const last = window.pages.length - 1;
-  return {
-    ...window,
-    pages: window.pages.map((page, index) => (index === last ? { ...page, items: [...page.items, comment] } : page)),
-  };
-}
-
 /** A window onto an article's comments. It opens at the start or around one comment, and grows both ways. */
 export function useThread(articleId: string, linkedId: string | undefined): Thread {
   const [around, setAround] = useState(linkedId);
@@ -49,26 +41,17 @@ export function useThread(articleId: string, linkedId: string | undefined): Thre
   const pages = query.data?.pages;
   const comments = useMemo(() => uniqueItems(pages, idOf), [pages]);
 
-  const showSent = useCallback(
-    (comment: Comment) => {
-      const key = queryKeys.thread(articleId, around ?? null);
-      const window = queryClient.getQueryData<Window>(key);
-      if (window?.pages.at(-1)?.nextCursor === null) {
-        queryClient.setQueryData(key, withComment(window, comment));
-      } else {
-        // The end is not loaded, so the window moves there: first the comment alone, then its neighbours.
-        const alone = { items: [comment], nextCursor: null, prevCursor: null };
-        queryClient.setQueryData<Window>(queryKeys.thread(articleId, comment.id), {
-          pages: [alone],
-          pageParams: [{ around: comment.id }],
-        });
-        setAround(comment.id);
-      }
-      refetchUnder(queryKeys.threadsOf(articleId));
-      setTarget({ commentId: comment.id });
-    },
-    [articleId, around],
-  );
+  /** The window moves to the comment, which shows at once after what is known of the end; its neighbours follow. */
+  function showSent(comment: Comment): void {
+    const known = query.hasNextPage ? [] : comments;
+    queryClient.setQueryData<Window>(queryKeys.thread(articleId, comment.id), {
+      pages: [{ items: [...known, comment], nextCursor: null, prevCursor: null }],
+      pageParams: [{ around: comment.id }],
+    });
+    setAround(comment.id);
+    setTarget({ commentId: comment.id });
+    refetchUnder(queryKeys.threadsOf(articleId));
+  }
 
   function showEarlier(): void {
     const firstShown = comments[0]?.id;

@@ -6,6 +6,8 @@ import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
+import { writeMakingRoom } from "@/storage/device-store";
+
 import { en } from "./en";
 import { ru } from "./ru";
 
@@ -41,5 +43,5 @@ export async function restoreLanguage(): Promise<void> {
 
 export async function chooseLanguage(language: Language): Promise<void> {
   await i18n.changeLanguage(language);
-  await AsyncStorage.setItem(KEY, language);
+  await writeMakingRoom(KEY, language);
 }

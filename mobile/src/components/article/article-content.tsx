@@ -7,7 +7,7 @@ import { TagChips } from "@/components/feed/tag-chips";
 import { ArticleBody } from "@/components/markdown/article-body";
 import { ReportButton } from "@/components/moderation/report-button";
 import { Button } from "@/components/ui/button";
-import { Row } from "@/components/ui/layout";
+import { Box } from "@/components/ui/layout";
 import { Heading } from "@/components/ui/words";
 import { articleRoute, unreadArticleRoute } from "@/utils/routes";
 
@@ -39,7 +39,10 @@ export const ArticleContent = memo(function ArticleContent({
       {drawn && (
         <>
           <TagChips tags={article.tags} />
-          <VotePanel article={article} />
+          <Box>
+            <VotePanel article={article} />
+            <ReportButton targetType="article" targetId={id} here={articleRoute(id)} />
+          </Box>
           {inOrder && nextUnreadId && (
             <Button
               look="brand"
@@ -48,10 +51,7 @@ export const ArticleContent = memo(function ArticleContent({
               onPress={() => router.replace(unreadArticleRoute(nextUnreadId))}
             />
           )}
-          <Row flexWrap="wrap" justifyContent="space-between">
-            <Heading>{`${t("comments.title")} · ${article.commentCount}`}</Heading>
-            <ReportButton targetType="article" targetId={id} here={articleRoute(id)} />
-          </Row>
+          <Heading>{`${t("comments.title")} · ${article.commentCount}`}</Heading>
         </>
       )}
     </>

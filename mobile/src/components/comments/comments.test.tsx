@@ -1,5 +1,8 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { act, renderHook, screen, waitFor } from "@testing-library/react-native";
 
+import { queryClient } from "@/api/query-client";
+import { useThread } from "@/hooks/use-thread";
 import { closeApp, community, fill, openApp, press, see, seeNo, setAppState } from "@/testing/app";
 
 let anna, boris, article;
@@ -106,4 +109,17 @@ test("a commenter deletes their own comment and nobody else's", async () => {
   await see("comment deleted");
   await seeNo("His");
   await see("Comments · 1");
+});
+
+test("a sent comment stays in the list when it begins a new page", async () => {
+  for (let number = 1; number <= 50; number++) await anna.comment(article, `Number ${number}`);
+  const { result } = renderHook(() => useThread(article.id, undefined), {
+    wrapper: ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>,
+  });
+  await waitFor(() => expect(result.current.comments).toHaveLength(50));
+  const sent = await boris.comment(article, "Mine");
+  act(() => result.current.showSent(sent));
+  expect(result.current.comments.at(-1).text).toBe("Mine");
+  await waitFor(() => expect(result.current.query.hasPreviousPage).toBe(true));
+  expect(result.current.comments.at(-1).text).toBe("Mine");
 });

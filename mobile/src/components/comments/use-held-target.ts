@@ -5,7 +5,7 @@ import { useCallback, useEffect, useRef, type RefObject } from "react";
 import type { ThreadTarget } from "@/hooks/use-thread";
 
 /** Keeps the votes and the heading of the comments in view, above the first one. */
-const ABOVE_START = 220;
+const ABOVE_START = 236;
 /** Shows the end of the comment before, so that the place has some context. */
 const ABOVE_COMMENT = 56;
 

@@ -42,7 +42,8 @@ function UploadNotice({ upload, pictures }: { upload: DraftUpload; pictures: Pic
       ? failureText(transfer.error)
       : t("editor.pictureUnreadable")
     : t("editor.interrupted");
-  const hopeless = transfer && (!transfer.file || failedWith(transfer.error, "unsupported_image", "too_large"));
+  const hopeless =
+    transfer && (!transfer.file || failedWith(transfer.error, "unsupported_image", "too_large", "invalid"));
   return (
     <Notice text={t("editor.uploadFailed", { name, reason })}>
       <Row gap={8} flexWrap="wrap" width="100%">

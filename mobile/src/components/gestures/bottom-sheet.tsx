@@ -1,7 +1,7 @@
 import Sheet, { BottomSheetBackdrop, BottomSheetScrollView, type BottomSheetBackdropProps } from "@gorhom/bottom-sheet";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Platform, StyleSheet, View } from "react-native";
+import { Modal, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -36,13 +36,12 @@ export function BottomSheet({ title, onClose, children }: DialogProps): ReactEle
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <GestureHandlerRootView>
+      {/* Takes the first focus. A browser would otherwise scroll after a button that is still below the screen. */}
+      <GestureHandlerRootView tabIndex={-1}>
         <Sheet
           accessible={false}
           accessibilityRole="none"
           accessibilityLabel={null}
-          // A browser would scroll after the focused button while it is still below the screen.
-          animateOnMount={Platform.OS !== "web"}
           enablePanDownToClose
           topInset={top + sizes.gutter}
           backdropComponent={Backdrop}

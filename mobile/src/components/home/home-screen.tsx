@@ -2,12 +2,14 @@ import type { FollowedAuthor } from "@tenvotes/contract";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 
 import { queryKeys } from "@/api/query-keys";
 import { BrowseSectionsButton } from "@/components/feed/feed-list";
 import { SignInInvitation } from "@/components/navigation/sign-in-gate";
 import { LargeTitle, TabScreen } from "@/components/navigation/tab-screen";
 import { IconButton } from "@/components/ui/button";
+import { Box } from "@/components/ui/layout";
 import { PagedList } from "@/components/ui/paged-list";
 import { EmptyState } from "@/components/ui/states";
 import { usePages } from "@/hooks/use-pages";
@@ -33,10 +35,13 @@ function FollowedList(): ReactElement {
       keyOf={authorIdOf}
       renderRow={renderFollowed}
       header={
-        <>
+        <Box>
           <LargeTitle>{t("tabs.home")}</LargeTitle>
-          <MentionBanner />
-        </>
+          {/* Phones announce an arrival on any screen. A browser can only read out a change of the page. */}
+          <Box aria-live={Platform.OS === "web" ? "polite" : undefined}>
+            <MentionBanner />
+          </Box>
+        </Box>
       }
       empty={
         <EmptyState icon="people-outline" title={t("home.emptyTitle")} text={t("home.empty")}>

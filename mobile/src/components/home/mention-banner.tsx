@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: 12,
+    marginTop: 12,
     padding: 14,
     borderRadius: radii.toast,
     backgroundColor: colors.brand,

@@ -29,7 +29,14 @@ export function ReportButton({ here, iconOnly, ...target }: ReportButtonProps): 
       {iconOnly ? (
         <IconButton icon="flag-outline" size={20} color="hint" label={t("moderation.report")} onPress={open} />
       ) : (
-        <Button pill look="quiet" icon="flag-outline" label={t("moderation.report")} onPress={open} />
+        <Button
+          pill
+          look="quiet"
+          icon="flag-outline"
+          label={t("moderation.report")}
+          style={{ alignSelf: "center" }}
+          onPress={open}
+        />
       )}
       {reporting && <ReportDialog target={reporting} onClose={() => setReporting(null)} />}
     </>
