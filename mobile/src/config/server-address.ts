@@ -2,7 +2,7 @@ import Constants from "expo-constants";
 import { Platform } from "react-native";
 
 /** The web build is served by the server that it calls. Every other build is told the address: see `.env.example`. */
-export const SERVER_ORIGIN: string =
+const SERVER_ORIGIN: string =
   Platform.OS === "web" && !__DEV__ ? window.location.origin : Constants.expoConfig?.extra?.serverOrigin;
 
 export const API_URL = `${SERVER_ORIGIN}/api`;

@@ -10,7 +10,7 @@ export type Block = { weight: number } & ({ tokens: Token[] } | { source: string
 export const HEAVIEST_BLOCK = 6_000;
 export const HEAVIEST_ARTICLE = 15_000;
 /** A list level counts twice. Deeper than this, no room is left for text on a phone. */
-export const DEEPEST_NESTING = 20;
+const DEEPEST_NESTING = 20;
 
 const LEAVES_WITH_A_VIEW = new Set(["code_inline", "image", "fence", "code_block", "hr"]);
 

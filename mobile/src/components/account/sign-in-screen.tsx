@@ -4,29 +4,25 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
-import { FormField } from "@/components/ui/form-field";
-import { FailureNotice } from "@/components/ui/states";
 import { Words } from "@/components/ui/words";
 import { useServerForm } from "@/hooks/use-server-form";
 import { accountCalls } from "@/services/accounts";
 import { beginSession } from "@/session/switch-session";
 import { goOnTo } from "@/utils/sign-in-route";
 
-import { ADDRESS_KEYPAD, CURRENT_PASSWORD_KEYPAD } from "./keypads";
+import { CredentialFields } from "./credential-fields";
+import { CURRENT_PASSWORD_KEYPAD } from "./keypads";
 import { MailLinkButton } from "./mail-link-button";
 import { WelcomeFrame } from "./welcome-frame";
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ next?: string }>();
-  const { form, submit, busy, failure } = useServerForm(
-    credentialsSchema,
-    { email: "", password: "" },
-    async (credentials) => {
-      await beginSession(await accountCalls.signIn(credentials));
-      goOnTo(params.next);
-    },
-  );
+  const signingIn = useServerForm(credentialsSchema, { email: "", password: "" }, async (credentials) => {
+    await beginSession(await accountCalls.signIn(credentials));
+    goOnTo(params.next);
+  });
+  const { form, submit, busy } = signingIn;
 
   async function getAddress(): Promise<string | null> {
     form.clearErrors();
@@ -35,23 +31,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <WelcomeFrame title={t("account.signInTitle")} lead={t("account.signInLead")}>
-      <FormField
-        control={form.control}
-        name="email"
-        label={t("account.email")}
-        {...ADDRESS_KEYPAD}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus("password")}
-      />
-      <FormField
-        control={form.control}
-        name="password"
-        label={t("account.password")}
-        {...CURRENT_PASSWORD_KEYPAD}
-        enterKeyHint="go"
-        onSubmitEditing={submit}
-      />
-      <FailureNotice error={failure} />
+      <CredentialFields of={signingIn} passwordKeypad={CURRENT_PASSWORD_KEYPAD} />
       <Button look="main" label={t("account.signIn")} busy={busy} onPress={submit} />
       <Words kind="meta" textAlign="center">
         {t("account.mailLinkHint")}

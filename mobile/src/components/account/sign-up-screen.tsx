@@ -5,48 +5,28 @@ import { useTranslation } from "react-i18next";
 
 import { RulesButton } from "@/components/moderation/rules-screen";
 import { Button } from "@/components/ui/button";
-import { FormField } from "@/components/ui/form-field";
-import { FailureNotice } from "@/components/ui/states";
 import { useServerForm } from "@/hooks/use-server-form";
 import { currentLanguage } from "@/i18n";
 import { accountCalls } from "@/services/accounts";
 import { beginSession } from "@/session/switch-session";
 
-import { ADDRESS_KEYPAD, NEW_PASSWORD_KEYPAD } from "./keypads";
+import { CredentialFields } from "./credential-fields";
+import { NEW_PASSWORD_KEYPAD } from "./keypads";
 import { UsernameField } from "./username-field";
 import { WelcomeFrame } from "./welcome-frame";
 
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ next?: string }>();
-  const { form, submit, busy, failure } = useServerForm(
-    signUpSchema,
-    { username: "", email: "", password: "" },
-    async (account) => {
-      await beginSession(await accountCalls.signUp({ ...account, language: currentLanguage() }));
-      router.replace({ pathname: "/welcome", params });
-    },
-  );
+  const signingUp = useServerForm(signUpSchema, { username: "", email: "", password: "" }, async (account) => {
+    await beginSession(await accountCalls.signUp({ ...account, language: currentLanguage() }));
+    router.replace({ pathname: "/welcome", params });
+  });
+  const { form, submit, busy } = signingUp;
   return (
     <WelcomeFrame title={t("account.signUpTitle")} lead={t("account.signUpLead")}>
       <UsernameField control={form.control} onSubmitEditing={() => form.setFocus("email")} />
-      <FormField
-        control={form.control}
-        name="email"
-        label={t("account.email")}
-        {...ADDRESS_KEYPAD}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus("password")}
-      />
-      <FormField
-        control={form.control}
-        name="password"
-        label={t("account.password")}
-        {...NEW_PASSWORD_KEYPAD}
-        enterKeyHint="go"
-        onSubmitEditing={submit}
-      />
-      <FailureNotice error={failure} />
+      <CredentialFields of={signingUp} passwordKeypad={NEW_PASSWORD_KEYPAD} />
       <Button look="main" label={t("account.signUp")} busy={busy} onPress={submit} />
       <RulesButton />
       <Button
