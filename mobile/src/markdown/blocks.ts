@@ -53,15 +53,18 @@ export function splitIntoBlocks(body: string): Block[] {
   return blocks;
 }
 
+/** Enough characters for a first screen. */
+export const OPENING_LENGTH = 2000;
+
+/** The first blocks, without the cost of parsing the rest. The last one may have been cut, and is left out. */
+export function openingBlocks(body: string): Block[] {
+  return splitIntoBlocks(body.slice(0, OPENING_LENGTH)).slice(0, -1);
+}
+
 /** How many blocks are shown once about `weight` more is drawn after the first `shown`. At least one more. */
 export function showMoreBlocks(blocks: Block[], shown: number, weight: number): number {
   let added = 0;
   let count = shown;
   while (count < blocks.length && added < weight) added += blocks[count++]?.weight ?? 0;
   return count;
-}
-
-/** The parser compiles its patterns at first use, which is better done before the first tap on a card. */
-export function warmUpParser(): void {
-  splitIntoBlocks("# A\n\n- **Б** [c](https://example.org) www.example.org `d`");
 }

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInput } from "react-native";
 
 import { failedWith } from "@/api/call-failure";
-import { textControl } from "@/components/editor/text-control";
+import { textControl } from "@/components/ui/text-control";
 import { Button } from "@/components/ui/button";
 import { Counter } from "@/components/ui/counter";
 import { Field } from "@/components/ui/field";

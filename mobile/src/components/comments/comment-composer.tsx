@@ -1,9 +1,9 @@
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { blockedText } from "@/api/call-failure";
 import { Button } from "@/components/ui/button";
-import { useBottomInset } from "@/components/editor/use-bottom-inset";
+import { useBottomInset } from "@/components/ui/use-bottom-inset";
 import { Box, Column, Row } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/notice";
 import { Words } from "@/components/ui/words";
@@ -30,10 +30,12 @@ function BoxOrNotice(props: CommentBoxProps): ReactElement {
 
 /** Pinned under the article. Guests and banned users get a notice in place of the box. */
 export function CommentComposer(props: CommentBoxProps): ReactElement {
+  // The article's first screen is painted before the box is built.
+  const articleShown = useDeferredValue(true, false);
   return (
     <Box paddingBottom={useBottomInset()} borderTopWidth={1} borderColor="$card" backgroundColor="$panel">
       <Column paddingHorizontal="$gutter" paddingVertical={8} gap={6}>
-        <BoxOrNotice {...props} />
+        {articleShown ? <BoxOrNotice {...props} /> : <Box height="$touch" />}
       </Column>
     </Box>
   );

@@ -2,7 +2,7 @@ import { mentionAtCaret, type Author } from "@tenvotes/contract";
 import { useLayoutEffect, useRef, useState, type RefObject } from "react";
 import { Platform, type TextInput, type TextInputKeyPressEvent } from "react-native";
 
-import { textControl } from "@/components/editor/text-control";
+import { textControl } from "@/components/ui/text-control";
 import { usePeopleSuggestions } from "@/hooks/use-people-suggestions";
 import { insertMention } from "@/mentions/insert-mention";
 

@@ -3,7 +3,7 @@ import type { TextInput } from "react-native";
 import type { OpenDraft } from "@/drafts/open-draft";
 import { spanWithin, spliceBetween, type SelectedText, type Span } from "@/editing/splices";
 
-import { textControl } from "./text-control";
+import { textControl } from "@/components/ui/text-control";
 
 type Change = (selected: SelectedText) => SelectedText;
 

@@ -10,7 +10,7 @@ import { Words } from "@/components/ui/words";
 import { fonts } from "@/theme/fonts";
 import { colors, sizes } from "@/theme/tokens";
 
-import { textControl } from "./text-control";
+import { textControl } from "@/components/ui/text-control";
 import { useFieldProblem, type FieldProps } from "./use-field-problem";
 import { WritingInput } from "./writing-input";
 

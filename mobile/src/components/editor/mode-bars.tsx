@@ -9,7 +9,7 @@ import { Words } from "@/components/ui/words";
 import type { OpenDraft } from "@/drafts/open-draft";
 import { useDraftValue } from "@/drafts/use-draft-value";
 
-import { textControl } from "./text-control";
+import { textControl } from "@/components/ui/text-control";
 
 /** What the row needs in Russian with an icon before each word. */
 const BOTH_ICONS_WIDTH = 350;

@@ -9,9 +9,9 @@ import { sizes } from "@/theme/tokens";
 
 import type { BodyHandle } from "./body-handle";
 import { StatusLine } from "./save-status";
-import { textControl } from "./text-control";
+import { textControl } from "@/components/ui/text-control";
 import { ToolButton } from "./tool-button";
-import { useBottomInset } from "./use-bottom-inset";
+import { useBottomInset } from "@/components/ui/use-bottom-inset";
 
 const TOOL_NAMES = Object.keys(TOOLS) as Tool[];
 

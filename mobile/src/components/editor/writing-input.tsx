@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { fonts } from "@/theme/fonts";
 import { colors } from "@/theme/tokens";
 
-import { textControl } from "./text-control";
+import { textControl } from "@/components/ui/text-control";
 
 interface WritingInputProps extends TextInputProps {
   label: string;

@@ -6,14 +6,24 @@ import { AstRenderer, tokensToAST } from "react-native-markdown-display";
 
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
-import { showMoreBlocks, splitIntoBlocks, type Block } from "@/markdown/blocks";
+import { OPENING_LENGTH, openingBlocks, showMoreBlocks, splitIntoBlocks, type Block } from "@/markdown/blocks";
 
 import { articleStyles as styles } from "./article-styles";
 import { blockRules } from "./block-rules";
 import { textRules } from "./text-rules";
 
-const FIRST_SCREEN_WEIGHT = 24;
+const FIRST_SCREEN_WEIGHT = 12;
 const STEP_WEIGHT = 50;
+
+/** Gives the function that calls it off. */
+function afterPaint(work: () => void): () => void {
+  let pause: ReturnType<typeof setTimeout> | undefined;
+  const frame = requestAnimationFrame(() => (pause = setTimeout(work)));
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(pause);
+  };
+}
 
 function AsTyped({ source }: { source: string }): ReactElement {
   const { t } = useTranslation();
@@ -46,22 +56,25 @@ interface ArticleBodyProps {
 export function ArticleBody({ body, pictures, startFolded, onComplete }: ArticleBodyProps): ReactElement {
   const { t } = useTranslation();
   const [folded, setFolded] = useState(startFolded);
-  const blocks = useMemo(() => splitIntoBlocks(body), [body]);
+  const [parsedWhole, setParsedWhole] = useState(body.length <= OPENING_LENGTH);
+  const blocks = useMemo(() => (parsedWhole ? splitIntoBlocks(body) : openingBlocks(body)), [body, parsedWhole]);
   const renderer = useMemo(() => new AstRenderer({ ...blockRules, ...textRules(pictures) }, {}), [pictures]);
   const [shown, setShown] = useState(() => showMoreBlocks(blocks, 0, FIRST_SCREEN_WEIGHT));
+  const allShown = parsedWhole && shown >= blocks.length;
 
   useEffect(() => {
-    if (folded || shown >= blocks.length) return onComplete?.();
-    const frame = requestAnimationFrame(() => setShown(showMoreBlocks(blocks, shown, STEP_WEIGHT)));
-    return () => cancelAnimationFrame(frame);
-  }, [blocks, shown, folded, onComplete]);
+    if (folded || allShown) return onComplete?.();
+    return afterPaint(() =>
+      parsedWhole ? setShown(showMoreBlocks(blocks, shown, STEP_WEIGHT)) : setParsedWhole(true),
+    );
+  }, [blocks, shown, parsedWhole, allShown, folded, onComplete]);
 
   return (
     <View style={styles.blocks}>
       {blocks.slice(0, shown).map((block, index) => (
         <BlockView key={index} block={block} renderer={renderer} />
       ))}
-      {folded && shown < blocks.length && (
+      {folded && !allShown && (
         <Button icon="chevron-down" label={t("article.unfold")} onPress={() => setFolded(false)} />
       )}
     </View>

@@ -7,18 +7,18 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactElement } from "react";
 
 import { queryClient } from "@/api/query-client";
+import { warmUpReading } from "@/components/article/warm-up";
 import { ConfirmationHost } from "@/components/ui/confirmation-host";
 import { InputRoot } from "@/components/ui/keyboard";
 import { ToastHost } from "@/components/ui/toast-host";
 import { useMentionWatch } from "@/hooks/use-mentions";
-import { warmUpParser } from "@/markdown/blocks";
 import { followSurroundings, restoreApp } from "@/session/start-app";
 import { tamagui } from "@/theme/tamagui";
 import { colors } from "@/theme/tokens";
 
 import { coveredScreens } from "./covered-screens";
 
-const AFTER_FIRST_SCREEN_MS = 1000;
+const AFTER_FIRST_SCREEN_MS = 500;
 
 const navigationTheme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page } };
 
@@ -41,7 +41,7 @@ export function AppRoot(): ReactElement | null {
   }, []);
 
   useEffect(() => {
-    const pause = setTimeout(warmUpParser, AFTER_FIRST_SCREEN_MS);
+    const pause = setTimeout(warmUpReading, AFTER_FIRST_SCREEN_MS);
     return () => clearTimeout(pause);
   }, [restored]);
 

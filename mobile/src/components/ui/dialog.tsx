@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
-import { Modal, Pressable, ScrollView, StyleSheet } from "react-native";
+import { Modal, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, sizes } from "@/theme/tokens";
 
 import { AboveKeyboard } from "./keyboard";
-import { Column, Panel } from "./layout";
+import { Box, Column, Panel } from "./layout";
 import { Heading } from "./words";
 
 export interface DialogProps {
@@ -29,7 +29,7 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
             { paddingTop: top + sizes.gutter, paddingBottom: bottom + sizes.gutter },
           ]}
         >
-          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          <Box aria-hidden position="absolute" inset={0} onPress={onClose} />
           <Column maxWidth={480}>
             <Panel borderColor="$violetBorder">
               <Heading>{title}</Heading>
