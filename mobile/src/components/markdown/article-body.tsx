@@ -70,7 +70,7 @@ export function ArticleBody({ body, pictures, startFolded, onComplete }: Article
   }, [blocks, shown, parsedWhole, allShown, folded, onComplete]);
 
   return (
-    <View style={styles.blocks}>
+    <View style={[styles.blocks, allShown && body.length > OPENING_LENGTH && styles.skippedOffScreen]}>
       {blocks.slice(0, shown).map((block, index) => (
         <BlockView key={index} block={block} renderer={renderer} />
       ))}

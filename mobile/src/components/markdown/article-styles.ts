@@ -1,10 +1,12 @@
-import { Platform, StyleSheet } from "react-native";
+import { Platform, StyleSheet, type ViewStyle } from "react-native";
 
 import { fonts } from "@/theme/fonts";
 import { colors, radii } from "@/theme/tokens";
 
 export const articleStyles = StyleSheet.create({
-  blocks: { gap: 16 },
+  blocks: { gap: 16, ...Platform.select({ web: { containIntrinsicHeight: "auto 0px" } }) },
+  // A browser otherwise lays out the whole text again for each comment that scrolls into view under it.
+  skippedOffScreen: Platform.select({ web: { contentVisibility: "auto" } as ViewStyle, default: {} }),
   text: { fontFamily: fonts.regular, fontSize: 17, lineHeight: 28, color: colors.text },
   heading: { fontFamily: fonts.bold, color: colors.heading, marginTop: 12 },
   heading1: { fontSize: 25, lineHeight: 32 },
