@@ -31,6 +31,8 @@ function project({ watchPlugins: _, ...preset }) {
 
 module.exports = {
   projects: [project(ios), project(android)],
+  // Jest's default would leave one of two cores idle.
+  maxWorkers: "100%",
   globalSetup: "<rootDir>/src/testing/bundle-stand-in.mjs",
   // The first test of a file loads the whole app, and on a cold cache compiles it.
   testTimeout: 180_000,

@@ -7,7 +7,7 @@ import { AppState } from "react-native";
 
 import { queryClient } from "@/api/query-client";
 import { clearPersistedQueries } from "@/storage/query-persistence";
-import { storeSession } from "@/storage/session-store";
+import { currentSession, storeSession } from "@/storage/session-store";
 import { openQuestion } from "@/utils/confirmation";
 import { toasts } from "@/utils/toasts";
 
@@ -42,6 +42,7 @@ afterEach(async () => {
   await setAppState("active");
   closeApp();
   await clearPersistedQueries();
+  currentSession.set(null);
   await storeSession(null);
   await AsyncStorage.clear();
   await community.close();
