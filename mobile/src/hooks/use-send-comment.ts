@@ -4,18 +4,16 @@ import { newCommentSchema, type Comment } from "@tenvotes/contract";
 import { refetchUnder, editCard } from "@/api/cache-edits";
 import { CallFailure, failedWith } from "@/api/call-failure";
 import { queryKeys } from "@/api/query-keys";
-import type { useKeptText } from "@/drafts/use-kept-text";
+import type { KeptTextControls } from "@/drafts/use-kept-text";
 import { commentCalls } from "@/services/comments";
 import { fieldText } from "@/utils/field-text";
 
 import { afterSeconds, editMe } from "./use-me";
 
-type KeptText = ReturnType<typeof useKeptText>;
-
 /** Sends the kept text under its stored key, so that a retry, even after a restart, never posts twice. */
 export function useSendComment(
   articleId: string,
-  kept: KeptText,
+  kept: KeptTextControls,
   onSent: (comment: Comment) => void,
 ): UseMutationResult<void, Error, void> {
   async function send(): Promise<void> {

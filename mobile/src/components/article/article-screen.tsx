@@ -8,8 +8,7 @@ import { ThreadList } from "@/components/comments/thread-list";
 import { Screen, ScreenScroll } from "@/components/navigation/screen";
 import { BackBar } from "@/components/navigation/top-bar";
 import { AboveKeyboard } from "@/components/ui/keyboard";
-import { Column } from "@/components/ui/layout";
-import { FailureNotice, PendingState } from "@/components/ui/states";
+import { PendingState, StaleNotice } from "@/components/ui/states";
 import { findListedCard, useArticle } from "@/hooks/use-article";
 import { useMarkRead } from "@/hooks/use-mark-read";
 import { useThread } from "@/hooks/use-thread";
@@ -41,9 +40,7 @@ function OpenArticle({ id, comment, from }: ArticleParams): ReactElement {
         {article ? (
           <>
             {query.isError && (
-              <Column paddingHorizontal="$gutter" paddingVertical={8}>
-                <FailureNotice error={query.error} onRetry={() => [query.refetch(), thread.query.refetch()]} />
-              </Column>
+              <StaleNotice error={query.error} onRetry={() => [query.refetch(), thread.query.refetch()]} />
             )}
             <ThreadList thread={thread} articleAuthorId={article.author?.id} headerDrawn={drawn} onReply={replyTo.set}>
               <ArticleHeading article={article} />

@@ -41,6 +41,7 @@ export function AppRoot(): ReactElement | null {
   }, []);
 
   useEffect(() => {
+    if (!restored) return;
     const pause = setTimeout(warmUpReading, AFTER_FIRST_SCREEN_MS);
     return () => clearTimeout(pause);
   }, [restored]);

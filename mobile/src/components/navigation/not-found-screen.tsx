@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState } from "@/components/ui/states";
+import { NotFoundState } from "@/components/ui/states";
 
 import { Screen, ScreenScroll } from "./screen";
 
@@ -10,7 +10,7 @@ export function NotFoundScreen(): ReactElement {
   return (
     <Screen title={t("common.notFound")}>
       <ScreenScroll>
-        <EmptyState icon="alert-circle-outline" title={t("common.notFound")} text={t("common.notFoundHint")} />
+        <NotFoundState />
       </ScreenScroll>
     </Screen>
   );

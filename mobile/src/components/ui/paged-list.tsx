@@ -7,7 +7,7 @@ import { sizes } from "@/theme/tokens";
 
 import { Box, Column } from "./layout";
 import { PullToRefresh } from "./pull-to-refresh";
-import { ErrorState, FailureNotice, Loading } from "./states";
+import { ErrorState, FailureNotice, Loading, StaleNotice } from "./states";
 
 /** New items belong at the top, in view; FlashList would by default keep them out of it. */
 const SHOW_NEW_ITEMS = { disabled: true };
@@ -52,11 +52,7 @@ export function PagedList<Item>({ pages, keyOf, renderRow, header, empty }: Page
 
   return (
     <Box flex={1} minHeight={0}>
-      {query.isRefetchError && (
-        <Column paddingHorizontal="$gutter" paddingVertical={8}>
-          <FailureNotice error={query.error} onRetry={query.refetch} />
-        </Column>
-      )}
+      {query.isRefetchError && <StaleNotice error={query.error} onRetry={query.refetch} />}
       <FlashList
         data={items}
         keyExtractor={keyOf}

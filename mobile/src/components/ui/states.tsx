@@ -8,7 +8,7 @@ import { colors } from "@/theme/tokens";
 
 import { Button } from "./button";
 import { Icon } from "./icon";
-import { Box, Panel } from "./layout";
+import { Box, Column, Panel } from "./layout";
 import { Notice } from "./notice";
 import { Heading, Words } from "./words";
 
@@ -49,6 +49,11 @@ export function Loading(): ReactElement {
   );
 }
 
+export function NotFoundState(): ReactElement {
+  const { t } = useTranslation();
+  return <EmptyState icon="alert-circle-outline" title={t("common.notFound")} text={t("common.notFoundHint")} />;
+}
+
 interface FailureProps {
   error: unknown;
   onRetry: () => void;
@@ -57,9 +62,7 @@ interface FailureProps {
 /** Takes the place of content that could not be loaded. */
 export function ErrorState({ error, onRetry }: FailureProps): ReactElement {
   const { t } = useTranslation();
-  if (failedWith(error, "not_found")) {
-    return <EmptyState icon="alert-circle-outline" title={t("common.notFound")} text={t("common.notFoundHint")} />;
-  }
+  if (failedWith(error, "not_found")) return <NotFoundState />;
   const offline = failedWith(error, "offline");
   return (
     <EmptyState
@@ -80,6 +83,15 @@ export function FailureNotice({ error, onRetry }: Partial<FailureProps>): ReactE
     <Notice text={failureText(error)}>
       {onRetry && <Button pill look="danger" label={t("common.retry")} onPress={() => onRetry()} />}
     </Notice>
+  );
+}
+
+/** Pinned above content that could not be refreshed. */
+export function StaleNotice(failure: FailureProps): ReactElement {
+  return (
+    <Column paddingHorizontal="$gutter" paddingVertical={8}>
+      <FailureNotice {...failure} />
+    </Column>
   );
 }
 
