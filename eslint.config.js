@@ -1,13 +1,50 @@
 import expo from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
+import imports from "eslint-plugin-import";
 import typescript from "typescript-eslint";
 
+import { layers } from "./scripts/lint-layers.js";
+
 const tests = ["**/*.test.{ts,tsx}", "**/testing/**", "e2e/**"];
+
+// From the top down: each part imports only from those after it.
+const SERVER_LAYERS = [
+  // What assembles and runs, and actions that span features
+  ...["testing", "releases", "stand-in", "cli", "demo", "app", "actions"],
+  // Features
+  ...[
+    "moderation",
+    "votes",
+    "favorites",
+    "follows",
+    "comments",
+    "articles",
+    "mentions",
+    "people",
+    "images",
+    "accounts",
+  ],
+  // The base, which knows no feature
+  ...["mail", "http", "writes", "viewer", "context", "db"],
+  ...["data-dir", "settings", "request-error", "operator-error", "secrets", "time"],
+];
+
+const ZONES = [
+  { target: "contract", from: ["server", "mobile"] },
+  { target: "server", from: "mobile" },
+  { target: "mobile", from: "server" },
+  ...layers("server/src", SERVER_LAYERS),
+];
 
 export default defineConfig(
   globalIgnores(["**/dist/", "**/.cache/", "**/.expo/", "data/", "test-results/", "mobile/assets/generated/"]),
   { files: ["mobile/**"], extends: [expo] },
-  { ignores: ["mobile/**"], extends: [typescript.configs.recommended] },
+  {
+    ignores: ["mobile/**"],
+    extends: [typescript.configs.recommended],
+    plugins: { import: imports },
+    settings: { "import/resolver": { node: { extensions: [".ts", ".js"] } } },
+  },
   {
     files: ["**/*.{ts,tsx}"],
     ignores: tests,
@@ -15,6 +52,11 @@ export default defineConfig(
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
     },
+  },
+  {
+    files: ["{contract,server,mobile}/**/*.{ts,tsx}"],
+    ignores: tests,
+    rules: { "import/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones: ZONES }] },
   },
   // Metro finds assets, and Jest its mocks, only through `require`.
   {

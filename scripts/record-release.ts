@@ -8,7 +8,7 @@ import path from "node:path";
 import manifest from "../package.json" with { type: "json" };
 import { mediaDir, sqliteFile } from "../server/src/data-dir";
 import { countRows } from "../server/src/db/copy";
-import type { Letter } from "../server/src/mail/transports";
+import type { MailMessage } from "../server/src/mail/transports";
 import { dumpSqlite } from "../server/src/releases/dump";
 import { releaseFile, serverAt, type ReleaseRecord } from "../server/src/releases/record";
 import { playScene } from "../server/src/releases/scene";
@@ -16,7 +16,7 @@ import { createFixedClock, startOfUtcDay } from "../server/src/time";
 
 const folder = mkdtempSync(path.join(tmpdir(), "tenvotes-release-"));
 const clock = createFixedClock(startOfUtcDay(Date.now()));
-const letters: Letter[] = [];
+const letters: MailMessage[] = [];
 const server = await serverAt(clock, { DATA_DIR: folder }, async (letter) => void letters.push(letter));
 const { db, settings } = server.context;
 

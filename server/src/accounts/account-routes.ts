@@ -4,7 +4,6 @@ import * as z from "zod";
 import type { Context } from "../context";
 import { viewerOf } from "../http/access";
 import { NO_CONTENT, noContent, type Api } from "../http/api";
-import { deleteAccount } from "./delete-account";
 import { meOf } from "./me";
 import { changeSettings, unsubscribe, verifyAddress } from "./notification-address";
 import { changePassword } from "./password-sign-in";
@@ -21,10 +20,6 @@ export function accountRoutes(api: Api, context: Context): void {
     "/me",
     { schema: { summary: "Change settings", body: settingsChangeSchema, response: { 200: meSchema } } },
     (request) => changeSettings(context, viewerOf(request), request.body),
-  );
-
-  api.delete("/me", { schema: { summary: "Delete the account", response: NO_CONTENT } }, (request, reply) =>
-    noContent(reply, deleteAccount(context, viewerOf(request))),
   );
 
   api.put(

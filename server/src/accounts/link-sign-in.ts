@@ -2,13 +2,14 @@ import type { Language, LinkRedemption, RedeemedLink } from "@tenvotes/contract"
 
 import type { Context } from "../context";
 import type { UserRow } from "../db/tables";
-import { transact, type Write } from "../db/transaction";
-import { Refusal } from "../http/refusal";
-import { queueAddressMail } from "../mail/outbox";
+import { RequestError } from "../request-error";
+import type { Viewer } from "../viewer";
+import { transact, type Write } from "../writes/transaction";
+import { queueAddressMail } from "./mail";
 import { checkToken } from "./mailed-tokens";
 import { meOf } from "./me";
 import { replaceNotificationAddress } from "./notification-address";
-import { endSessionsOf, startSession, type Viewer } from "./sessions";
+import { endSessionsOf, startSession } from "./sessions";
 import { createUser, lockUserByAddress, selectUserByAddress, updateUser } from "./users";
 
 export function requestLink(context: Context, address: string, askedIn: Language): Promise<void> {
@@ -41,7 +42,7 @@ export function redeemLink(
     const address = link.address ?? "";
     let user = await lockUserByAddress.first(write.db, { address });
     if (!user) {
-      if (!username) throw new Refusal("username_required");
+      if (!username) throw new RequestError("username_required");
       user = await createUser(write, { address, username, language, passwordHash: null });
     }
 

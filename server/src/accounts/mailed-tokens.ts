@@ -1,10 +1,10 @@
 import type { Context } from "../context";
-import { prepared, preparedInsert } from "../db/prepared";
+import { prepared, preparedInsert, type Params } from "../db/prepared";
 import type { MailedTokenRow } from "../db/tables";
-import type { Write } from "../db/transaction";
-import { Refusal } from "../http/refusal";
+import { RequestError } from "../request-error";
+import { digest, newToken } from "../secrets";
 import { DAY, MINUTE } from "../time";
-import { digest, newToken } from "./secrets";
+import type { Write } from "../writes/transaction";
 
 type Purpose = MailedTokenRow["purpose"];
 
@@ -12,13 +12,13 @@ export const TOKEN_LIFE: Record<Purpose, number> = { link: 10 * MINUTE, verify: 
 
 const insertToken = preparedInsert("mailed_tokens");
 
-const lockToken = prepared((db, { tokenHash, purpose, now }: { tokenHash: string; purpose: Purpose; now: number }) =>
+const lockToken = prepared((db, param: Params<{ tokenHash: string; purpose: Purpose; now: number }>) =>
   db
     .selectFrom("mailed_tokens")
     .selectAll()
-    .where("token_hash", "=", tokenHash)
-    .where("purpose", "=", purpose)
-    .where("expires_at", ">", now)
+    .where("token_hash", "=", param("tokenHash"))
+    .where("purpose", "=", param("purpose"))
+    .where("expires_at", ">", param("now"))
     .forNoKeyUpdate(),
 );
 
@@ -37,6 +37,6 @@ export async function issueToken(
 
 export async function checkToken({ db, now }: Write, purpose: Purpose, token: string): Promise<MailedTokenRow> {
   const row = await lockToken.first(db, { tokenHash: digest(token), purpose, now });
-  if (!row) throw new Refusal("invalid_link");
+  if (!row) throw new RequestError("invalid_link");
   return row;
 }

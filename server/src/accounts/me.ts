@@ -1,13 +1,13 @@
 import type { Me } from "@tenvotes/contract";
 
 import type { UserRow } from "../db/tables";
-import { Refusal } from "../http/refusal";
+import { RequestError } from "../request-error";
 import { isoTime, secondsUntil } from "../time";
 import { voteBudget } from "../writes/daily-budgets";
 import { activeBanEnd } from "../writes/write-as";
 
 export function meOf(user: UserRow | undefined, now: number): Me {
-  if (!user?.username || !user.sign_in_email) throw new Refusal("unauthenticated");
+  if (!user?.username || !user.sign_in_email) throw new RequestError("unauthenticated");
   return {
     id: user.id,
     username: user.username,

@@ -2,13 +2,13 @@ import type { Me, SettingsChange } from "@tenvotes/contract";
 
 import type { Context } from "../context";
 import { flag, type UserRow } from "../db/tables";
-import { transact, type Write } from "../db/transaction";
-import { Refusal } from "../http/refusal";
-import { queueAddressMail } from "../mail/outbox";
+import { RequestError } from "../request-error";
+import type { Viewer } from "../viewer";
+import { transact, type Write } from "../writes/transaction";
 import { writeAs } from "../writes/write-as";
+import { queueAddressMail } from "./mail";
 import { checkToken } from "./mailed-tokens";
 import { meOf } from "./me";
-import type { Viewer } from "./sessions";
 import { updateUser } from "./users";
 
 /** Mail that waits for the earlier address, and the tokens that would verify it, go with it. */
@@ -39,7 +39,7 @@ export function verifyAddress(context: Context, token: string): Promise<void> {
       .where("id", "=", user_id)
       .where("email", "=", address)
       .executeTakeFirst();
-    if (!numUpdatedRows) throw new Refusal("invalid_link");
+    if (!numUpdatedRows) throw new RequestError("invalid_link");
   });
 }
 

@@ -1,13 +1,14 @@
 import type { Credentials, PasswordChange, SignedIn, SignUp } from "@tenvotes/contract";
 
 import type { Context } from "../context";
-import { transact } from "../db/transaction";
-import { Refusal } from "../http/refusal";
+import { RequestError } from "../request-error";
 import { MINUTE } from "../time";
+import type { Viewer } from "../viewer";
+import { transact } from "../writes/transaction";
 import { writeAs } from "../writes/write-as";
 import { meOf } from "./me";
 import { hashPassword, matchesPassword, recordPasswordTry } from "./passwords";
-import { endSessionsOf, startSession, type Viewer } from "./sessions";
+import { endSessionsOf, startSession } from "./sessions";
 import { createUser, lockUserByAddress, selectUser, selectUserByAddress, updateUser } from "./users";
 
 /** A link is the way back from a forgotten password, so for this long its session may set a new one. */
@@ -36,16 +37,16 @@ export async function signIn(context: Context, { email: address, password }: Cre
     await recordPasswordTry(write, user.id, isRight);
     return isRight ? { token: await startSession(write, user.id, "password"), user: meOf(user, write.now) } : null;
   });
-  if (!signedIn) throw new Refusal("invalid_credentials");
+  if (!signedIn) throw new RequestError("invalid_credentials");
   return signedIn;
 }
 
 async function proveCurrentPassword(context: Context, viewer: Viewer, password: string | undefined): Promise<void> {
-  if (password === undefined) throw new Refusal("forbidden");
+  if (password === undefined) throw new RequestError("forbidden");
   const user = await selectUser.first(context.db, { id: viewer.id });
   const isRight = await matchesPassword(user?.password_hash ?? null, password);
   await writeAs(context, viewer, (write) => recordPasswordTry(write, viewer.id, isRight));
-  if (!isRight) throw new Refusal("forbidden");
+  if (!isRight) throw new RequestError("forbidden");
 }
 
 export async function changePassword(context: Context, viewer: Viewer, change: PasswordChange): Promise<void> {

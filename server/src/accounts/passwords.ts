@@ -1,10 +1,10 @@
 import { hash, verify } from "@node-rs/argon2";
 import pLimit from "p-limit";
 
-import type { Write } from "../db/transaction";
-import { Refusal } from "../http/refusal";
+import { RequestError } from "../request-error";
 import { MINUTE } from "../time";
 import { passThrottle } from "../writes/throttles";
+import type { Write } from "../writes/transaction";
 
 // Argon2id is the library's default algorithm.
 const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
@@ -15,7 +15,7 @@ const LONGEST_QUEUE = 500;
 const hashing = pLimit(2);
 
 function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  if (hashing.pendingCount >= LONGEST_QUEUE) throw new Refusal("unavailable");
+  if (hashing.pendingCount >= LONGEST_QUEUE) throw new RequestError("unavailable");
   return hashing(work);
 }
 

@@ -1,33 +1,30 @@
 import type { Context } from "../context";
-import { prepared, preparedInsert } from "../db/prepared";
-import type { Db, UserRow } from "../db/tables";
-import type { Write } from "../db/transaction";
+import { prepared, preparedInsert, type Params } from "../db/prepared";
+import type { Db } from "../db/tables";
+import { digest, newToken } from "../secrets";
 import { DAY, HOUR } from "../time";
-import { digest, newToken } from "./secrets";
+import type { Viewer } from "../viewer";
+import type { Write } from "../writes/transaction";
 
 export const SESSION_IDLE_LIFE = 90 * DAY;
 /** Use is recorded this coarsely, so that reading seldom writes. */
 const USE_PRECISION = HOUR;
 
-/** The signed-in caller. */
-export interface Viewer extends Pick<UserRow, "id" | "role" | "banned_until"> {
-  tokenHash: string;
-  /** When a mailed link made this session, if one did. */
-  linkedAt: number | null;
-}
-
 const insertSession = preparedInsert("sessions");
 
-const selectSession = prepared((db, { tokenHash }: { tokenHash: string }) =>
+const selectSession = prepared((db, param: Params<{ tokenHash: string }>) =>
   db
     .selectFrom("sessions")
     .innerJoin("users", "users.id", "sessions.user_id")
-    .where("token_hash", "=", tokenHash)
+    .where("token_hash", "=", param("tokenHash"))
     .select(["users.id", "role", "banned_until", "linked_at as linkedAt", "last_used_at"]),
 );
 
-const recordUse = prepared((db, { tokenHash, now }: { tokenHash: string; now: number }) =>
-  db.updateTable("sessions").set({ last_used_at: now }).where("token_hash", "=", tokenHash),
+const recordUse = prepared((db, param: Params<{ tokenHash: string; now: number }>) =>
+  db
+    .updateTable("sessions")
+    .set({ last_used_at: param("now") })
+    .where("token_hash", "=", param("tokenHash")),
 );
 
 export async function startSession({ db, now }: Write, userId: string, by: "password" | "link"): Promise<string> {
@@ -37,7 +34,8 @@ export async function startSession({ db, now }: Write, userId: string, by: "pass
   return token;
 }
 
-export async function findViewer({ db, clock }: Context, token: string): Promise<Viewer | null> {
+export async function findViewer({ db, clock }: Context, token: string | undefined): Promise<Viewer | null> {
+  if (!token) return null;
   const tokenHash = digest(token);
   const session = await selectSession.first(db, { tokenHash });
   if (!session) return null;

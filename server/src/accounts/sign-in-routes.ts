@@ -9,13 +9,13 @@ import {
 import * as z from "zod";
 
 import type { Context } from "../context";
-import { identify, viewerOf } from "../http/access";
+import { bearerToken, viewerOf } from "../http/access";
 import { NO_CONTENT, noContent, type Api } from "../http/api";
 import { languageOf } from "../http/language";
 import { limitClients } from "./client-limit";
 import { redeemLink, requestLink } from "./link-sign-in";
 import { signIn, signUp } from "./password-sign-in";
-import { endSession } from "./sessions";
+import { endSession, findViewer } from "./sessions";
 
 export function signInRoutes(api: Api, context: Context): void {
   const limited = { config: { access: "anyone" as const }, onRequest: limitClients(context) };
@@ -52,7 +52,10 @@ export function signInRoutes(api: Api, context: Context): void {
       schema: { summary: "Sign in or up by a link", body: linkRedemptionSchema, response: { 200: redeemedLinkSchema } },
     },
     async (request) =>
-      redeemLink(context, request.body, { viewer: await identify(context, request), language: languageOf(request) }),
+      redeemLink(context, request.body, {
+        viewer: await findViewer(context, bearerToken(request)),
+        language: languageOf(request),
+      }),
   );
 
   api.post("/auth/logout", { schema: { summary: "End this session", response: NO_CONTENT } }, (request, reply) =>

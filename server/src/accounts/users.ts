@@ -2,28 +2,28 @@ import type { Language } from "@tenvotes/contract";
 import type { Updateable } from "kysely";
 
 import { newId } from "../db/ids";
-import { prepared, preparedInsertIfNew } from "../db/prepared";
+import { prepared, preparedInsertIfNew, type Params } from "../db/prepared";
 import { flag, type Db, type UserRow } from "../db/tables";
-import type { Write } from "../db/transaction";
-import { Refusal } from "../http/refusal";
-import { digest } from "./secrets";
+import { RequestError } from "../request-error";
+import { digest } from "../secrets";
+import type { Write } from "../writes/transaction";
 
 const insertUser = preparedInsertIfNew("users");
 
 /** Finds deleted accounts too. */
-export const selectUser = prepared((db, { id }: { id: string }) =>
-  db.selectFrom("users").selectAll().where("id", "=", id),
+export const selectUser = prepared((db, param: Params<{ id: string }>) =>
+  db.selectFrom("users").selectAll().where("id", "=", param("id")),
 );
 
-export const selectUserByAddress = prepared((db, { address }: { address: string }) =>
-  db.selectFrom("users").selectAll().where("sign_in_email", "=", address),
+export const selectUserByAddress = prepared((db, param: Params<{ address: string }>) =>
+  db.selectFrom("users").selectAll().where("sign_in_email", "=", param("address")),
 );
 
-export const lockUserByAddress = prepared((db, { address }: { address: string }) =>
-  db.selectFrom("users").selectAll().where("sign_in_email", "=", address).forNoKeyUpdate(),
+export const lockUserByAddress = prepared((db, param: Params<{ address: string }>) =>
+  db.selectFrom("users").selectAll().where("sign_in_email", "=", param("address")).forNoKeyUpdate(),
 );
 
-export async function findLivingUser(db: Db, id: string): Promise<UserRow | undefined> {
+export async function findExistingUser(db: Db, id: string): Promise<UserRow | undefined> {
   const user = await selectUser.first(db, { id });
   return user?.username ? user : undefined;
 }
@@ -74,5 +74,5 @@ export function newUserRow({ address, username, language, passwordHash }: NewUse
 export async function createUser({ db, now }: Write, account: NewUser): Promise<UserRow> {
   const user = newUserRow(account, now);
   if (await insertUser.run(db, user)) return user;
-  throw new Refusal((await selectUserByAddress.first(db, account)) ? "email_taken" : "username_taken");
+  throw new RequestError((await selectUserByAddress.first(db, account)) ? "email_taken" : "username_taken");
 }

@@ -1,11 +1,10 @@
 import type { Card } from "@tenvotes/contract";
-import { sql, type SelectQueryBuilder } from "kysely";
+import type { SelectQueryBuilder } from "kysely";
 
+import { IS_PUBLISHED } from "../db/conditions";
 import type { ArticleRow, Db, Tables } from "../db/tables";
 import { AUTHOR_COLUMNS, authorOf, type AuthorColumns } from "../people/authors";
 import { isoTime } from "../time";
-
-export const IS_PUBLISHED = sql<boolean>`articles.status = 'published'`;
 
 export type CardRow = AuthorColumns & Omit<ArticleRow, "status" | "revision">;
 

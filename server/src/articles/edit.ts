@@ -2,10 +2,10 @@ import { isDeepStrictEqual } from "node:util";
 
 import type { Article, ArticleEdit } from "@tenvotes/contract";
 
-import type { Viewer } from "../accounts/sessions";
 import type { Context } from "../context";
-import { Refusal } from "../http/refusal";
 import { acceptPictures, attachPictures } from "../images/usage";
+import { RequestError } from "../request-error";
+import type { Viewer } from "../viewer";
 import { refuseIfBanned, writeAs } from "../writes/write-as";
 import { lockOwnArticle } from "./lookup";
 import { readArticle } from "./read";
@@ -22,7 +22,7 @@ export function editArticle(context: Context, viewer: Viewer, id: string, edit: 
     // A retry of an edit that did arrive is no conflict.
     if (isDeepStrictEqual([title, body, tags], [current.title, current.body, current.tags])) return current;
     const imageIds = await acceptPictures(write, body);
-    if (revision !== current.revision) throw new Refusal("edit_conflict");
+    if (revision !== current.revision) throw new RequestError("edit_conflict");
 
     await db
       .updateTable("articles")

@@ -4,8 +4,8 @@ import * as z from "zod";
 
 import type { Context } from "../context";
 import { firstIdAt, PAST_EVERY_KEY } from "../db/ids";
-import { prepared, type Statement } from "../db/prepared";
-import type { Shared } from "../http/cache";
+import { prepared, type Params, type Statement } from "../db/prepared";
+import type { Cacheable } from "../http/cache";
 import { PAGE_LIMIT, pageOf, readCursor } from "../http/paging";
 import { HOUR } from "../time";
 import { cardOf, selectCards, type CardRow } from "./cards";
@@ -32,24 +32,24 @@ interface FeedArgs {
 
 /** Each kind of feed walks one index in its own order, so a page costs the same at any depth. */
 function prepareFeed({ tally, byTag, byAuthor }: FeedKind): Statement<FeedArgs, CardRow> {
-  return prepared((db, { tag, authorId, oldestId, beforeTally, beforeId }: FeedArgs) => {
+  return prepared((db, param: Params<FeedArgs>) => {
     const walked = byTag ? "article_tags" : "articles";
     const id = sql.ref<string>(byTag ? "article_tags.article_id" : "articles.id");
     const cards = selectCards(db)
       .$if(byAuthor, (query) =>
-        query.where(sql.ref(`${walked}.author_id`), "=", authorId).where("username", "is not", null),
+        query.where(sql.ref(`${walked}.author_id`), "=", param("authorId")).where("username", "is not", null),
       )
       .$if(byTag, (query) =>
-        query.innerJoin("article_tags", "article_tags.article_id", "articles.id").where("tag", "=", tag),
+        query.innerJoin("article_tags", "article_tags.article_id", "articles.id").where("tag", "=", param("tag")),
       )
       .limit(PAGE_LIMIT);
-    if (!tally) return cards.where(id, ">=", oldestId).where(id, "<", beforeId).orderBy(id, "desc");
+    if (!tally) return cards.where(id, ">=", param("oldestId")).where(id, "<", param("beforeId")).orderBy(id, "desc");
 
     // Votes only add, so a card moves towards pages already read and is never shown twice.
     const votes = sql.ref<number>(`${walked}.${tally}`);
     return cards
       .where(votes, ">=", sql.lit(SECTION_VOTES))
-      .where(sql<boolean>`(${votes}, ${id}) < (${beforeTally}, ${beforeId})`)
+      .where(sql<boolean>`(${votes}, ${id}) < (${param("beforeTally")}, ${param("beforeId")})`)
       .orderBy(votes, "desc")
       .orderBy(id, "desc");
   });
@@ -64,7 +64,7 @@ function feedOf(kind: FeedKind): Statement<FeedArgs, CardRow> {
   return feed;
 }
 
-export async function listArticles({ db, clock }: Context, query: FeedQuery): Promise<Shared<Page<Card>>> {
+export async function listArticles({ db, clock }: Context, query: FeedQuery): Promise<Cacheable<Page<Card>>> {
   const { section, tag = "", authorId = "", cursor } = query;
   const tally = section ? TALLY_OF_SECTION[section] : null;
   const list = tally ?? "newest";

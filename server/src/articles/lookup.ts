@@ -1,18 +1,18 @@
-import { prepared } from "../db/prepared";
+import { prepared, type Params } from "../db/prepared";
 import type { ArticleRow, Db } from "../db/tables";
-import { found, Refusal } from "../http/refusal";
+import { orNotFound, RequestError } from "../request-error";
 import type { UserWrite } from "../writes/write-as";
 
 /** Both find deleted and removed articles too. */
-export const selectArticle = prepared((db, { id }: { id: string }) =>
-  db.selectFrom("articles").selectAll().where("id", "=", id),
+export const selectArticle = prepared((db, param: Params<{ id: string }>) =>
+  db.selectFrom("articles").selectAll().where("id", "=", param("id")),
 );
-export const lockArticle = prepared((db, { id }: { id: string }) =>
-  db.selectFrom("articles").selectAll().where("id", "=", id).forNoKeyUpdate(),
+export const lockArticle = prepared((db, param: Params<{ id: string }>) =>
+  db.selectFrom("articles").selectAll().where("id", "=", param("id")).forNoKeyUpdate(),
 );
 
 function visible(article: ArticleRow | undefined): ArticleRow {
-  return found(article?.status === "published" ? article : undefined);
+  return orNotFound(article?.status === "published" ? article : undefined);
 }
 
 export async function findVisibleArticle(db: Db, id: string): Promise<ArticleRow> {
@@ -25,6 +25,6 @@ export async function lockVisibleArticle(db: Db, id: string): Promise<ArticleRow
 
 export async function lockOwnArticle({ db, user }: UserWrite, id: string): Promise<ArticleRow> {
   const article = await lockVisibleArticle(db, id);
-  if (article.author_id !== user.id) throw new Refusal("forbidden");
+  if (article.author_id !== user.id) throw new RequestError("forbidden");
   return article;
 }

@@ -7,7 +7,7 @@ import type { ArticleRow } from "../db/tables";
 import { acceptPictures, attachPictures } from "../images/usage";
 import { joinArticlePeople } from "../people/suggestions";
 import { startPublishCooldown } from "../writes/cooldowns";
-import { postOnce, type Poster } from "../writes/post-once";
+import { idempotentWrite, type Caller } from "../writes/idempotency";
 import { refreshLatestArticle } from "./latest";
 import { readArticle } from "./read";
 import { replaceTags } from "./tags";
@@ -17,12 +17,12 @@ const insertBody = preparedInsert("article_bodies");
 
 export function publishArticle(
   context: Context,
-  poster: Poster,
+  caller: Caller,
   { title, body, tags = [] }: NewArticle,
 ): Promise<Article> {
-  return postOnce(context, poster, {
+  return idempotentWrite(context, caller, {
     content: ["article", title, body, tags],
-    recall: ({ db, user }, id) => readArticle(db, user.id, id),
+    replay: ({ db, user }, id) => readArticle(db, user.id, id),
     async perform(write) {
       const { db, user, now } = write;
       const imageIds = await acceptPictures(write, body);

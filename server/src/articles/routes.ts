@@ -8,12 +8,12 @@ import {
 } from "@tenvotes/contract";
 
 import type { Context } from "../context";
-import { posterOf, viewerOf } from "../http/access";
+import { callerOf, viewerOf } from "../http/access";
 import { idParams, NO_CONTENT, noContent, retryHeaders, type Api } from "../http/api";
 import { editArticle } from "./edit";
 import { listArticles } from "./feed";
 import { publishArticle } from "./publish";
-import { readArticleAsGuest, withTiesOf } from "./read";
+import { readArticleAsGuest, withViewerState } from "./read";
 import { deleteArticle } from "./withdraw";
 
 export function articleRoutes(api: Api, context: Context): void {
@@ -37,14 +37,14 @@ export function articleRoutes(api: Api, context: Context): void {
       const article = await api.cached(request, async () => ({
         answer: await readArticleAsGuest(context.db, params.id),
       }));
-      return viewer ? withTiesOf(context.db, viewer.id, article) : article;
+      return viewer ? withViewerState(context.db, viewer.id, article) : article;
     },
   );
 
   api.post(
     "/articles",
     { schema: { summary: "Publish", headers: retryHeaders, body: newArticleSchema, response: { 201: articleSchema } } },
-    async (request, reply) => reply.code(201).send(await publishArticle(context, posterOf(request), request.body)),
+    async (request, reply) => reply.code(201).send(await publishArticle(context, callerOf(request), request.body)),
   );
 
   api.patch(

@@ -1,8 +1,10 @@
-import { prepared, preparedInsert } from "../db/prepared";
+import { prepared, preparedInsert, type Params } from "../db/prepared";
 import type { ArticleRow, Db } from "../db/tables";
 
 const insertTag = preparedInsert("article_tags");
-const deleteTags = prepared((db, { id }: { id: string }) => db.deleteFrom("article_tags").where("article_id", "=", id));
+const deleteTags = prepared((db, param: Params<{ id: string }>) =>
+  db.deleteFrom("article_tags").where("article_id", "=", param("id")),
+);
 
 export async function replaceTags(db: Db, { id, author_id, plus, minus }: ArticleRow, tags: string[]): Promise<void> {
   await deleteTags.run(db, { id });

@@ -1,17 +1,17 @@
 import { SECTION_VOTES } from "@tenvotes/contract";
 
-import { prepared } from "../db/prepared";
+import { prepared, type Params } from "../db/prepared";
 import type { ArticleRow, Db } from "../db/tables";
 
 export type Tally = "plus" | "minus";
 
 /** Each tally has its own statements, since setting a column rewrites its indexes even if the value stays. */
 function raising(tally: Tally): (db: Db, article: ArticleRow) => Promise<ArticleRow> {
-  const setOnArticle = prepared((db, { id, count }: { id: string; count: number }) =>
-    db.updateTable("articles").set(tally, count).where("id", "=", id),
+  const setOnArticle = prepared((db, param: Params<{ id: string; count: number }>) =>
+    db.updateTable("articles").set(tally, param("count")).where("id", "=", param("id")),
   );
-  const setOnTags = prepared((db, { id, count }: { id: string; count: number }) =>
-    db.updateTable("article_tags").set(tally, count).where("article_id", "=", id),
+  const setOnTags = prepared((db, param: Params<{ id: string; count: number }>) =>
+    db.updateTable("article_tags").set(tally, param("count")).where("article_id", "=", param("id")),
   );
   return async (db, article) => {
     const raised = { id: article.id, count: article[tally] + 1 };

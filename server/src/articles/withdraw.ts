@@ -1,9 +1,9 @@
-import type { Viewer } from "../accounts/sessions";
 import type { Context } from "../context";
 import type { ArticleRow } from "../db/tables";
-import type { Write } from "../db/transaction";
 import { barPicturesOf } from "../images/barred";
 import { withdrawNotifications } from "../mentions/notify";
+import type { Viewer } from "../viewer";
+import type { Write } from "../writes/transaction";
 import { writeAs } from "../writes/write-as";
 import { refreshLatestArticle } from "./latest";
 import { lockOwnArticle } from "./lookup";

@@ -2,10 +2,10 @@ import { sql } from "kysely";
 
 import { existingSqliteFile } from "../data-dir";
 import { copyRows, type RowCounts } from "../db/copy";
-import type { Db } from "../db/tables";
 import { migrate } from "../db/migrate";
 import { openPostgres } from "../db/postgres";
 import { openSqlite } from "../db/sqlite";
+import type { Db } from "../db/tables";
 import { codeOf, explained, OperatorError } from "../operator-error";
 import { POSTGRES_URL_START, type Settings } from "../settings";
 import { closingAfter } from "./with-database";

@@ -4,10 +4,10 @@ import { setFlagsFromString } from "node:v8";
 
 import { PRODUCT_NAME } from "@tenvotes/contract";
 
+import { assembleServer, type Server } from "../app/server";
 import { mailDir } from "../data-dir";
 import { folderTransport, smtpTransport } from "../mail/transports";
 import { codeOf, OperatorError, reasonOf } from "../operator-error";
-import { assembleServer, type Server } from "../server";
 import type { Settings } from "../settings";
 import { SECOND, systemClock } from "../time";
 

@@ -3,31 +3,31 @@ import type { Comment, NewComment } from "@tenvotes/contract";
 import { lockVisibleArticle } from "../articles/lookup";
 import type { Context } from "../context";
 import { newId } from "../db/ids";
-import { prepared, preparedInsert } from "../db/prepared";
+import { prepared, preparedInsert, type Params } from "../db/prepared";
 import type { CommentRow } from "../db/tables";
-import { found } from "../http/refusal";
 import { findMentioned, recordMentions } from "../mentions/notify";
 import { joinArticlePeople } from "../people/suggestions";
+import { orNotFound } from "../request-error";
 import { startCommentCooldown } from "../writes/cooldowns";
-import { postOnce, type Poster } from "../writes/post-once";
+import { idempotentWrite, type Caller } from "../writes/idempotency";
 import { commentOf, findComment, withMentions } from "./read";
 
 const insertComment = preparedInsert("comments");
 
-export const changeCommentCount = prepared((db, { articleId, by }: { articleId: string; by: number }) =>
+export const changeCommentCount = prepared((db, param: Params<{ articleId: string; by: number }>) =>
   db
     .updateTable("articles")
-    .set((eb) => ({ comment_count: eb("comment_count", "+", by) }))
-    .where("id", "=", articleId),
+    .set((eb) => ({ comment_count: eb("comment_count", "+", param("by")) }))
+    .where("id", "=", param("articleId")),
 );
 
 /** The comment, its notifications and their waiting mail commit together. */
-export function postComment(context: Context, poster: Poster, { articleId, text }: NewComment): Promise<Comment> {
-  return postOnce(context, poster, {
+export function postComment(context: Context, caller: Caller, { articleId, text }: NewComment): Promise<Comment> {
+  return idempotentWrite(context, caller, {
     content: ["comment", articleId, text],
-    async recall({ db }, id) {
+    async replay({ db }, id) {
       const [comment] = await withMentions(db, [await findComment(db, id)]);
-      return found(comment);
+      return orNotFound(comment);
     },
     async perform(write) {
       const { db, user, now } = write;

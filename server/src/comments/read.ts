@@ -2,10 +2,10 @@ import type { Comment } from "@tenvotes/contract";
 import type { SelectQueryBuilder } from "kysely";
 
 import { findVisibleArticle } from "../articles/lookup";
-import { prepared } from "../db/prepared";
+import { prepared, type Params } from "../db/prepared";
 import type { CommentRow, Db, Tables } from "../db/tables";
-import { found } from "../http/refusal";
 import { AUTHOR_COLUMNS, authorOf, type AuthorColumns } from "../people/authors";
+import { orNotFound } from "../request-error";
 import { isoTime } from "../time";
 
 export type ShownComment = CommentRow & AuthorColumns;
@@ -18,15 +18,17 @@ export function selectComments(db: Db): SelectQueryBuilder<Tables, "comments" | 
     .select(AUTHOR_COLUMNS);
 }
 
-const selectOne = prepared((db, { id }: { id: string }) => selectComments(db).where("comments.id", "=", id));
+const selectOne = prepared((db, param: Params<{ id: string }>) =>
+  selectComments(db).where("comments.id", "=", param("id")),
+);
 
-const selectMentions = prepared((db, range: { articleId: string; firstId: string; lastId: string }) =>
+const selectMentions = prepared((db, param: Params<{ articleId: string; firstId: string; lastId: string }>) =>
   db
     .selectFrom("comment_mentions")
     .innerJoin("users", "users.id", "comment_mentions.user_id")
-    .where("article_id", "=", range.articleId)
-    .where("comment_id", ">=", range.firstId)
-    .where("comment_id", "<=", range.lastId)
+    .where("article_id", "=", param("articleId"))
+    .where("comment_id", ">=", param("firstId"))
+    .where("comment_id", "<=", param("lastId"))
     .where("username", "is not", null)
     .orderBy("comment_id")
     .orderBy("position")
@@ -67,12 +69,12 @@ export async function withMentions(db: Db, rows: ShownComment[]): Promise<Commen
 
 /** A comment of a visible article, even if the comment itself was deleted. */
 export async function findComment(db: Db, id: string): Promise<ShownComment> {
-  const row = found(await selectOne.first(db, { id }));
+  const row = orNotFound(await selectOne.first(db, { id }));
   await findVisibleArticle(db, row.article_id);
   return row;
 }
 
 export async function findVisibleComment(db: Db, id: string): Promise<ShownComment> {
   const row = await findComment(db, id);
-  return found(row.status === "visible" ? row : undefined);
+  return orNotFound(row.status === "visible" ? row : undefined);
 }

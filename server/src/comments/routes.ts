@@ -1,7 +1,7 @@
 import { commentSchema, newCommentSchema, threadPageSchema, threadQuerySchema } from "@tenvotes/contract";
 
 import type { Context } from "../context";
-import { posterOf, viewerOf } from "../http/access";
+import { callerOf, viewerOf } from "../http/access";
 import { idParams, NO_CONTENT, noContent, retryHeaders, type Api } from "../http/api";
 import { postComment } from "./post";
 import { listComments } from "./thread";
@@ -32,7 +32,7 @@ export function commentRoutes(api: Api, context: Context): void {
   api.post(
     "/comments",
     { schema: { summary: "Comment", headers: retryHeaders, body: newCommentSchema, response: { 201: commentSchema } } },
-    async (request, reply) => reply.code(201).send(await postComment(context, posterOf(request), request.body)),
+    async (request, reply) => reply.code(201).send(await postComment(context, callerOf(request), request.body)),
   );
 
   api.delete(

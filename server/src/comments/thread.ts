@@ -3,10 +3,10 @@ import { sql } from "kysely";
 import * as z from "zod";
 
 import { findVisibleArticle } from "../articles/lookup";
-import { prepared, type Statement } from "../db/prepared";
+import { prepared, type Params, type Statement } from "../db/prepared";
 import type { Db } from "../db/tables";
 import { readCursor, writeCursor } from "../http/paging";
-import { Refusal } from "../http/refusal";
+import { RequestError } from "../request-error";
 import { selectComments, withMentions, type ShownComment } from "./read";
 
 const LIST = "comments";
@@ -25,10 +25,10 @@ interface Stretch {
 }
 
 function prepareWalk(comparison: ">=" | "<", direction: "asc" | "desc"): Statement<Anchor, ShownComment> {
-  return prepared((db, { articleId, id }: Anchor) =>
+  return prepared((db, param: Params<Anchor>) =>
     selectComments(db)
-      .where("article_id", "=", articleId)
-      .where("comments.id", comparison, id)
+      .where("article_id", "=", param("articleId"))
+      .where("comments.id", comparison, param("id"))
       .orderBy("comments.id", direction)
       .limit(sql.lit(COMMENT_PAGE_SIZE + 1)),
   );
@@ -55,7 +55,7 @@ async function stretchBefore(db: Db, anchor: Anchor): Promise<Stretch> {
 /** A full page with the anchor as near its middle as the thread allows. */
 async function stretchAround(db: Db, anchor: Anchor): Promise<Stretch> {
   const later = await walkOn.all(db, anchor);
-  if (later[0]?.id !== anchor.id) throw new Refusal("not_found");
+  if (later[0]?.id !== anchor.id) throw new RequestError("not_found");
   const earlier = await walkBack.all(db, anchor);
   const before = earlier.slice(0, Math.max(COMMENT_PAGE_SIZE / 2, COMMENT_PAGE_SIZE - later.length)).reverse();
   const room = COMMENT_PAGE_SIZE - before.length;

@@ -1,17 +1,17 @@
 import type { Comment } from "@tenvotes/contract";
 import { sql } from "kysely";
 
-import { prepared } from "../db/prepared";
+import { prepared, type Params } from "../db/prepared";
 import type { Db } from "../db/tables";
 
-const selectVoted = prepared((db, { userId, firstId, lastId }: { userId: string; firstId: string; lastId: string }) =>
+const selectVoted = prepared((db, param: Params<{ userId: string; firstId: string; lastId: string }>) =>
   db
     .selectFrom("votes")
     .select("target_id")
     .where("target_type", "=", sql.lit("comment"))
-    .where("user_id", "=", userId)
-    .where("target_id", ">=", firstId)
-    .where("target_id", "<=", lastId),
+    .where("user_id", "=", param("userId"))
+    .where("target_id", ">=", param("firstId"))
+    .where("target_id", "<=", param("lastId")),
 );
 
 export async function hasVoted(db: Db, userId: string, commentId: string): Promise<boolean> {

@@ -1,16 +1,16 @@
-import type { Viewer } from "../accounts/sessions";
 import { lockVisibleArticle } from "../articles/lookup";
 import type { Context } from "../context";
-import { prepared } from "../db/prepared";
+import { prepared, type Params } from "../db/prepared";
 import type { CommentRow } from "../db/tables";
-import type { Write } from "../db/transaction";
-import { found, Refusal } from "../http/refusal";
 import { withdrawNotifications } from "../mentions/notify";
+import { orNotFound, RequestError } from "../request-error";
+import type { Viewer } from "../viewer";
+import type { Write } from "../writes/transaction";
 import { writeAs } from "../writes/write-as";
 import { changeCommentCount } from "./post";
 
-export const selectComment = prepared((db, { id }: { id: string }) =>
-  db.selectFrom("comments").selectAll().where("id", "=", id),
+export const selectComment = prepared((db, param: Params<{ id: string }>) =>
+  db.selectFrom("comments").selectAll().where("id", "=", param("id")),
 );
 
 /** Erases the text and leaves its place in the thread. A comment that is already gone stays as it is. */
@@ -34,9 +34,9 @@ export async function withdrawComment(
 
 export function deleteComment(context: Context, viewer: Viewer, id: string): Promise<void> {
   return writeAs(context, viewer, async (write) => {
-    const comment = found(await selectComment.first(write.db, { id }));
+    const comment = orNotFound(await selectComment.first(write.db, { id }));
     const article = await lockVisibleArticle(write.db, comment.article_id);
-    if (viewer.id !== comment.author_id && viewer.id !== article.author_id) throw new Refusal("forbidden");
+    if (viewer.id !== comment.author_id && viewer.id !== article.author_id) throw new RequestError("forbidden");
     await withdrawComment(write, comment, "deleted_by_author");
   });
 }

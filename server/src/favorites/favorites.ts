@@ -1,29 +1,29 @@
 import type { Card, Page } from "@tenvotes/contract";
 
-import type { Viewer } from "../accounts/sessions";
 import { cardOf, selectCards } from "../articles/cards";
 import { findVisibleArticle, selectArticle } from "../articles/lookup";
 import type { Context } from "../context";
 import { newId, PAST_EVERY_KEY } from "../db/ids";
-import { prepared, preparedInsertIfNew } from "../db/prepared";
+import { prepared, preparedInsertIfNew, type Params } from "../db/prepared";
 import type { Db } from "../db/tables";
 import { idPosition, PAGE_LIMIT, pageOf, readCursor } from "../http/paging";
-import { found } from "../http/refusal";
+import { orNotFound } from "../request-error";
+import type { Viewer } from "../viewer";
 import { writeAs } from "../writes/write-as";
 
 const LIST = "favorites";
 
 const insertFavorite = preparedInsertIfNew("favorites");
 
-const deleteFavorite = prepared((db, { userId, articleId }: { userId: string; articleId: string }) =>
-  db.deleteFrom("favorites").where("user_id", "=", userId).where("article_id", "=", articleId),
+const deleteFavorite = prepared((db, param: Params<{ userId: string; articleId: string }>) =>
+  db.deleteFrom("favorites").where("user_id", "=", param("userId")).where("article_id", "=", param("articleId")),
 );
 
-const selectFavorites = prepared((db, { userId, beforeId }: { userId: string; beforeId: string }) =>
+const selectFavorites = prepared((db, param: Params<{ userId: string; beforeId: string }>) =>
   selectCards(db)
     .innerJoin("favorites", "favorites.article_id", "articles.id")
-    .where("favorites.user_id", "=", userId)
-    .where("favorites.id", "<", beforeId)
+    .where("favorites.user_id", "=", param("userId"))
+    .where("favorites.id", "<", param("beforeId"))
     .orderBy("favorites.id", "desc")
     .limit(PAGE_LIMIT)
     .select("favorites.id as favorite_id"),
@@ -37,7 +37,7 @@ export function addFavorite(context: Context, viewer: Viewer, articleId: string)
 }
 
 export async function removeFavorite(db: Db, userId: string, articleId: string): Promise<void> {
-  found(await selectArticle.first(db, { id: articleId }));
+  orNotFound(await selectArticle.first(db, { id: articleId }));
   await deleteFavorite.run(db, { userId, articleId });
 }
 

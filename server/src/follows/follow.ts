@@ -1,10 +1,10 @@
-import type { Viewer } from "../accounts/sessions";
-import { findLivingUser, selectUser } from "../accounts/users";
+import { findExistingUser, selectUser } from "../accounts/users";
 import { findVisibleArticle } from "../articles/lookup";
 import type { Context } from "../context";
-import { prepared, preparedInsertIfNew } from "../db/prepared";
+import { prepared, preparedInsertIfNew, type Params } from "../db/prepared";
 import type { Db } from "../db/tables";
-import { found, invalidField } from "../http/refusal";
+import { orNotFound, invalidField } from "../request-error";
+import type { Viewer } from "../viewer";
 import { writeAs, type UserWrite } from "../writes/write-as";
 
 interface Pair {
@@ -14,31 +14,31 @@ interface Pair {
 
 const insertFollow = preparedInsertIfNew("follows");
 
-const deleteFollow = prepared((db, { followerId, authorId }: Pair) =>
-  db.deleteFrom("follows").where("follower_id", "=", followerId).where("author_id", "=", authorId),
+const deleteFollow = prepared((db, param: Params<Pair>) =>
+  db.deleteFrom("follows").where("follower_id", "=", param("followerId")).where("author_id", "=", param("authorId")),
 );
 
-const changeFollowerCount = prepared((db, { authorId, by }: { authorId: string; by: number }) =>
+const changeFollowerCount = prepared((db, param: Params<{ authorId: string; by: number }>) =>
   db
     .updateTable("users")
-    .set((eb) => ({ follower_count: eb("follower_count", "+", by) }))
-    .where("id", "=", authorId),
+    .set((eb) => ({ follower_count: eb("follower_count", "+", param("by")) }))
+    .where("id", "=", param("authorId")),
 );
 
-const moveMarkerOn = prepared((db, { followerId, authorId, to }: Pair & { to: number }) =>
+const moveMarkerOn = prepared((db, param: Params<Pair & { to: number }>) =>
   db
     .updateTable("follows")
-    .set({ last_read_at: to })
-    .where("follower_id", "=", followerId)
-    .where("author_id", "=", authorId)
-    .where("last_read_at", "<", to),
+    .set({ last_read_at: param("to") })
+    .where("follower_id", "=", param("followerId"))
+    .where("author_id", "=", param("authorId"))
+    .where("last_read_at", "<", param("to")),
 );
 
 /** Only later articles count as unread. Following again keeps the marker. */
 export async function follow(context: Context, viewer: Viewer, authorId: string): Promise<void> {
   if (authorId === viewer.id) throw invalidField("authorId", "is_oneself");
   async function add({ db, now }: UserWrite): Promise<void> {
-    found(await findLivingUser(db, authorId));
+    orNotFound(await findExistingUser(db, authorId));
     const row = { follower_id: viewer.id, author_id: authorId, last_read_at: now, created_at: now };
     if (await insertFollow.run(db, row)) await changeFollowerCount.run(db, { authorId, by: 1 });
   }
@@ -47,7 +47,7 @@ export async function follow(context: Context, viewer: Viewer, authorId: string)
 
 export function unfollow(context: Context, viewer: Viewer, authorId: string): Promise<void> {
   async function remove({ db }: UserWrite): Promise<void> {
-    found(await selectUser.first(db, { id: authorId }));
+    orNotFound(await selectUser.first(db, { id: authorId }));
     if (await deleteFollow.run(db, { followerId: viewer.id, authorId })) {
       await changeFollowerCount.run(db, { authorId, by: -1 });
     }

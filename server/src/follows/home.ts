@@ -2,11 +2,11 @@ import type { FollowedAuthor, Page } from "@tenvotes/contract";
 import { sql } from "kysely";
 import * as z from "zod";
 
-import { IS_PUBLISHED } from "../articles/cards";
-import { prepared } from "../db/prepared";
+import { IS_PUBLISHED } from "../db/conditions";
+import { prepared, type Params } from "../db/prepared";
 import type { Db } from "../db/tables";
 import { PAGE_LIMIT, pageOf, readCursor } from "../http/paging";
-import { AUTHOR_COLUMNS, livingAuthorOf } from "../people/authors";
+import { AUTHOR_COLUMNS, existingAuthorOf } from "../people/authors";
 import { isoTime } from "../time";
 
 const LIST = "home";
@@ -23,15 +23,17 @@ interface HomeArgs {
 }
 
 // The page is chosen from the authors' rows alone; only those on it with unread articles have them counted.
-const selectHome = prepared((db, { userId, hasUnread, latestAt, authorId }: HomeArgs) =>
+const selectHome = prepared((db, param: Params<HomeArgs>) =>
   db
     .selectFrom(
       db
         .selectFrom("follows")
         .innerJoin("users", "users.id", "follows.author_id")
-        .where("follower_id", "=", userId)
+        .where("follower_id", "=", param("userId"))
         .where("username", "is not", null)
-        .where(sql<boolean>`(${HAS_UNREAD}, latest_article_at, users.id) < (${hasUnread}, ${latestAt}, ${authorId})`)
+        .where(
+          sql<boolean>`(${HAS_UNREAD}, latest_article_at, users.id) < (${param("hasUnread")}, ${param("latestAt")}, ${param("authorId")})`,
+        )
         .select([...AUTHOR_COLUMNS, "latest_article_at", "last_read_at", HAS_UNREAD.as("has_unread")])
         .orderBy("has_unread", "desc")
         .orderBy("latest_article_at", "desc")
@@ -64,7 +66,7 @@ export async function listFollowed(db: Db, userId: string, cursor?: string): Pro
     LIST,
     await selectHome.all(db, { userId, hasUnread, latestAt, authorId }),
     (row) => ({
-      author: livingAuthorOf(row),
+      author: existingAuthorOf(row),
       unreadCount: row.unread_count ?? 0,
       firstUnreadId: row.first_unread_id,
       latestAt: row.latest_article_at ? isoTime(row.latest_article_at) : null,

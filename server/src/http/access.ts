@@ -1,10 +1,9 @@
 import type { FastifyRequest } from "fastify";
 
-import { findViewer, type Viewer } from "../accounts/sessions";
-import type { Context } from "../context";
-import type { Poster } from "../writes/post-once";
+import { RequestError } from "../request-error";
+import type { Viewer } from "../viewer";
+import type { Caller } from "../writes/idempotency";
 import type { Api } from "./api";
-import { Refusal } from "./refusal";
 
 /**
  * Who may make a call. A route that does not say needs a user.
@@ -21,33 +20,32 @@ declare module "fastify" {
   }
 }
 
-export async function identify(context: Context, request: FastifyRequest): Promise<Viewer | null> {
-  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
-  return token ? findViewer(context, token) : null;
+export function bearerToken(request: FastifyRequest): string | undefined {
+  return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
 }
 
 export function viewerOf(request: FastifyRequest): Viewer {
-  if (!request.viewer) throw new Refusal("unauthenticated");
+  if (!request.viewer) throw new RequestError("unauthenticated");
   return request.viewer;
 }
 
-export function guardAccess(api: Api, context: Context): void {
+export function guardAccess(api: Api, findViewer: (token: string | undefined) => Promise<Viewer | null>): void {
   api.decorateRequest("viewer", null);
 
   api.addHook("onRequest", async (request) => {
     const { access } = request.routeOptions.config;
     if (access === "anyone" || (access === "guest" && !request.headers.authorization)) return;
-    request.viewer = await identify(context, request);
+    request.viewer = await findViewer(bearerToken(request));
     viewerOf(request);
   });
 
   // Permission is checked after the shape of the input.
   api.addHook("preHandler", (request, _reply, done) => {
     const isRefused = request.routeOptions.config.access === "moderator" && request.viewer?.role !== "moderator";
-    done(isRefused ? new Refusal("forbidden") : undefined);
+    done(isRefused ? new RequestError("forbidden") : undefined);
   });
 }
 
-export function posterOf(request: FastifyRequest): Poster {
-  return { viewer: viewerOf(request), key: request.headers["idempotency-key"] as string | undefined };
+export function callerOf(request: FastifyRequest): Caller {
+  return { viewer: viewerOf(request), idempotencyKey: request.headers["idempotency-key"] as string | undefined };
 }

@@ -2,7 +2,7 @@ import type { FastifyRequest } from "fastify";
 import { LRUCache } from "lru-cache";
 
 import type { Context } from "../context";
-import { COMMIT_TOPIC } from "../db/transaction";
+import { COMMIT_TOPIC } from "../writes/transaction";
 import type { Api } from "./api";
 import { keepJson } from "./json";
 
@@ -13,13 +13,13 @@ const MOST_BYTES = 2 * 1024 * 1024;
 const ENTRY_BYTES = 200;
 
 /** An answer that is the same for every viewer. Nobody may change it afterwards. */
-export interface Shared<Answer> {
+export interface Cacheable<Answer> {
   answer: Answer;
   /** The time on the server's clock from which it would differ, even with no write. */
   changesAt?: number;
 }
 
-interface Entry extends Shared<object> {
+interface Entry extends Cacheable<object> {
   /** How many transactions had been committed when reading began. */
   commits: number;
 }
@@ -29,7 +29,7 @@ const ASKED_ONCE: Entry = { answer: {}, commits: NaN };
 declare module "fastify" {
   interface FastifyInstance {
     /** The answer that is held for this address, or else what `read` gives, which must not depend on the viewer. */
-    cached<Answer extends object>(request: FastifyRequest, read: () => Promise<Shared<Answer>>): Promise<Answer>;
+    cached<Answer extends object>(request: FastifyRequest, read: () => Promise<Cacheable<Answer>>): Promise<Answer>;
   }
 }
 
@@ -41,7 +41,7 @@ export function cacheAnswers(api: Api, { signals, clock }: Context): void {
 
   async function cached<Answer extends object>(
     { url }: FastifyRequest,
-    read: () => Promise<Shared<Answer>>,
+    read: () => Promise<Cacheable<Answer>>,
   ): Promise<Answer> {
     const entry = entries.get(url);
     if (entry?.commits === commits && clock.now() < (entry.changesAt ?? Infinity)) return entry.answer as Answer;

@@ -2,28 +2,28 @@ import { ERROR_STATUS } from "@tenvotes/contract";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 
 import { isOutage } from "../db/outage";
+import { RequestError } from "../request-error";
+import { errorAnswerOf } from "./error-messages";
 import { languageOf } from "./language";
-import { Refusal } from "./refusal";
-import { answerOf } from "./refusal-texts";
 
-function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
-  if (error instanceof Refusal) return error;
-  if (error.statusCode === ERROR_STATUS.too_large) return new Refusal("too_large");
-  if (error.statusCode && error.statusCode < 500) return new Refusal("invalid");
+function toRequestError(error: FastifyError, request: FastifyRequest): RequestError {
+  if (error instanceof RequestError) return error;
+  if (error.statusCode === ERROR_STATUS.too_large) return new RequestError("too_large");
+  if (error.statusCode && error.statusCode < 500) return new RequestError("invalid");
   request.log.error({ err: error, req: request }, "A call failed");
-  return new Refusal(isOutage(error) ? "unavailable" : "internal");
+  return new RequestError(isOutage(error) ? "unavailable" : "internal");
 }
 
-export function sendRefusal(refusal: Refusal, request: FastifyRequest, reply: FastifyReply): FastifyReply {
-  const { retryAfterSeconds } = refusal.details;
+export function sendError(error: RequestError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  const { retryAfterSeconds } = error.details;
   if (retryAfterSeconds) reply.header("retry-after", retryAfterSeconds);
-  return reply.code(ERROR_STATUS[refusal.code]).send(answerOf(refusal, languageOf(request)));
+  return reply.code(ERROR_STATUS[error.code]).send(errorAnswerOf(error, languageOf(request)));
 }
 
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
-  return sendRefusal(refusalFor(error, request), request, reply);
+  return sendError(toRequestError(error, request), request, reply);
 }
 
 export function answerNotFound(request: FastifyRequest, reply: FastifyReply): FastifyReply {
-  return sendRefusal(new Refusal("not_found"), request, reply);
+  return sendError(new RequestError("not_found"), request, reply);
 }

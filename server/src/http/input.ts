@@ -2,7 +2,7 @@ import { isFieldProblem, type FieldProblem } from "@tenvotes/contract";
 import type { FastifyInstance } from "fastify";
 import type * as z from "zod";
 
-import { Refusal } from "./refusal";
+import { RequestError } from "../request-error";
 
 function problemsOf(issue: z.core.$ZodIssue): [field: string, problem: FieldProblem][] {
   if (issue.code === "unrecognized_keys") return issue.keys.map((key) => [key, "unknown_field"]);
@@ -12,10 +12,10 @@ function problemsOf(issue: z.core.$ZodIssue): [field: string, problem: FieldProb
   return [[field, issue.input === undefined ? "required" : "not_valid"]];
 }
 
-function validate(schema: z.ZodType, input: unknown): { value: unknown } | { error: Refusal } {
+function validate(schema: z.ZodType, input: unknown): { value: unknown } | { error: RequestError } {
   const { data, error } = schema.safeParse(input, { reportInput: true });
   if (!error) return { value: data };
-  return { error: new Refusal("invalid", { fields: Object.fromEntries(error.issues.flatMap(problemsOf)) }) };
+  return { error: new RequestError("invalid", { fields: Object.fromEntries(error.issues.flatMap(problemsOf)) }) };
 }
 
 export function validatorOf({ schema }: { schema: z.ZodType }): (input: unknown) => unknown {

@@ -2,7 +2,7 @@ import { PAGE_SIZE, type Page } from "@tenvotes/contract";
 import { sql } from "kysely";
 import * as z from "zod";
 
-import { invalidField } from "./refusal";
+import { invalidField } from "../request-error";
 
 /** One row more than a page holds shows whether another page follows. */
 export const PAGE_LIMIT = sql.lit(PAGE_SIZE + 1);

@@ -1,9 +1,9 @@
-import { prepared } from "../db/prepared";
+import { prepared, type Params } from "../db/prepared";
 import type { Db } from "../db/tables";
-import { invalidField } from "../http/refusal";
+import { invalidField } from "../request-error";
 
-const selectBar = prepared((db, { digest }: { digest: string }) =>
-  db.selectFrom("barred_pictures").select("digest").where("digest", "=", digest),
+const selectBar = prepared((db, param: Params<{ digest: string }>) =>
+  db.selectFrom("barred_pictures").select("digest").where("digest", "=", param("digest")),
 );
 
 /** From now on nobody may upload the files that this article's pictures were made from. */

@@ -3,7 +3,7 @@ import pLimit from "p-limit";
 import type { Sharp } from "sharp";
 
 import type { ImageRow } from "../db/tables";
-import { Refusal } from "../http/refusal";
+import { RequestError } from "../request-error";
 
 type Format = ImageRow["format"];
 
@@ -25,7 +25,7 @@ function formatOf(upload: Buffer): Format {
   if (head.startsWith("\xFF\xD8\xFF")) return "jpeg";
   if (head.startsWith("\x89PNG\r\n\x1A\n")) return "png";
   if (head.startsWith("RIFF") && head.endsWith("WEBP")) return "webp";
-  throw new Refusal("unsupported_image");
+  throw new RequestError("unsupported_image");
 }
 
 function encode(picture: Sharp, format: Format, quality: number): Promise<Buffer> {
@@ -55,7 +55,7 @@ function greyCopyOf(picture: Sharp): Sharp {
 
 async function convert(open: Open, upload: Buffer, format: Format): Promise<ConvertedPicture> {
   const { width, height } = (await open(upload).metadata()).autoOrient;
-  if (width * height > LIMITS.picturePixels) throw new Refusal("too_large");
+  if (width * height > LIMITS.picturePixels) throw new RequestError("too_large");
   const isLarge = width > LARGE_PICTURE.width || upload.length > LARGE_PICTURE.bytes;
 
   const original = await encode(open(upload), format, 92);
@@ -73,6 +73,6 @@ export async function convertPicture(upload: Buffer): Promise<ConvertedPicture> 
   try {
     return await converting(convert, open, upload, format);
   } catch (error) {
-    throw error instanceof Refusal ? error : new Refusal("unsupported_image");
+    throw error instanceof RequestError ? error : new RequestError("unsupported_image");
   }
 }

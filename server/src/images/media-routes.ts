@@ -4,7 +4,7 @@ import type { FastifyInstance } from "fastify";
 
 import type { Context } from "../context";
 import { mediaDir } from "../data-dir";
-import { Refusal } from "../http/refusal";
+import { RequestError } from "../request-error";
 import { DAY } from "../time";
 import { isServed } from "./usage";
 
@@ -13,7 +13,7 @@ export function mediaRoutes(app: FastifyInstance, { db, settings }: Context): vo
   app.register(staticFiles, { root: mediaDir(settings), serve: false, maxAge: DAY });
 
   app.get<{ Params: { fileName: string } }>(`${MEDIA_PATH}:fileName`, async (request, reply) => {
-    if (!(await isServed(db, request.params.fileName))) throw new Refusal("not_found");
+    if (!(await isServed(db, request.params.fileName))) throw new RequestError("not_found");
     return reply.sendFile(request.params.fileName);
   });
 }

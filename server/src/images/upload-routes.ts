@@ -8,7 +8,7 @@ import * as z from "zod";
 import type { Context } from "../context";
 import { viewerOf } from "../http/access";
 import type { Api } from "../http/api";
-import { invalidField, Refusal } from "../http/refusal";
+import { invalidField, RequestError } from "../request-error";
 import { storePicture } from "./upload";
 
 /** Each upload is held in memory until its turn to be converted. Further ones wait unread on their sockets. */
@@ -23,7 +23,7 @@ async function readUpload(request: FastifyRequest): Promise<Buffer> {
     if (upload && part?.fieldname === "file") return upload;
   } catch (error) {
     // Any other failure means that the form is missing or cut short.
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw new Refusal("too_large");
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw new RequestError("too_large");
   }
   throw invalidField("file", "required");
 }

@@ -1,11 +1,11 @@
 import type { Picture } from "@tenvotes/contract";
 
-import { digest } from "../accounts/secrets";
-import type { Viewer } from "../accounts/sessions";
 import type { Context } from "../context";
 import { preparedInsert } from "../db/prepared";
 import { flag, type ImageRow } from "../db/tables";
-import { Refusal } from "../http/refusal";
+import { RequestError } from "../request-error";
+import { digest } from "../secrets";
+import type { Viewer } from "../viewer";
 import { uploadBudget } from "../writes/daily-budgets";
 import { refuseIfBanned, writeAs } from "../writes/write-as";
 import { refuseIfBarred } from "./barred";
@@ -42,7 +42,7 @@ export async function storePicture(context: Context, viewer: Viewer, upload: Buf
     });
   } catch (error) {
     // After any other failure the row may have been committed.
-    if (error instanceof Refusal) await deletePictureFiles(context.settings, image);
+    if (error instanceof RequestError) await deletePictureFiles(context.settings, image);
     throw error;
   }
   return pictureOf(image);

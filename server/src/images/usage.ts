@@ -1,10 +1,10 @@
 import { LIMITS, MEDIA_PATH, type Picture } from "@tenvotes/contract";
 import { picturePathsIn } from "@tenvotes/contract/markdown";
 
-import { IS_PUBLISHED } from "../articles/cards";
-import { prepared, preparedInsert } from "../db/prepared";
+import { IS_PUBLISHED } from "../db/conditions";
+import { prepared, preparedInsert, type Params } from "../db/prepared";
 import type { ArticleRow, Db } from "../db/tables";
-import { invalidField } from "../http/refusal";
+import { invalidField } from "../request-error";
 import type { UserWrite } from "../writes/write-as";
 import { fileNamesOf, imageIdIn, pictureOf, type NamedImage } from "./names";
 
@@ -16,28 +16,28 @@ interface PictureStanding {
   standing: ArticleRow["status"] | "unused";
 }
 
-const selectUses = prepared((db, { id }: { id: string }) =>
+const selectUses = prepared((db, param: Params<{ id: string }>) =>
   db
     .selectFrom("images")
     .leftJoin("article_images", "article_images.image_id", "images.id")
     .leftJoin("articles", "articles.id", "article_images.article_id")
-    .where("images.id", "=", id)
+    .where("images.id", "=", param("id"))
     .select(["images.id", "format", "owner_id", "articles.status"])
     .distinct(),
 );
 
-const selectOfArticle = prepared((db, { articleId }: { articleId: string }) =>
+const selectOfArticle = prepared((db, param: Params<{ articleId: string }>) =>
   db
     .selectFrom("article_images")
     .innerJoin("images", "images.id", "article_images.image_id")
-    .where("article_id", "=", articleId)
+    .where("article_id", "=", param("articleId"))
     .orderBy("position")
     .selectAll("images"),
 );
 
 const insertUse = preparedInsert("article_images");
-const deleteUses = prepared((db, { articleId }: { articleId: string }) =>
-  db.deleteFrom("article_images").where("article_id", "=", articleId),
+const deleteUses = prepared((db, param: Params<{ articleId: string }>) =>
+  db.deleteFrom("article_images").where("article_id", "=", param("articleId")),
 );
 
 async function standingOf(db: Db, fileName: string): Promise<PictureStanding | null> {

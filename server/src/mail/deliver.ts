@@ -3,9 +3,9 @@ import type { NodemailerError } from "nodemailer";
 
 import type { Context } from "../context";
 import type { OutboxRow } from "../db/tables";
-import { transact } from "../db/transaction";
 import { HOUR, SECOND } from "../time";
-import { composeLetter } from "./compose";
+import { transact } from "../writes/transaction";
+import type { MailKinds } from "./kinds";
 import { deleteMail, rescheduleMail } from "./outbox";
 import type { MailTransport } from "./transports";
 
@@ -16,6 +16,7 @@ const SIGN_IN_REQUIRED = 530;
 export interface Delivery {
   context: Context;
   transport: MailTransport;
+  kinds: MailKinds;
   log: FastifyBaseLogger;
 }
 
@@ -37,23 +38,23 @@ async function recordFailure({ context, log }: Delivery, mail: OutboxRow, error:
   await rescheduleMail.run(context.db, { id: mail.id, due_at: dueAt, failures: mail.failures + 1 });
 }
 
-function recordAcceptance(context: Context, { id, notification_id }: OutboxRow): Promise<void> {
-  return transact(context, async ({ db }) => {
-    await db.updateTable("notifications").set({ emailed: 1 }).where("id", "=", notification_id).execute();
-    await deleteMail.run(db, { id });
+function recordAcceptance({ context, kinds }: Delivery, mail: OutboxRow): Promise<void> {
+  return transact(context, async (write) => {
+    await kinds[mail.kind].onAccepted?.(write, mail);
+    await deleteMail.run(write.db, { id: mail.id });
   });
 }
 
 /** One try at a claimed mail. No transaction is open while the mail server is talking. */
 export async function deliver(delivery: Delivery, mail: OutboxRow): Promise<void> {
-  const { context, transport } = delivery;
-  const letter = await composeLetter(context, mail);
-  if (!letter) {
+  const { context, transport, kinds } = delivery;
+  const message = mail.expires_at > context.clock.now() && (await kinds[mail.kind].compose(context, mail));
+  if (!message) {
     await deleteMail.run(context.db, { id: mail.id });
     return;
   }
-  await transport(letter).then(
-    () => recordAcceptance(context, mail),
+  await transport({ ...message, id: mail.id }).then(
+    () => recordAcceptance(delivery, mail),
     (error: NodemailerError) => recordFailure(delivery, mail, error),
   );
 }

@@ -7,7 +7,7 @@ import { mailDir, makeFolder } from "../data-dir";
 import type { Settings } from "../settings";
 import { SECOND } from "../time";
 
-export interface Letter {
+export interface MailMessage {
   id: string;
   to: string;
   subject: string;
@@ -16,12 +16,12 @@ export interface Letter {
   unsubscribeUrl?: string;
 }
 
-/** Resolves once the letter has been accepted. */
-export type MailTransport = (letter: Letter) => Promise<void>;
+/** Resolves once the mail has been accepted. */
+export type MailTransport = (mail: MailMessage) => Promise<void>;
 
 function messageOf(
   { mailFrom, publicUrl }: Settings,
-  { id, to, subject, text, html, unsubscribeUrl }: Letter,
+  { id, to, subject, text, html, unsubscribeUrl }: MailMessage,
 ): SendMailOptions {
   return {
     from: mailFrom,
@@ -50,21 +50,21 @@ export function smtpTransport(settings: Settings): MailTransport {
     socketTimeout: 60 * SECOND,
   };
   let smtp: Transporter | undefined;
-  return async (letter) => {
-    // Loaded by the first letter, which spares every start its time and memory.
+  return async (mail) => {
+    // Loaded by the first mail, which spares every start its time and memory.
     const { createTransport } = await import("nodemailer");
     smtp ??= createTransport(options);
-    await smtp.sendMail(messageOf(settings, letter));
+    await smtp.sendMail(messageOf(settings, mail));
   };
 }
 
-/** Writes each letter as an .eml file, for a server with no mail server. */
+/** Writes each mail as an .eml file, for a server with no mail server. */
 export function folderTransport(settings: Settings, onWritten: (path: string) => void): MailTransport {
-  return async (letter) => {
+  return async (mail) => {
     const { createTransport } = await import("nodemailer");
     const composer = createTransport({ streamTransport: true, buffer: true, newline: "windows" });
-    const { message } = await composer.sendMail(messageOf(settings, letter));
-    const path = join(mailDir(settings), `${letter.id}.eml`);
+    const { message } = await composer.sendMail(messageOf(settings, mail));
+    const path = join(mailDir(settings), `${mail.id}.eml`);
     await makeFolder(mailDir(settings));
     // Renamed into place, so that whoever watches the folder never reads half a mail.
     await writeFile(`${path}.part`, message, { flush: true });

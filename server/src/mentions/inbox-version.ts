@@ -1,13 +1,13 @@
 import { sql } from "kysely";
 
-import { prepared } from "../db/prepared";
-import type { Write } from "../db/transaction";
+import { prepared, type Params } from "../db/prepared";
+import type { Write } from "../writes/transaction";
 
 // Not a column of users: two people who mention each other at once would each wait for the other's locked row.
-const raiseVersion = prepared((db, { userId }: { userId: string }) =>
+const raiseVersion = prepared((db, param: Params<{ userId: string }>) =>
   db
     .insertInto("inboxes")
-    .values({ user_id: userId, version: 1 })
+    .values({ user_id: param("userId"), version: 1 })
     .onConflict((conflict) => conflict.column("user_id").doUpdateSet({ version: sql`inboxes.version + 1` })),
 );
 

@@ -1,15 +1,15 @@
 import type { Notification, NotificationPage } from "@tenvotes/contract";
-import { sql, type SelectQueryBuilder } from "kysely";
+import { sql, type Expression, type SelectQueryBuilder } from "kysely";
 
 import type { Context } from "../context";
 import { PAST_EVERY_KEY } from "../db/ids";
-import { prepared } from "../db/prepared";
+import { prepared, type Params } from "../db/prepared";
 import type { Db, NotificationRow, Tables } from "../db/tables";
-import { transact } from "../db/transaction";
 import { idPosition, PAGE_LIMIT, pageOf, readCursor } from "../http/paging";
-import { found } from "../http/refusal";
 import { AUTHOR_COLUMNS, authorOf, type AuthorColumns } from "../people/authors";
+import { orNotFound } from "../request-error";
 import { isoTime } from "../time";
+import { transact } from "../writes/transaction";
 import { touchInboxes } from "./inbox-version";
 
 const LIST = "notifications";
@@ -19,7 +19,7 @@ type InboxRow = NotificationRow & AuthorColumns & { title: string };
 
 function selectInbox(
   db: Db,
-  userId: string,
+  userId: Expression<string>,
 ): SelectQueryBuilder<Tables, "notifications" | "users" | "articles", InboxRow> {
   return db
     .selectFrom("notifications")
@@ -31,20 +31,20 @@ function selectInbox(
     .select([...AUTHOR_COLUMNS, "articles.title"]);
 }
 
-const selectPage = prepared((db, { userId, beforeId }: { userId: string; beforeId: string }) =>
-  selectInbox(db, userId).where("notifications.id", "<", beforeId).limit(PAGE_LIMIT),
+const selectPage = prepared((db, param: Params<{ userId: string; beforeId: string }>) =>
+  selectInbox(db, param("userId")).where("notifications.id", "<", param("beforeId")).limit(PAGE_LIMIT),
 );
-const selectOne = prepared((db, { userId, id }: { userId: string; id: string }) =>
-  selectInbox(db, userId).where("notifications.id", "=", id),
+const selectOne = prepared((db, param: Params<{ userId: string; id: string }>) =>
+  selectInbox(db, param("userId")).where("notifications.id", "=", param("id")),
 );
-const selectLatestUnread = prepared((db, { userId }: { userId: string }) =>
-  selectInbox(db, userId).where(IS_UNREAD).limit(sql.lit(1)),
+const selectLatestUnread = prepared((db, param: Params<{ userId: string }>) =>
+  selectInbox(db, param("userId")).where(IS_UNREAD).limit(sql.lit(1)),
 );
-const selectUnreadCount = prepared((db, { userId }: { userId: string }) =>
+const selectUnreadCount = prepared((db, param: Params<{ userId: string }>) =>
   db
     .selectFrom("notifications")
     .select(db.fn.countAll<number>().as("count"))
-    .where("user_id", "=", userId)
+    .where("user_id", "=", param("userId"))
     .where(IS_UNREAD),
 );
 
@@ -91,7 +91,7 @@ export function markNotificationsRead(context: Context, userId: string, id?: str
       .where("user_id", "=", userId)
       .where(IS_UNREAD);
     if (id !== undefined) {
-      found(await findNotification(write.db, userId, id));
+      orNotFound(await findNotification(write.db, userId, id));
       update = update.where("id", "=", id);
     }
     if ((await update.executeTakeFirst()).numUpdatedRows) await touchInboxes(write, [userId]);

@@ -1,25 +1,25 @@
 import { LIVE_WAIT_SECONDS, type LiveMentions } from "@tenvotes/contract";
 
-import type { Viewer } from "../accounts/sessions";
 import type { Context } from "../context";
-import { prepared } from "../db/prepared";
+import { prepared, type Params } from "../db/prepared";
 import type { Db } from "../db/tables";
-import { Refusal } from "../http/refusal";
+import { RequestError } from "../request-error";
 import { SECOND } from "../time";
+import type { Viewer } from "../viewer";
 import { countUnread, findLatestUnread } from "./inbox";
 
 // Through the session, so that one that ended during the wait learns nothing more.
-const selectVersion = prepared((db, { tokenHash }: { tokenHash: string }) =>
+const selectVersion = prepared((db, param: Params<{ tokenHash: string }>) =>
   db
     .selectFrom("sessions")
     .leftJoin("inboxes", "inboxes.user_id", "sessions.user_id")
-    .where("token_hash", "=", tokenHash)
+    .where("token_hash", "=", param("tokenHash"))
     .select("version"),
 );
 
 async function versionOf(db: Db, { id, tokenHash }: Viewer): Promise<string> {
   const row = await selectVersion.first(db, { tokenHash });
-  if (!row) throw new Refusal("unauthenticated");
+  if (!row) throw new RequestError("unauthenticated");
   return `${id}.${row.version ?? 0}`;
 }
 

@@ -3,12 +3,12 @@ import { findMentions, LIMITS, type MentionSpan } from "@tenvotes/contract";
 import { newId } from "../db/ids";
 import { preparedInsert } from "../db/prepared";
 import type { CommentRow, UserRow } from "../db/tables";
-import type { Write } from "../db/transaction";
-import { invalidField } from "../http/refusal";
-import { queueMentionMail } from "../mail/outbox";
+import { invalidField } from "../request-error";
+import type { Write } from "../writes/transaction";
 import type { UserWrite } from "../writes/write-as";
 import { excerptAround } from "./excerpt";
 import { touchInboxes } from "./inbox-version";
+import { queueMentionMail, wantsMentionMail } from "./mail";
 
 interface Mentioned extends Pick<UserRow, "id" | "language" | "email_verified" | "email_mentions"> {
   username: string;
@@ -19,10 +19,6 @@ interface Mentioned extends Pick<UserRow, "id" | "language" | "email_verified" |
 
 const insertMention = preparedInsert("comment_mentions");
 const insertNotification = preparedInsert("notifications");
-
-export function wantsMentionMail(user: Pick<UserRow, "email_verified" | "email_mentions">): boolean {
-  return Boolean(user.email_verified && user.email_mentions);
-}
 
 /** The existing people that a text names, each once, in the text's order. */
 export async function findMentioned({ db, user }: UserWrite, text: string): Promise<Mentioned[]> {

@@ -1,7 +1,7 @@
 import type { Page, Report } from "@tenvotes/contract";
 import { sql } from "kysely";
 
-import { prepared } from "../db/prepared";
+import { prepared, type Params } from "../db/prepared";
 import type { Db } from "../db/tables";
 import { idPosition, PAGE_LIMIT, pageOf, readCursor } from "../http/paging";
 import { AUTHOR_COLUMNS, authorOf } from "../people/authors";
@@ -11,13 +11,13 @@ const LIST = "reports";
 
 export const IS_OPEN = sql<boolean>`state = 'open'`;
 
-const selectOpenReports = prepared((db, { afterId }: { afterId: string }) =>
+const selectOpenReports = prepared((db, param: Params<{ afterId: string }>) =>
   db
     .selectFrom("reports")
     .innerJoin("users", "users.id", "reports.reporter_id")
     .innerJoin("users as target", "target.id", "reports.target_author_id")
     .where(IS_OPEN)
-    .where("reports.id", ">", afterId)
+    .where("reports.id", ">", param("afterId"))
     .orderBy("reports.id")
     .limit(PAGE_LIMIT)
     .selectAll("reports")

@@ -1,16 +1,16 @@
 import type { NewReport } from "@tenvotes/contract";
 
-import { findLivingUser } from "../accounts/users";
-import { readArticleAsGuest } from "../articles/read";
+import { findExistingUser } from "../accounts/users";
 import { findVisibleArticle } from "../articles/lookup";
+import { readArticleAsGuest } from "../articles/read";
 import { findVisibleComment } from "../comments/read";
 import type { Context } from "../context";
 import { newId } from "../db/ids";
 import { preparedInsert } from "../db/prepared";
 import type { Db, ReportRow } from "../db/tables";
-import { found } from "../http/refusal";
+import { orNotFound } from "../request-error";
 import { reportBudget } from "../writes/daily-budgets";
-import { postOnce, type Poster } from "../writes/post-once";
+import { idempotentWrite, type Caller } from "../writes/idempotency";
 
 const EXCERPT_LENGTH = 500;
 
@@ -34,14 +34,14 @@ async function evidenceOf(db: Db, { targetType, targetId }: NewReport): Promise<
     const { author_id, article_id, text } = await findVisibleComment(db, targetId);
     return { target_author_id: author_id, article_id, excerpt: excerptOf(text) };
   }
-  const { username } = found(await findLivingUser(db, targetId));
+  const { username } = orNotFound(await findExistingUser(db, targetId));
   return { target_author_id: targetId, article_id: null, excerpt: username ?? "" };
 }
 
-export function fileReport(context: Context, poster: Poster, report: NewReport): Promise<{ id: string }> {
-  return postOnce(context, poster, {
+export function fileReport(context: Context, caller: Caller, report: NewReport): Promise<{ id: string }> {
+  return idempotentWrite(context, caller, {
     content: ["report", report.targetType, report.targetId, report.reason],
-    recall: async (_write, id) => ({ id }),
+    replay: async (_write, id) => ({ id }),
     async perform(write) {
       const evidence = await evidenceOf(write.db, report);
       await reportBudget.spend(write);

@@ -11,7 +11,7 @@ import {
 import * as z from "zod";
 
 import type { Context } from "../context";
-import { posterOf } from "../http/access";
+import { callerOf } from "../http/access";
 import { idParams, NO_CONTENT, noContent, retryHeaders, type Api } from "../http/api";
 import { banUser, dismissReport, removeContent } from "./actions";
 import { listOpenReports } from "./queue";
@@ -30,7 +30,7 @@ export function moderationRoutes(api: Api, context: Context): void {
         response: { 201: z.object({ id: idSchema }) },
       },
     },
-    async (request, reply) => reply.code(201).send(await fileReport(context, posterOf(request), request.body)),
+    async (request, reply) => reply.code(201).send(await fileReport(context, callerOf(request), request.body)),
   );
 
   api.get(

@@ -9,10 +9,10 @@ export interface AuthorColumns {
 }
 
 /** For a row whose query leaves deleted users out. */
-export function livingAuthorOf(row: AuthorColumns): Author {
+export function existingAuthorOf(row: AuthorColumns): Author {
   return { id: row.author_id, username: row.username ?? "", monsterSeed: row.monster_seed };
 }
 
 export function authorOf(row: AuthorColumns): Author | null {
-  return row.username === null ? null : livingAuthorOf(row);
+  return row.username === null ? null : existingAuthorOf(row);
 }

@@ -1,26 +1,28 @@
 import type { Profile } from "@tenvotes/contract";
 
-import type { Viewer } from "../accounts/sessions";
 import type { Context } from "../context";
-import { prepared } from "../db/prepared";
-import { found } from "../http/refusal";
+import { prepared, type Params } from "../db/prepared";
+import { orNotFound } from "../request-error";
 import { isoTime } from "../time";
+import type { Viewer } from "../viewer";
 import { activeBanEnd } from "../writes/write-as";
-import { AUTHOR_COLUMNS, livingAuthorOf } from "./authors";
+import { AUTHOR_COLUMNS, existingAuthorOf } from "./authors";
 
-const selectProfile = prepared((db, { key, viewerId }: { key: string; viewerId: string }) =>
+const selectProfile = prepared((db, param: Params<{ key: string; viewerId: string }>) =>
   db
     .selectFrom("users")
-    .leftJoin("follows", (join) => join.onRef("follows.author_id", "=", "users.id").on("follower_id", "=", viewerId))
-    .where("username_key", "=", key)
+    .leftJoin("follows", (join) =>
+      join.onRef("follows.author_id", "=", "users.id").on("follower_id", "=", param("viewerId")),
+    )
+    .where("username_key", "=", param("key"))
     .where("username", "is not", null)
     .select([...AUTHOR_COLUMNS, "users.created_at", "follower_count", "banned_until", "follower_id"]),
 );
 
 export async function readProfile({ db, clock }: Context, viewer: Viewer | null, username: string): Promise<Profile> {
-  const row = found(await selectProfile.first(db, { key: username.toLowerCase(), viewerId: viewer?.id ?? "" }));
+  const row = orNotFound(await selectProfile.first(db, { key: username.toLowerCase(), viewerId: viewer?.id ?? "" }));
   return {
-    ...livingAuthorOf(row),
+    ...existingAuthorOf(row),
     createdAt: isoTime(row.created_at),
     followerCount: row.follower_count,
     following: row.follower_id !== null,

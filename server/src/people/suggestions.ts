@@ -1,12 +1,12 @@
 import { SUGGESTED_PEOPLE, type Author } from "@tenvotes/contract";
 import { sql, type SelectQueryBuilder } from "kysely";
 
-import { IS_PUBLISHED } from "../articles/cards";
+import { IS_PUBLISHED } from "../db/conditions";
 import { PAST_EVERY_KEY } from "../db/ids";
-import { prepared, preparedInsertIfNew } from "../db/prepared";
+import { prepared, preparedInsertIfNew, type Params } from "../db/prepared";
 import type { Db, Tables } from "../db/tables";
 import type { UserWrite } from "../writes/write-as";
-import { AUTHOR_COLUMNS, livingAuthorOf, type AuthorColumns } from "./authors";
+import { AUTHOR_COLUMNS, existingAuthorOf, type AuthorColumns } from "./authors";
 
 /** The names from `first` up to `past`: a range uses the index on both engines, and gives `_` no meaning. */
 interface Search {
@@ -16,35 +16,35 @@ interface Search {
   articleId: string;
 }
 
-function selectMatching(db: Db, { first, past, viewerId }: Search): SelectQueryBuilder<Tables, "users", AuthorColumns> {
+function selectMatching(db: Db, param: Params<Search>): SelectQueryBuilder<Tables, "users", AuthorColumns> {
   return db
     .selectFrom("users")
-    .where("users.username_key", ">=", first)
-    .where("users.username_key", "<", past)
+    .where("users.username_key", ">=", param("first"))
+    .where("users.username_key", "<", param("past"))
     .where("users.username", "is not", null)
-    .where("users.id", "!=", viewerId)
+    .where("users.id", "!=", param("viewerId"))
     .select(AUTHOR_COLUMNS)
     .limit(sql.lit(SUGGESTED_PEOPLE));
 }
 
-const selectOnArticle = prepared((db, search: Search) =>
-  selectMatching(db, search)
+const selectOnArticle = prepared((db, param: Params<Search>) =>
+  selectMatching(db, param)
     .innerJoin("article_people", "article_people.username_key", "users.username_key")
     .innerJoin("articles", "articles.id", "article_people.article_id")
-    .where("article_people.article_id", "=", search.articleId)
-    .where("article_people.username_key", ">=", search.first)
-    .where("article_people.username_key", "<", search.past)
+    .where("article_people.article_id", "=", param("articleId"))
+    .where("article_people.username_key", ">=", param("first"))
+    .where("article_people.username_key", "<", param("past"))
     .where(IS_PUBLISHED)
     .orderBy("article_people.username_key"),
 );
 
-const selectFollowed = prepared((db, search: Search) =>
-  selectMatching(db, search)
-    .where("users.id", "in", db.selectFrom("follows").select("author_id").where("follower_id", "=", search.viewerId))
+const selectFollowed = prepared((db, param: Params<Search>) =>
+  selectMatching(db, param)
+    .where("users.id", "in", db.selectFrom("follows").select("author_id").where("follower_id", "=", param("viewerId")))
     .orderBy("users.username_key"),
 );
 
-const selectAnyone = prepared((db, search: Search) => selectMatching(db, search).orderBy("users.username_key"));
+const selectAnyone = prepared((db, param: Params<Search>) => selectMatching(db, param).orderBy("users.username_key"));
 
 const insertPerson = preparedInsertIfNew("article_people");
 
@@ -68,6 +68,6 @@ export async function suggestPeople(db: Db, viewerId: string, prefix = "", artic
     ...followed,
     ...anyone,
   ];
-  const people = new Map(ranked.map((row) => [row.author_id, livingAuthorOf(row)]));
+  const people = new Map(ranked.map((row) => [row.author_id, existingAuthorOf(row)]));
   return [...people.values()].slice(0, SUGGESTED_PEOPLE);
 }

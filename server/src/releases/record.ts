@@ -1,7 +1,7 @@
 import { join } from "node:path";
 
+import { assembleServer, type Server } from "../app/server";
 import type { MailTransport } from "../mail/transports";
-import { assembleServer, type Server } from "../server";
 import { readSettings } from "../settings";
 import type { Clock } from "../time";
 

@@ -3,9 +3,9 @@ import assert from "node:assert/strict";
 import type { InjectOptions } from "fastify";
 import sharp from "sharp";
 
-import type { Letter } from "../mail/transports";
+import type { Server } from "../app/server";
+import type { MailMessage } from "../mail/transports";
 import { setRole } from "../moderation/roles";
-import type { Server } from "../server";
 import { HOUR, type FixedClock } from "../time";
 import type { ReleaseRecord } from "./record";
 
@@ -15,7 +15,7 @@ const PASSWORD = "a password of the past";
 export async function playScene(
   { app, context, mailSender }: Server,
   clock: FixedClock,
-  letters: Letter[],
+  letters: MailMessage[],
 ): Promise<Pick<ReleaseRecord, "account" | "answers">> {
   let calls = 0;
 

@@ -3,9 +3,9 @@ import { onTestFinished } from "vitest";
 import { hashPassword } from "../accounts/passwords";
 import { startSession } from "../accounts/sessions";
 import { createUser } from "../accounts/users";
-import { transact } from "../db/transaction";
 import { startStandIn, type StandInOptions } from "../stand-in";
 import { MINUTE } from "../time";
+import { transact } from "../writes/transaction";
 import { bodyOf, clientOf } from "./client";
 import { ownDatabase } from "./storage";
 

@@ -1,7 +1,7 @@
 import { articleTallySchema, commentTallySchema, voteSchema } from "@tenvotes/contract";
 
 import type { Context } from "../context";
-import { posterOf } from "../http/access";
+import { callerOf } from "../http/access";
 import { idParams, retryHeaders, type Api } from "../http/api";
 import { voteOnArticle, voteOnComment } from "./vote";
 
@@ -11,12 +11,12 @@ export function voteRoutes(api: Api, context: Context): void {
   api.post(
     "/articles/:id/vote",
     { schema: { ...input, summary: "Give an article a plus or a minus", response: { 200: articleTallySchema } } },
-    (request) => voteOnArticle(context, posterOf(request), request.params.id, request.body.value),
+    (request) => voteOnArticle(context, callerOf(request), request.params.id, request.body.value),
   );
 
   api.post(
     "/comments/:id/vote",
     { schema: { ...input, summary: "Vote on a comment, once", response: { 200: commentTallySchema } } },
-    (request) => voteOnComment(context, posterOf(request), request.params.id, request.body.value),
+    (request) => voteOnComment(context, callerOf(request), request.params.id, request.body.value),
   );
 }

@@ -1,9 +1,9 @@
 import { VOTES_PER_DAY } from "@tenvotes/contract";
 import { sql } from "kysely";
 
-import { prepared } from "../db/prepared";
+import { prepared, type Params } from "../db/prepared";
 import type { UserRow } from "../db/tables";
-import { Refusal, tooSoon } from "../http/refusal";
+import { RequestError, rateLimited } from "../request-error";
 import { DAY, startOfUtcDay } from "../time";
 import type { UserWrite } from "./write-as";
 
@@ -19,17 +19,17 @@ interface DailyBudget {
 function dailyBudget(
   name: "votes" | "uploads" | "reports",
   size: number,
-  refusal: (now: number) => Refusal,
+  refusal: (now: number) => RequestError,
 ): DailyBudget {
   const day = `${name}_day` as const;
   const used = `${name}_used` as const;
-  const spendOne = prepared((db, { id, today }: { id: string; today: number }) => {
-    const usedToday = sql<number>`case when ${sql.ref(day)} = ${today} then ${sql.ref(used)} else 0 end`;
+  const spendOne = prepared((db, param: Params<{ id: string; today: number }>) => {
+    const usedToday = sql<number>`case when ${sql.ref(day)} = ${param("today")} then ${sql.ref(used)} else 0 end`;
     return db
       .updateTable("users")
       .set(used, sql`${usedToday} + 1`)
-      .set(day, today)
-      .where("id", "=", id)
+      .set(day, param("today"))
+      .where("id", "=", param("id"))
       .where(usedToday, "<", size);
   });
   function left(user: UserRow, now: number): number {
@@ -45,10 +45,10 @@ function dailyBudget(
   };
 }
 
-function untilTomorrow(now: number): Refusal {
-  return tooSoon(startOfUtcDay(now) + DAY, now);
+function untilTomorrow(now: number): RequestError {
+  return rateLimited(startOfUtcDay(now) + DAY, now);
 }
 
-export const voteBudget = dailyBudget("votes", VOTES_PER_DAY, () => new Refusal("no_votes_left"));
+export const voteBudget = dailyBudget("votes", VOTES_PER_DAY, () => new RequestError("no_votes_left"));
 export const uploadBudget = dailyBudget("uploads", UPLOADS_PER_DAY, untilTomorrow);
 export const reportBudget = dailyBudget("reports", REPORTS_PER_DAY, untilTomorrow);

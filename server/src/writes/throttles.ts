@@ -1,7 +1,7 @@
-import { digest } from "../accounts/secrets";
-import { prepared } from "../db/prepared";
-import type { Write } from "../db/transaction";
-import { tooSoon } from "../http/refusal";
+import { prepared, type Params } from "../db/prepared";
+import { rateLimited } from "../request-error";
+import { digest } from "../secrets";
+import type { Write } from "./transaction";
 
 /** At most `limit` events in any `window` milliseconds. */
 export interface Rate {
@@ -17,20 +17,23 @@ export interface Throttle extends Rate {
 export function refuseIfFull(times: number[], { limit, window }: Rate, now: number): void {
   while (times[0] !== undefined && times[0] + window <= now) times.shift();
   const blocking = times.at(-limit);
-  if (blocking !== undefined) throw tooSoon(blocking + window, now);
+  if (blocking !== undefined) throw rateLimited(blocking + window, now);
 }
 
 // The upsert changes nothing, but locks the row even when it is new.
-const lockThrottle = prepared((db, { key }: { key: string }) =>
+const lockThrottle = prepared((db, param: Params<{ key: string }>) =>
   db
     .insertInto("throttles")
-    .values({ key, times: "[]", expires_at: 0 })
+    .values({ key: param("key"), times: "[]", expires_at: 0 })
     .onConflict((conflict) => conflict.column("key").doUpdateSet((eb) => ({ times: eb.ref("throttles.times") })))
     .returning("times"),
 );
 
-const saveThrottle = prepared((db, { key, times, expiresAt }: { key: string; times: string; expiresAt: number }) =>
-  db.updateTable("throttles").set({ times, expires_at: expiresAt }).where("key", "=", key),
+const saveThrottle = prepared((db, param: Params<{ key: string; times: string; expiresAt: number }>) =>
+  db
+    .updateTable("throttles")
+    .set({ times: param("times"), expires_at: param("expiresAt") })
+    .where("key", "=", param("key")),
 );
 
 /** Refuses if the subject has used up the throttle. Otherwise gives the function that counts one more event. */

@@ -1,26 +1,26 @@
-import type { Viewer } from "../accounts/sessions";
 import type { Context } from "../context";
-import { prepared } from "../db/prepared";
+import { prepared, type Params } from "../db/prepared";
 import type { UserRow } from "../db/tables";
-import { transact, type Write } from "../db/transaction";
-import { Refusal } from "../http/refusal";
+import { RequestError } from "../request-error";
 import { isoTime } from "../time";
+import type { Viewer } from "../viewer";
+import { transact, type Write } from "./transaction";
 
 export interface UserWrite extends Write {
   user: UserRow;
 }
 
-const lockSessionUser = prepared((db, { tokenHash }: { tokenHash: string }) =>
+const lockSessionUser = prepared((db, param: Params<{ tokenHash: string }>) =>
   db
     .selectFrom("users")
     .innerJoin("sessions", "sessions.user_id", "users.id")
-    .where("sessions.token_hash", "=", tokenHash)
+    .where("sessions.token_hash", "=", param("tokenHash"))
     .selectAll("users")
     .forNoKeyUpdate(),
 );
 
-const lockUser = prepared((db, { id }: { id: string }) =>
-  db.selectFrom("users").select("id").where("id", "=", id).forNoKeyUpdate(),
+const lockUser = prepared((db, param: Params<{ id: string }>) =>
+  db.selectFrom("users").select("id").where("id", "=", param("id")).forNoKeyUpdate(),
 );
 
 /**
@@ -38,7 +38,7 @@ export function writeAs<Result>(
   return transact(context, async (write) => {
     if (otherUserId && otherUserId < viewer.id) await lockUser.first(write.db, { id: otherUserId });
     const user = await lockSessionUser.first(write.db, { tokenHash: viewer.tokenHash });
-    if (!user) throw new Refusal("unauthenticated");
+    if (!user) throw new RequestError("unauthenticated");
     return work({ ...write, user, now: context.clock.now() });
   });
 }
@@ -49,5 +49,5 @@ export function activeBanEnd(user: Pick<UserRow, "banned_until">, now: number): 
 
 export function refuseIfBanned(user: Pick<UserRow, "banned_until">, now: number): void {
   const bannedUntil = activeBanEnd(user, now);
-  if (bannedUntil) throw new Refusal("banned", { bannedUntil });
+  if (bannedUntil) throw new RequestError("banned", { bannedUntil });
 }

@@ -1,3 +1,4 @@
+import { TOKEN_LIFE } from "../accounts/mailed-tokens";
 import { SESSION_IDLE_LIFE } from "../accounts/sessions";
 import type { Context } from "../context";
 import { pruneMailFolder } from "../mail/prune-folder";
@@ -13,5 +14,6 @@ export async function prune(context: Context): Promise<void> {
   for (const table of ["mailed_tokens", "throttles"] as const) {
     await db.deleteFrom(table).where("expires_at", "<=", now).execute();
   }
-  await pruneMailFolder(context);
+  // Local mail holds addresses, so it is kept only as long as a verification link in it works.
+  await pruneMailFolder(context, TOKEN_LIFE.verify);
 }

@@ -1,6 +1,6 @@
 import type { Context } from "../context";
+import type { Db } from "../db/tables";
 import { codeOf } from "../operator-error";
-import type { Db } from "./tables";
 
 /** Heard in this process alone, after each of its transactions. */
 export const COMMIT_TOPIC = "commit";

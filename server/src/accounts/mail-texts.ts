@@ -1,18 +1,10 @@
 import { PRODUCT_NAME, type Language } from "@tenvotes/contract";
 
-interface Wording {
-  subject: string;
-  lead: string;
-  action: string;
-  note: string;
-}
+import type { MailText } from "../mail/kinds";
 
 interface MailTexts {
-  link: Wording;
-  verify(username: string): Wording;
-  mention(sender: string, title: string): Wording;
-  deletedUser: string;
-  unsubscribe: string;
+  link: MailText;
+  verify(username: string): MailText;
 }
 
 export const MAIL_TEXTS: Record<Language, MailTexts> = {
@@ -29,14 +21,6 @@ export const MAIL_TEXTS: Record<Language, MailTexts> = {
       action: "Confirm the address",
       note: "If that is not you, ignore this mail and no mentions will be sent.",
     }),
-    mention: (sender, title) => ({
-      subject: `${sender} mentioned you in “${title}”`,
-      lead: `${sender} mentioned you in a comment on “${title}”:`,
-      action: "Open the comment",
-      note: `You get this mail because mention mail is on in your ${PRODUCT_NAME} settings.`,
-    }),
-    deletedUser: "A deleted user",
-    unsubscribe: "Unsubscribe",
   },
   ru: {
     link: {
@@ -51,13 +35,5 @@ export const MAIL_TEXTS: Record<Language, MailTexts> = {
       action: "Подтвердить адрес",
       note: "Если это не вы, ничего не делайте: упоминания приходить не будут.",
     }),
-    mention: (sender, title) => ({
-      subject: `${sender} упоминает вас в обсуждении «${title}»`,
-      lead: `${sender} упоминает вас в комментарии к статье «${title}»:`,
-      action: "Открыть комментарий",
-      note: `Вы получили это письмо, потому что в настройках ${PRODUCT_NAME} включены письма об упоминаниях.`,
-    }),
-    deletedUser: "Удалённый пользователь",
-    unsubscribe: "Отписаться",
   },
 };

@@ -1,11 +1,11 @@
+import { updateUser } from "../accounts/users";
 import type { Context } from "../context";
 import { dropFollowsOf } from "../follows/follow";
 import { deletePictureFiles } from "../images/files";
 import { deleteUnusedImages } from "../images/usage";
 import { touchInboxes } from "../mentions/inbox-version";
+import type { Viewer } from "../viewer";
 import { writeAs } from "../writes/write-as";
-import type { Viewer } from "./sessions";
-import { updateUser } from "./users";
 
 const PERSONAL_TABLES = [
   "sessions",

@@ -1,6 +1,6 @@
 import { fieldProblemText, type ErrorAnswer, type ErrorCode, type Language } from "@tenvotes/contract";
 
-import type { Refusal } from "./refusal";
+import type { RequestError } from "../request-error";
 
 const TEXTS: Record<ErrorCode, Record<Language, string>> = {
   invalid: { en: "The request is not valid.", ru: "Некорректный запрос." },
@@ -53,7 +53,7 @@ function waitText(seconds: number, language: Language): string {
   return `${Math.ceil(seconds / 60 ** unit)} ${UNITS[language][unit]}`;
 }
 
-export function answerOf({ code, details }: Refusal, language: Language): ErrorAnswer {
+export function errorAnswerOf({ code, details }: RequestError, language: Language): ErrorAnswer {
   const { fields: problems = {}, ...extras } = details;
   const fields = Object.entries(problems).map(
     ([name, problem]) => [name, fieldProblemText(problem, language)] as const,

@@ -1,17 +1,21 @@
 import type { FastifyInstance } from "fastify";
 
-import type { Context } from "./context";
-import { prepareDataDir } from "./data-dir";
-import { openDatabase } from "./db/open";
-import { prune } from "./db/prune";
-import { buildApp, type AppOptions } from "./http/app";
-import { startMailSender, type MailSender } from "./mail/sender";
-import type { MailTransport } from "./mail/transports";
-import type { Settings } from "./settings";
-import { HOUR, SECOND, type Clock } from "./time";
+import { linkMail, verificationMail } from "../accounts/mail";
+import type { Context } from "../context";
+import { prepareDataDir } from "../data-dir";
+import { openDatabase } from "../db/open";
+import { startMailSender, type MailSender } from "../mail/sender";
+import type { MailTransport } from "../mail/transports";
+import { mentionMail } from "../mentions/mail";
+import type { Settings } from "../settings";
+import { HOUR, SECOND, type Clock } from "../time";
+import { buildApp, type AppOptions } from "./http-app";
+import { prune } from "./prune";
 
 /** How long open calls get to finish when the server stops. */
 const STOP_WAIT = 3.5 * SECOND;
+
+const MAIL_KINDS = { link: linkMail, verify: verificationMail, mention: mentionMail };
 
 export interface ServerParts extends AppOptions {
   settings: Settings;
@@ -49,7 +53,7 @@ export async function assembleServer({
   const engine = await openDatabase(settings, sqliteFile);
   const context = { ...engine, clock, settings };
   const app = buildApp(context, options);
-  const mailSender = startMailSender({ context, transport, log: app.log });
+  const mailSender = startMailSender({ context, transport, kinds: MAIL_KINDS, log: app.log });
 
   function pruneNow(): Promise<void> {
     return prune(context).catch((error: unknown) => app.log.error({ err: error }, "Pruning failed"));

@@ -1,45 +1,20 @@
 import Fastify, { type FastifyInstance, type preSerializationAsyncHookHandler } from "fastify";
 
-import { accountRoutes } from "../accounts/account-routes";
-import { signInRoutes } from "../accounts/sign-in-routes";
-import { articleRoutes } from "../articles/routes";
-import { commentRoutes } from "../comments/routes";
+import { findViewer } from "../accounts/sessions";
 import type { Context } from "../context";
-import { favoriteRoutes } from "../favorites/routes";
-import { followRoutes } from "../follows/routes";
+import { guardAccess } from "../http/access";
+import { API_PATH, type Api } from "../http/api";
+import { cacheAnswers } from "../http/cache";
+import { answerError, answerNotFound } from "../http/errors";
+import { readInput, validatorOf } from "../http/input";
+import { sendJson } from "../http/json";
+import { logOptions, type LogStream } from "../http/log";
+import { describeApi } from "../http/openapi";
+import { secure } from "../http/security";
+import { serveWeb } from "../http/web";
 import { mediaRoutes } from "../images/media-routes";
-import { uploadRoutes } from "../images/upload-routes";
-import { mentionRoutes } from "../mentions/routes";
-import { moderationRoutes } from "../moderation/routes";
-import { peopleRoutes } from "../people/routes";
 import { MINUTE } from "../time";
-import { voteRoutes } from "../votes/routes";
-import { guardAccess } from "./access";
-import { API_PATH, type Api } from "./api";
-import { cacheAnswers } from "./cache";
-import { answerError, answerNotFound } from "./errors";
-import { healthRoutes } from "./health";
-import { readInput, validatorOf } from "./input";
-import { sendJson } from "./json";
-import { logOptions, type LogStream } from "./log";
-import { describeApi } from "./openapi";
-import { secure } from "./security";
-import { serveWeb } from "./web";
-
-const FEATURES = [
-  healthRoutes,
-  signInRoutes,
-  accountRoutes,
-  peopleRoutes,
-  articleRoutes,
-  uploadRoutes,
-  commentRoutes,
-  mentionRoutes,
-  voteRoutes,
-  followRoutes,
-  favoriteRoutes,
-  moderationRoutes,
-];
+import { API_ROUTES } from "./routes";
 
 // Given at the outset, because Fastify otherwise loads Ajv and its own serialiser. Its types know only those.
 const COMPILERS: object = { buildValidator: () => validatorOf, buildSerializer: () => () => JSON.stringify };
@@ -80,11 +55,11 @@ export function buildApp(
 
   app.register(
     async (api: Api) => {
-      guardAccess(api, context);
+      guardAccess(api, (token) => findViewer(context, token));
       sendJson(api);
       cacheAnswers(api, context);
       await describeApi(api);
-      for (const addRoutes of FEATURES) api.register(async (scope: Api) => addRoutes(scope, context));
+      for (const addRoutes of API_ROUTES) api.register(async (scope: Api) => addRoutes(scope, context));
     },
     { prefix: API_PATH },
   );

@@ -5,12 +5,12 @@ import { sql } from "kysely";
 import { expect, test } from "vitest";
 
 import { mailDir } from "../data-dir";
+import { newId } from "../db/ids";
 import { folderTransport } from "../mail/transports";
 import { outcome } from "../testing/client";
 import { openCommunity, openWithArticle } from "../testing/community";
 import { lastingStorage, POSTGRES_URL } from "../testing/storage";
 import { DAY } from "../time";
-import { newId } from "./ids";
 import { prune } from "./prune";
 
 test("a database from a newer release is refused", async () => {
