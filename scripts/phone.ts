@@ -3,6 +3,7 @@ import { spawn } from "node:child_process";
 import { networkInterfaces } from "node:os";
 
 import { startExpo } from "./expo";
+import { runTogether } from "./run-together";
 
 function networkAddress(): string | undefined {
   const faces = Object.values(networkInterfaces()).flatMap((face) => face ?? []);
@@ -21,16 +22,4 @@ const server = spawn(process.execPath, ["dist/tenvotes.js", "serve"], {
   env: { ...process.env, HOST: address, PUBLIC_URL: origin },
 });
 const expo = startExpo(["start"], { TENVOTES_SERVER_URL: origin, REACT_NATIVE_PACKAGER_HOSTNAME: address });
-
-function stopBoth(): void {
-  server.kill();
-  expo.kill();
-}
-
-for (const child of [server, expo]) {
-  child.on("exit", (code) => {
-    process.exitCode ??= code ?? 0;
-    stopBoth();
-  });
-}
-process.on("SIGINT", stopBoth).on("SIGTERM", stopBoth);
+runTogether([server, expo]);
