@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from "node:util";
 import type { Article, ArticleEdit } from "@tenvotes/contract";
 
 import type { Context } from "../context";
+import { pictureNamesIn } from "../images/names";
 import { acceptPictures, attachPictures } from "../images/usage";
 import { RequestError } from "../request-error";
 import type { Viewer } from "../viewer";
@@ -12,6 +13,7 @@ import { readArticle } from "./read";
 import { replaceTags } from "./tags";
 
 export function editArticle(context: Context, viewer: Viewer, id: string, edit: ArticleEdit): Promise<Article> {
+  const pictureNames = edit.body === undefined ? undefined : pictureNamesIn(edit.body);
   return writeAs(context, viewer, async (write) => {
     const { db, user, now } = write;
     refuseIfBanned(user, now);
@@ -21,7 +23,7 @@ export function editArticle(context: Context, viewer: Viewer, id: string, edit: 
     const { title = current.title, body = current.body, tags = current.tags, revision = current.revision } = edit;
     // A retry of an edit that did arrive is no conflict.
     if (isDeepStrictEqual([title, body, tags], [current.title, current.body, current.tags])) return current;
-    const imageIds = await acceptPictures(write, body);
+    const imageIds = pictureNames && (await acceptPictures(write, pictureNames));
     if (revision !== current.revision) throw new RequestError("edit_conflict");
 
     await db
@@ -31,7 +33,7 @@ export function editArticle(context: Context, viewer: Viewer, id: string, edit: 
       .execute();
     await db.updateTable("article_bodies").set({ body }).where("article_id", "=", id).execute();
     await replaceTags(db, article, tags);
-    await attachPictures(db, id, imageIds);
+    if (imageIds) await attachPictures(db, id, imageIds);
     return readArticle(db, user.id, id);
   });
 }

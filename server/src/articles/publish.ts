@@ -4,50 +4,67 @@ import type { Context } from "../context";
 import { newId } from "../db/ids";
 import { preparedInsert } from "../db/prepared";
 import type { ArticleRow } from "../db/tables";
+import { pictureNamesIn } from "../images/names";
 import { acceptPictures, attachPictures } from "../images/usage";
 import { joinArticlePeople } from "../people/suggestions";
 import { startPublishCooldown } from "../writes/cooldowns";
 import { idempotentWrite, type Caller } from "../writes/idempotency";
+import type { UserWrite } from "../writes/write-as";
 import { refreshLatestArticle } from "./latest";
 import { readArticle } from "./read";
 import { replaceTags } from "./tags";
 
-const insertArticle = preparedInsert("articles");
+export interface ArticleToInsert extends Required<NewArticle> {
+  /** From `acceptPictures`. */
+  imageIds: string[];
+  createdAt: number;
+}
+
+const insertRow = preparedInsert("articles");
 const insertBody = preparedInsert("article_bodies");
+
+/** Adds an article of the locked user, checking nothing, and gives its id. Its date is its place in every list. */
+export async function insertArticle(
+  write: UserWrite,
+  { title, body, tags, imageIds, createdAt }: ArticleToInsert,
+): Promise<string> {
+  const { db, user } = write;
+  const article: ArticleRow = {
+    id: newId(createdAt),
+    author_id: user.id,
+    title,
+    tags: JSON.stringify(tags),
+    plus: 0,
+    minus: 0,
+    comment_count: 0,
+    revision: 1,
+    status: "published",
+    created_at: createdAt,
+    edited_at: null,
+  };
+  await insertRow.run(db, article);
+  await insertBody.run(db, { article_id: article.id, body });
+  await replaceTags(db, article, tags);
+  await attachPictures(db, article.id, imageIds);
+  await joinArticlePeople(write, article.id);
+  await refreshLatestArticle.run(db, { authorId: user.id });
+  return article.id;
+}
 
 export function publishArticle(
   context: Context,
   caller: Caller,
   { title, body, tags = [] }: NewArticle,
 ): Promise<Article> {
+  const pictureNames = pictureNamesIn(body);
   return idempotentWrite(context, caller, {
     content: ["article", title, body, tags],
     replay: ({ db, user }, id) => readArticle(db, user.id, id),
     async perform(write) {
-      const { db, user, now } = write;
-      const imageIds = await acceptPictures(write, body);
+      const imageIds = await acceptPictures(write, pictureNames);
       await startPublishCooldown(write);
-
-      const article: ArticleRow = {
-        id: newId(now),
-        author_id: user.id,
-        title,
-        tags: JSON.stringify(tags),
-        plus: 0,
-        minus: 0,
-        comment_count: 0,
-        revision: 1,
-        status: "published",
-        created_at: now,
-        edited_at: null,
-      };
-      await insertArticle.run(db, article);
-      await insertBody.run(db, { article_id: article.id, body });
-      await replaceTags(db, article, tags);
-      await attachPictures(db, article.id, imageIds);
-      await joinArticlePeople(write, article.id);
-      await refreshLatestArticle.run(db, { authorId: user.id });
-      return { targetId: article.id, result: await readArticle(db, user.id, article.id) };
+      const id = await insertArticle(write, { title, body, tags, imageIds, createdAt: write.now });
+      return { targetId: id, result: await readArticle(write.db, write.user.id, id) };
     },
   });
 }

@@ -13,16 +13,19 @@ import { convertPicture } from "./convert";
 import { deletePictureFiles, savePictureFiles } from "./files";
 import { newImageId, pictureOf } from "./names";
 
-const insertImage = preparedInsert("images");
+export const insertImage = preparedInsert("images");
 
-export async function storePicture(context: Context, viewer: Viewer, upload: Buffer): Promise<Picture> {
-  refuseIfBanned(viewer, context.clock.now());
+/**
+ * Converts a picture and writes its files, then gives the row for the caller's transaction to insert.
+ * So a crash may leave a file with no row, but never a row with no file.
+ */
+export async function savePicture(context: Context, ownerId: string, upload: Buffer): Promise<ImageRow> {
   const uploadDigest = digest(upload);
   await refuseIfBarred(context.db, uploadDigest);
   const picture = await convertPicture(upload);
   const image: ImageRow = {
     id: newImageId(),
-    owner_id: viewer.id,
+    owner_id: ownerId,
     format: picture.format,
     width: picture.width,
     height: picture.height,
@@ -31,9 +34,13 @@ export async function storePicture(context: Context, viewer: Viewer, upload: Buf
     digest: uploadDigest,
     created_at: context.clock.now(),
   };
-
-  // Files first: a crash may leave a file with no row, but never a row with no file.
   await savePictureFiles(context.settings, image, picture);
+  return image;
+}
+
+export async function storePicture(context: Context, viewer: Viewer, upload: Buffer): Promise<Picture> {
+  refuseIfBanned(viewer, context.clock.now());
+  const image = await savePicture(context, viewer.id, upload);
   try {
     await writeAs(context, viewer, async (write) => {
       refuseIfBanned(write.user, write.now);

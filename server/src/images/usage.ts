@@ -1,5 +1,4 @@
-import { LIMITS, MEDIA_PATH, type Picture } from "@tenvotes/contract";
-import { picturePathsIn } from "@tenvotes/contract/markdown";
+import { LIMITS, type Picture } from "@tenvotes/contract";
 
 import { IS_PUBLISHED } from "../db/conditions";
 import { prepared, preparedInsert, type Params } from "../db/prepared";
@@ -53,8 +52,7 @@ export async function isServed(db: Db, fileName: string): Promise<boolean> {
 }
 
 /** The ids of the pictures that a body shows, if its author may show them all. */
-export async function acceptPictures({ db, user }: UserWrite, body: string): Promise<string[]> {
-  const fileNames = picturePathsIn(body).map((path) => path.slice(MEDIA_PATH.length));
+export async function acceptPictures({ db, user }: UserWrite, fileNames: string[]): Promise<string[]> {
   const ids = [...new Set(fileNames.map(imageIdIn))];
   if (ids.length > LIMITS.picturesPerArticle) throw invalidField("body", "pictures_many");
   for (const fileName of fileNames) {
