@@ -16,6 +16,7 @@ export const LIMITS = {
   picturesPerArticle: 10,
   pictureBytes: 10 * 1024 * 1024,
   picturePixels: 64_000_000,
+  pictureSide: 20_000,
   idempotencyKey: 100,
 } as const;
 
