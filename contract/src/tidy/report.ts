@@ -35,6 +35,10 @@ export class Report {
     this.samples.set(kind, (this.samples.get(kind) ?? new Set<string>()).add(source));
   }
 
+  total(): number {
+    return [...this.counts.values()].reduce((sum, count) => sum + count, 0);
+  }
+
   changes(): TidyChange[] {
     return CHANGE_KINDS.map((kind) => ({ kind, count: this.counts.get(kind) ?? 0 })).filter(({ count }) => count > 0);
   }
