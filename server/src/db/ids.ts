@@ -14,7 +14,8 @@ function digits(value: number, length: number): string {
 
 /** Sorts before every id made at this time or later, and after every earlier one. */
 export function firstIdAt(time: number): string {
-  return digits(Math.floor(time), 9);
+  // An imported article may be older than 1970, and "-" sorts before every digit.
+  return time < 0 ? `-${digits(Math.floor(time) + RADIX ** 9, 9)}` : digits(Math.floor(time), 9);
 }
 
 /** Ids sort by the time of their making, then by its order, so one column orders and pages a list. */
