@@ -27,6 +27,12 @@ const FIELD_PROBLEMS = {
     en: `Use ${LIMITS.passwordMin} to ${LIMITS.passwordMax} characters.`,
     ru: `Нужно от ${LIMITS.passwordMin} до ${LIMITS.passwordMax} символов.`,
   },
+  current_password_empty: { en: "Enter your current password.", ru: "Введите текущий пароль." },
+  current_password_wrong: { en: "This is not your current password.", ru: "Текущий пароль указан неверно." },
+  password_needs_link: {
+    en: "A first password can be set only in the 10 minutes after a sign-in link is used. Ask for a new link.",
+    ru: "Первый пароль можно задать только в течение 10 минут после входа по ссылке. Запросите новую ссылку.",
+  },
   title_empty: { en: "Give the article a title.", ru: "Дайте статье заголовок." },
   title_long: {
     en: `A title can have at most ${LIMITS.title} characters.`,

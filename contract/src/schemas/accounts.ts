@@ -1,13 +1,21 @@
 import * as z from "zod";
 
+import type { FieldProblem } from "../field-problems";
 import { LIMITS } from "../limits";
 import { LANGUAGES } from "../product";
-import { countCodePoints } from "../text";
 import { problem, timeSchema } from "./parts";
 import { authorSchema } from "./people";
 
 // Domains of any script, but nothing that could end a mail header or name a second recipient.
 const ADDRESS = /^[\p{L}\p{N}.!#$%&'*+/=?^_`{|}~-]+@[\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)+$/u;
+
+/** The longest password with every letter decomposed, which also leaves an address room for stray spaces. */
+const LONGEST_TYPED = 4 * LIMITS.passwordMax;
+
+/** Refuses an oversized string before any work on it: `normalize` is quadratic on a run of combining marks. */
+function boundedString(tooLong: FieldProblem): z.ZodString {
+  return z.string().max(LONGEST_TYPED, problem(tooLong));
+}
 
 export function hasUsernameLength(name: string): boolean {
   return name.length >= LIMITS.usernameMin && name.length <= LIMITS.usernameMax;
@@ -17,21 +25,19 @@ export function hasUsernameCharacters(name: string): boolean {
   return /^[A-Za-z0-9_]+$/.test(name);
 }
 
-export const addressSchema = z
-  .string()
+export const addressSchema = boundedString("address_form")
   .overwrite((typed) => typed.trim().toLowerCase().normalize("NFC"))
   .refine((address) => address.length <= LIMITS.address && ADDRESS.test(address), problem("address_form"));
 
-export const usernameSchema = z
-  .string()
+export const usernameSchema = boundedString("username_length")
   .trim()
   .refine(hasUsernameLength, problem("username_length"))
   .refine(hasUsernameCharacters, problem("username_characters"));
 
-const newPasswordSchema = z.string().refine((password) => {
-  const length = countCodePoints(password);
-  return length >= LIMITS.passwordMin && length <= LIMITS.passwordMax;
-}, problem("password_length"));
+const newPasswordSchema = z
+  .string()
+  .max(LIMITS.passwordMax, problem("password_length"))
+  .min(LIMITS.passwordMin, problem("password_length"));
 
 const languageSchema = z.enum(LANGUAGES);
 
@@ -45,13 +51,21 @@ export type SignUp = z.infer<typeof signUpSchema>;
 
 export const credentialsSchema = z.strictObject({
   email: addressSchema,
-  password: z.string().min(1, problem("required")),
+  password: boundedString("password_length").min(1, problem("required")),
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
 export const linkRequestSchema = z.strictObject({ email: addressSchema });
 
-export const mailedTokenSchema = z.strictObject({ token: z.string() });
+export const mailedTokenSchema = z.strictObject({ token: boundedString("not_valid") });
+
+/** `username` is null for a new address. `resetsCredentials` foretells the redemption's `credentialsReset`. */
+export const linkPreviewSchema = z.object({
+  email: z.string(),
+  username: z.string().nullable(),
+  resetsCredentials: z.boolean(),
+});
+export type LinkPreview = z.infer<typeof linkPreviewSchema>;
 
 export const linkRedemptionSchema = mailedTokenSchema.extend({ username: usernameSchema.optional() });
 export type LinkRedemption = z.infer<typeof linkRedemptionSchema>;
@@ -65,7 +79,7 @@ export type SettingsChange = z.infer<typeof settingsChangeSchema>;
 
 export const passwordChangeSchema = z.strictObject({
   password: newPasswordSchema,
-  currentPassword: z.string().optional(),
+  currentPassword: boundedString("password_length").optional(),
 });
 export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 
@@ -73,6 +87,8 @@ export const meSchema = authorSchema.extend({
   role: z.enum(["user", "moderator"]),
   signInEmail: z.string(),
   hasPassword: z.boolean(),
+  /** For how long this session may still set a password without the current one. */
+  passwordResetSeconds: z.int(),
   email: z.string().nullable(),
   emailVerified: z.boolean(),
   emailMentions: z.boolean(),
@@ -84,6 +100,9 @@ export const meSchema = authorSchema.extend({
   createdAt: timeSchema,
 });
 export type Me = z.infer<typeof meSchema>;
+
+export const accountStatusSchema = z.object({ deleted: z.boolean() });
+export type AccountStatus = z.infer<typeof accountStatusSchema>;
 
 export const signedInSchema = z.object({ token: z.string(), user: meSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;

@@ -1,19 +1,39 @@
-import { mailedTokenSchema, meSchema, passwordChangeSchema, settingsChangeSchema } from "@tenvotes/contract";
+import {
+  accountStatusSchema,
+  mailedTokenSchema,
+  meSchema,
+  passwordChangeSchema,
+  settingsChangeSchema,
+} from "@tenvotes/contract";
 import * as z from "zod";
 
 import type { Context } from "../context";
-import { viewerOf } from "../http/access";
-import { NO_CONTENT, noContent, type Api } from "../http/api";
+import { bearerToken, viewerOf } from "../http/access";
+import { idParams, NO_CONTENT, noContent, type Api } from "../http/api";
+import { networkOf } from "../http/network";
+import { orNotFound } from "../request-error";
+import { changePassword } from "./change-password";
 import { meOf } from "./me";
 import { changeSettings, unsubscribe, verifyAddress } from "./notification-address";
-import { changePassword } from "./password-sign-in";
+import { findViewer } from "./sessions";
 import { selectUser } from "./users";
 
-const tokenQuery = z.object({ token: z.string() });
+const tokenQuery = z.object(mailedTokenSchema.shape);
 
 export function accountRoutes(api: Api, context: Context): void {
-  api.get("/me", { schema: { summary: "The caller's account", response: { 200: meSchema } } }, async (request) =>
-    meOf(await selectUser.first(context.db, { id: viewerOf(request).id }), context.clock.now()),
+  api.get("/me", { schema: { summary: "The caller's account", response: { 200: meSchema } } }, async (request) => {
+    const viewer = viewerOf(request);
+    return meOf(await selectUser.first(context.db, { id: viewer.id }), viewer, context.clock.now());
+  });
+
+  // It needs no session, because a deleted account has none.
+  api.get(
+    "/accounts/:id/status",
+    {
+      config: { access: "anyone" },
+      schema: { summary: "Whether an account was deleted", params: idParams, response: { 200: accountStatusSchema } },
+    },
+    async (request) => ({ deleted: orNotFound(await selectUser.first(context.db, request.params)).username === null }),
   );
 
   api.patch(
@@ -27,7 +47,7 @@ export function accountRoutes(api: Api, context: Context): void {
     {
       schema: { summary: "Set the password and end other sessions", body: passwordChangeSchema, response: NO_CONTENT },
     },
-    (request, reply) => noContent(reply, changePassword(context, viewerOf(request), request.body)),
+    (request, reply) => noContent(reply, changePassword(context, viewerOf(request), request.body, networkOf(request))),
   );
 
   api.post(
@@ -36,7 +56,8 @@ export function accountRoutes(api: Api, context: Context): void {
       config: { access: "anyone" },
       schema: { summary: "Verify the notification address", body: mailedTokenSchema, response: NO_CONTENT },
     },
-    (request, reply) => noContent(reply, verifyAddress(context, request.body.token)),
+    async (request, reply) =>
+      noContent(reply, verifyAddress(context, request.body.token, await findViewer(context, bearerToken(request)))),
   );
 
   api.post(

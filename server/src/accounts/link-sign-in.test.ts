@@ -75,11 +75,69 @@ test("a link's session may set a password without the old one for ten minutes on
   const community = await openCommunity();
   const token = await linkFor(community, "new@example.org");
   const signedIn = await bodyOf(community.guest.post("/auth/link/redeem", { token, username: "anna" }));
-  const setPassword = () =>
-    outcome(clientOf(community.app, signedIn.token).put("/me/password", { password: PASSWORD }));
+  const anna = clientOf(community.app, signedIn.token);
+  const setPassword = () => outcome(anna.put("/me/password", { password: PASSWORD }));
+  expect(signedIn.user.passwordResetSeconds).toBe(600);
+  community.clock.advance(9 * MINUTE);
   expect(await setPassword()).toBe("204");
-  community.clock.advance(10 * MINUTE);
+  expect((await anna.read("/me")).passwordResetSeconds).toBe(60);
+  community.clock.advance(MINUTE);
+  expect((await anna.read("/me")).passwordResetSeconds).toBe(0);
   expect(await setPassword()).toBe("403 forbidden");
+});
+
+test("a first password that comes late is refused at its field, with the way on", async () => {
+  const community = await openCommunity();
+  const token = await linkFor(community, "new@example.org");
+  const signedIn = await bodyOf(community.guest.post("/auth/link/redeem", { token, username: "anna" }));
+  community.clock.advance(10 * MINUTE);
+  expect(await clientOf(community.app, signedIn.token).put("/me/password", { password: PASSWORD })).toMatchObject({
+    status: 403,
+    body: { code: "forbidden", fields: { password: expect.stringContaining("sign-in link") } },
+  });
+});
+
+test("a preview tells what the link would do for this caller, and changes nothing", async () => {
+  const community = await openCommunity();
+  const { guest } = community;
+  const [anna, boris] = await community.joinMany(2);
+  const token = await linkFor(community, anna.address);
+  const preview = (caller, link = token) => caller.post("/auth/link/preview", { token: link });
+
+  const forGuest = { email: anna.address, username: anna.username, resetsCredentials: true };
+  expect(await bodyOf(preview(guest))).toEqual(forGuest);
+  expect(await bodyOf(preview(boris))).toEqual(forGuest);
+  expect(await bodyOf(preview(anna))).toEqual({ ...forGuest, resetsCredentials: false });
+  expect(await bodyOf(preview(guest, await linkFor(community, "new@example.org")))).toEqual({
+    email: "new@example.org",
+    username: null,
+    resetsCredentials: false,
+  });
+  expect(await bodyOf(guest.post("/auth/link/redeem", { token }))).toMatchObject({ credentialsReset: true });
+  expect(await outcome(preview(guest))).toBe("401 invalid_link");
+});
+
+test.each([
+  ["the sign-in address", "its own", false],
+  ["the sign-in address", "no", true],
+  ["the sign-in address", "another's", true],
+  ["another address", "its own", true],
+])("after %s is confirmed with %s session, a link resets credentials: %s", async (which, session, credentialsReset) => {
+  const community = await openCommunity();
+  const { guest, lastMailedToken } = community;
+  const [anna, boris] = await community.joinMany(2);
+  const email = which === "another address" ? "anna@inbox.example" : anna.address;
+  await bodyOf(anna.patch("/me", { email }));
+  const confirmer = { "its own": anna, no: guest, "another's": boris }[session];
+  await bodyOf(confirmer.post("/me/email/verify", { token: await lastMailedToken() }));
+  expect((await anna.read("/me")).emailVerified).toBe(true);
+
+  expect(
+    await bodyOf(guest.post("/auth/link/redeem", { token: await linkFor(community, anna.address) })),
+  ).toMatchObject({
+    credentialsReset,
+    user: { hasPassword: !credentialsReset, email: credentialsReset ? null : email },
+  });
 });
 
 test("an address gets five links in ten minutes, in the language that was asked for", async () => {

@@ -5,7 +5,7 @@ import type { OutboxRow } from "../db/tables";
 import type { Composer, MailKind } from "../mail/kinds";
 import { layOut } from "../mail/layout";
 import { queueMail } from "../mail/outbox";
-import { MINUTE } from "../time";
+import { DAY, MINUTE } from "../time";
 import { passThrottle } from "../writes/throttles";
 import type { Write } from "../writes/transaction";
 import { MAIL_TEXTS } from "./mail-texts";
@@ -14,14 +14,17 @@ import { findExistingUser } from "./users";
 
 /** No longer than a link lives, so that someone who is refused already holds a live one. */
 const MAILS_PER_ADDRESS = { limit: 5, window: 10 * MINUTE };
+const MAILS_PER_ACCOUNT = { name: "account mail", limit: 10, window: DAY };
 
-/** Mail to an address that nobody has proven yet, hence the limit. */
+/** Mail to an address that nobody has proven yet, hence the limits. */
 export async function queueAddressMail(
   write: Write,
   mail: { kind: "link" | "verify"; address: string; language: Language; user_id: string | null },
 ): Promise<void> {
-  const countMail = await passThrottle(write, { name: mail.kind, ...MAILS_PER_ADDRESS }, mail.address);
-  await countMail();
+  const countForAccount = mail.user_id ? await passThrottle(write, MAILS_PER_ACCOUNT, mail.user_id) : undefined;
+  const countForAddress = await passThrottle(write, { name: mail.kind, ...MAILS_PER_ADDRESS }, mail.address);
+  await countForAccount?.();
+  await countForAddress();
   await queueMail(write, { ...mail, notification_id: null }, TOKEN_LIFE[mail.kind]);
 }
 

@@ -12,14 +12,16 @@ export const TOKEN_LIFE: Record<Purpose, number> = { link: 10 * MINUTE, verify: 
 
 const insertToken = preparedInsert("mailed_tokens");
 
-const lockToken = prepared((db, param: Params<{ tokenHash: string; purpose: Purpose; now: number }>) =>
+const selectToken = prepared((db, param: Params<{ tokenHash: string; purpose: Purpose }>) =>
   db
     .selectFrom("mailed_tokens")
     .selectAll()
     .where("token_hash", "=", param("tokenHash"))
-    .where("purpose", "=", param("purpose"))
-    .where("expires_at", ">", param("now"))
-    .forNoKeyUpdate(),
+    .where("purpose", "=", param("purpose")),
+);
+
+const deleteToken = prepared((db, param: Params<{ tokenHash: string }>) =>
+  db.deleteFrom("mailed_tokens").where("token_hash", "=", param("tokenHash")),
 );
 
 export async function issueToken(
@@ -35,8 +37,18 @@ export async function issueToken(
   return token;
 }
 
-export async function checkToken({ db, now }: Write, purpose: Purpose, token: string): Promise<MailedTokenRow> {
-  const row = await lockToken.first(db, { tokenHash: digest(token), purpose, now });
-  if (!row) throw new RequestError("invalid_link");
+/** Takes no lock, because a user's row is always locked before their tokens. */
+export async function checkToken(
+  { db, now }: Pick<Write, "db" | "now">,
+  purpose: Purpose,
+  token: string,
+): Promise<MailedTokenRow> {
+  const row = await selectToken.first(db, { tokenHash: digest(token), purpose });
+  if (!row || row.expires_at <= now) throw new RequestError("invalid_link");
   return row;
+}
+
+/** Of any number of simultaneous calls, one succeeds. */
+export async function spendToken({ db }: Write, { token_hash }: MailedTokenRow): Promise<void> {
+  if (!(await deleteToken.run(db, { tokenHash: token_hash }))) throw new RequestError("invalid_link");
 }

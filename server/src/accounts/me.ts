@@ -2,11 +2,19 @@ import type { Me } from "@tenvotes/contract";
 
 import type { UserRow } from "../db/tables";
 import { RequestError } from "../request-error";
-import { isoTime, secondsUntil } from "../time";
+import { isoTime, MINUTE, secondsUntil } from "../time";
+import type { Viewer } from "../viewer";
 import { voteBudget } from "../writes/daily-budgets";
 import { activeBanEnd } from "../writes/write-as";
 
-export function meOf(user: UserRow | undefined, now: number): Me {
+/** A link is the way back from a forgotten password, so for this long its session may set a new one. */
+const PASSWORD_RESET_TIME = 10 * MINUTE;
+
+export function passwordResetSeconds(linkedAt: Viewer["linkedAt"], now: number): number {
+  return linkedAt === null ? 0 : secondsUntil(linkedAt + PASSWORD_RESET_TIME, now);
+}
+
+export function meOf(user: UserRow | undefined, { linkedAt }: Pick<Viewer, "linkedAt">, now: number): Me {
   if (!user?.username || !user.sign_in_email) throw new RequestError("unauthenticated");
   return {
     id: user.id,
@@ -15,6 +23,7 @@ export function meOf(user: UserRow | undefined, now: number): Me {
     role: user.role,
     signInEmail: user.sign_in_email,
     hasPassword: user.password_hash !== null,
+    passwordResetSeconds: passwordResetSeconds(linkedAt, now),
     email: user.email,
     emailVerified: Boolean(user.email_verified),
     emailMentions: Boolean(user.email_mentions),

@@ -51,6 +51,27 @@ test("an address gets five verification mails in ten minutes, whoever asks", asy
   expect((await boris.read("/me")).email).toBeNull();
 });
 
+test("an account sends ten verification mails a day, and a refused change changes nothing", async () => {
+  const { anna, boris, guest, clock, mail, lastMailedToken } = await openWithArticle();
+  const save = (index: number) => anna.patch("/me", { email: `stranger${index}@inbox.example` });
+  expect(await race(9, save)).toEqual({ 200: 9 });
+  const before = await bodyOf(save(9));
+  const token = await lastMailedToken();
+  const mailed = (await mail.sent()).length;
+
+  const refused = await anna.patch("/me", { email: "more@inbox.example", language: "ru", emailMentions: false });
+  expect(refused).toMatchObject({ status: 429, body: { retryAfterSeconds: DAY / 1000 } });
+  expect(await race(5, save)).toEqual({ "429 rate_limited": 5 });
+  expect(await anna.read("/me")).toEqual(before);
+  expect(await mail.sent()).toHaveLength(mailed);
+  expect(await outcome(guest.post("/me/email/verify", { token }))).toBe("204");
+
+  expect(await outcome(anna.patch("/me", { email: null }))).toBe("200");
+  expect(await outcome(boris.patch("/me", { email: "more@inbox.example" }))).toBe("200");
+  clock.advance(DAY);
+  expect(await race(12, save)).toEqual({ 200: 10, "429 rate_limited": 2 });
+});
+
 test("no setting changes the monster", async () => {
   const { anna } = await openWithArticle();
   expect(await outcome(anna.patch("/me", { monsterSeed: "other" }))).toBe("400 invalid");

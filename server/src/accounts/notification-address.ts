@@ -9,12 +9,12 @@ import { writeAs } from "../writes/write-as";
 import { queueAddressMail } from "./mail";
 import { checkToken } from "./mailed-tokens";
 import { meOf } from "./me";
-import { updateUser } from "./users";
+import { lockUser, updateUser } from "./users";
 
 /** Mail that waits for the earlier address, and the tokens that would verify it, go with it. */
 export async function replaceNotificationAddress({ db }: Write, user: UserRow, email: string | null): Promise<UserRow> {
-  await db.deleteFrom("outbox").where("user_id", "=", user.id).execute();
   await db.deleteFrom("mailed_tokens").where("user_id", "=", user.id).where("purpose", "=", "verify").execute();
+  await db.deleteFrom("outbox").where("user_id", "=", user.id).execute();
   return updateUser(db, user, { email, email_verified: 0 });
 }
 
@@ -26,20 +26,21 @@ export function changeSettings(context: Context, viewer: Viewer, change: Setting
     if (email && !user.email_verified) {
       await queueAddressMail(write, { kind: "verify", address: email, language, user_id: user.id });
     }
-    return meOf(user, write.now);
+    return meOf(user, viewer, write.now);
   });
 }
 
-export function verifyAddress(context: Context, token: string): Promise<void> {
+/**
+ * Confirming the sign-in address proves it, but only with the account's own session: otherwise its real owner could be
+ * led to confirm an account that somebody else made with their address.
+ */
+export function verifyAddress(context: Context, token: string, viewer: Viewer | null): Promise<void> {
   return transact(context, async (write) => {
     const { user_id, address } = await checkToken(write, "verify", token);
-    const { numUpdatedRows } = await write.db
-      .updateTable("users")
-      .set({ email_verified: 1 })
-      .where("id", "=", user_id)
-      .where("email", "=", address)
-      .executeTakeFirst();
-    if (!numUpdatedRows) throw new RequestError("invalid_link");
+    const user = await lockUser.first(write.db, { id: user_id ?? "" });
+    if (!user || user.email !== address) throw new RequestError("invalid_link");
+    const proves = viewer?.id === user.id && address === user.sign_in_email;
+    await updateUser(write.db, user, { email_verified: 1, ...(proves && { sign_in_email_proven: 1 }) });
   });
 }
 

@@ -17,6 +17,7 @@ test("signing up gives a session and a fresh account", async () => {
     role: "user",
     signInEmail: "anna@example.org",
     hasPassword: true,
+    passwordResetSeconds: 0,
     email: null,
     emailVerified: false,
     emailMentions: true,
@@ -114,8 +115,15 @@ test("changing the password needs the current one, and ends other sessions", asy
   const anna = await join("anna");
   const other = await bodyOf(guest.post("/auth/login", { email: anna.address, password: PASSWORD }));
   const password = "a new password";
-  expect(await outcome(anna.put("/me/password", { password }))).toBe("403 forbidden");
-  expect(await outcome(anna.put("/me/password", { password, currentPassword: "wrong" }))).toBe("403 forbidden");
+  for (const [currentPassword, cause] of [
+    [undefined, "Enter your current password."],
+    ["wrong", "This is not your current password."],
+  ]) {
+    expect(await anna.put("/me/password", { password, currentPassword })).toMatchObject({
+      status: 403,
+      body: { code: "forbidden", message: cause, fields: { currentPassword: cause } },
+    });
+  }
   expect(await outcome(anna.put("/me/password", { password, currentPassword: PASSWORD }))).toBe("204");
 
   expect(await outcome(anna.get("/me"))).toBe("200");
@@ -140,3 +148,22 @@ test.each([
     expect(await outcome(ask("192.0.2.1"))).toBe("202");
   },
 );
+
+test("a whole IPv6 /64 is one client, and so are both forms of an IPv4 address", async () => {
+  const { guest } = await openCommunity({ env: { AUTH_CALLS_PER_MINUTE: "1", TRUST_PROXY: "127.0.0.1" } });
+  const outcomes = [];
+  for (const client of ["2001:db8::1", "2001:db8::f:2", "2001:db8:0:1::1", "192.0.2.1", "::ffff:192.0.2.1"]) {
+    outcomes.push((await guest.post("/auth/link", { email: "a@example.org" }, { "x-forwarded-for": client })).status);
+  }
+  expect(outcomes).toEqual([202, 429, 202, 202, 429]);
+});
+
+test("anyone can learn that an account was deleted, and an ended session does not look like that", async () => {
+  const { guest, joinMany } = await openCommunity();
+  const [leaving, staying] = await joinMany(2);
+  await bodyOf(leaving.delete("/me"));
+  await bodyOf(staying.post("/auth/logout"));
+  expect(await leaving.read(`/accounts/${leaving.id}/status`)).toEqual({ deleted: true });
+  expect(await staying.read(`/accounts/${staying.id}/status`)).toEqual({ deleted: false });
+  expect(await outcome(guest.get("/accounts/unknown/status"))).toBe("404 not_found");
+});

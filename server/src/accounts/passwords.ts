@@ -1,10 +1,12 @@
 import { hash, verify } from "@node-rs/argon2";
 import pLimit from "p-limit";
 
+import type { Context } from "../context";
+import type { UserRow } from "../db/tables";
 import { RequestError } from "../request-error";
 import { MINUTE } from "../time";
 import { passThrottle } from "../writes/throttles";
-import type { Write } from "../writes/transaction";
+import { transact, type Write } from "../writes/transaction";
 
 // Argon2id is the library's default algorithm.
 const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
@@ -24,13 +26,16 @@ export function hashPassword(password: string): Promise<string> {
   return inTurn(() => hash(password.normalize("NFC"), COST));
 }
 
-export async function matchesPassword(passwordHash: string | null, password: string): Promise<boolean> {
-  return passwordHash !== null && inTurn(() => verify(passwordHash, password.normalize("NFC")));
+/** Whether the password is the user's. After too many wrong ones it refuses, without hashing. */
+export async function tryPassword(context: Context, user: UserRow, password: string): Promise<boolean> {
+  await transact(context, (write) => passThrottle(write, WRONG_PASSWORDS, user.id));
+  const stored = user.password_hash;
+  return stored !== null && inTurn(() => verify(stored, password.normalize("NFC")));
 }
 
 /**
- * Counts a wrong password, or refuses any try once there were too many. It runs after the comparison, so of any number
- * of simultaneous guesses only ten learn their result. The caller must commit before it refuses a wrong one.
+ * Counts a wrong password. It checks the count again, so that of simultaneous guesses in several processes only ten
+ * learn their result. The caller must commit before it refuses a wrong one.
  */
 export async function recordPasswordTry(write: Write, userId: string, isRight: boolean): Promise<void> {
   const countWrong = await passThrottle(write, WRONG_PASSWORDS, userId);

@@ -1,10 +1,13 @@
+import type { SignedIn } from "@tenvotes/contract";
+
 import type { Context } from "../context";
 import { prepared, preparedInsert, type Params } from "../db/prepared";
-import type { Db } from "../db/tables";
+import type { Db, UserRow } from "../db/tables";
 import { digest, newToken } from "../secrets";
 import { DAY, HOUR } from "../time";
 import type { Viewer } from "../viewer";
 import type { Write } from "../writes/transaction";
+import { meOf } from "./me";
 
 export const SESSION_IDLE_LIFE = 90 * DAY;
 /** Use is recorded this coarsely, so that reading seldom writes. */
@@ -32,6 +35,11 @@ export async function startSession({ db, now }: Write, userId: string, by: "pass
   const linkedAt = by === "link" ? now : null;
   await insertSession.run(db, { token_hash: digest(token), user_id: userId, last_used_at: now, linked_at: linkedAt });
   return token;
+}
+
+export async function signInAs(write: Write, user: UserRow, by: "password" | "link"): Promise<SignedIn> {
+  const linkedAt = by === "link" ? write.now : null;
+  return { token: await startSession(write, user.id, by), user: meOf(user, { linkedAt }, write.now) };
 }
 
 export async function findViewer({ db, clock }: Context, token: string | undefined): Promise<Viewer | null> {

@@ -1,7 +1,9 @@
 import {
   credentialsSchema,
+  linkPreviewSchema,
   linkRedemptionSchema,
   linkRequestSchema,
+  mailedTokenSchema,
   redeemedLinkSchema,
   signedInSchema,
   signUpSchema,
@@ -12,10 +14,12 @@ import type { Context } from "../context";
 import { bearerToken, viewerOf } from "../http/access";
 import { NO_CONTENT, noContent, type Api } from "../http/api";
 import { languageOf } from "../http/language";
+import { networkOf } from "../http/network";
 import { limitClients } from "./client-limit";
-import { redeemLink, requestLink } from "./link-sign-in";
-import { signIn, signUp } from "./password-sign-in";
+import { previewLink, redeemLink, requestLink } from "./link-sign-in";
+import { signIn } from "./password-sign-in";
 import { endSession, findViewer } from "./sessions";
+import { signUp } from "./sign-up";
 
 export function signInRoutes(api: Api, context: Context): void {
   const limited = { config: { access: "anyone" as const }, onRequest: limitClients(context) };
@@ -24,13 +28,15 @@ export function signInRoutes(api: Api, context: Context): void {
     "/auth/signup",
     { ...limited, schema: { summary: "Sign up", body: signUpSchema, response: { 201: signedInSchema } } },
     async (request, reply) =>
-      reply.code(201).send(await signUp(context, { language: languageOf(request), ...request.body })),
+      reply
+        .code(201)
+        .send(await signUp(context, { language: languageOf(request), ...request.body }, networkOf(request))),
   );
 
   api.post(
     "/auth/login",
     { ...limited, schema: { summary: "Sign in", body: credentialsSchema, response: { 200: signedInSchema } } },
-    (request) => signIn(context, request.body),
+    (request) => signIn(context, request.body, networkOf(request)),
   );
 
   api.post(
@@ -43,6 +49,19 @@ export function signInRoutes(api: Api, context: Context): void {
       await requestLink(context, request.body.email, languageOf(request));
       return reply.code(202).send({});
     },
+  );
+
+  api.post(
+    "/auth/link/preview",
+    {
+      ...limited,
+      schema: {
+        summary: "What a link would do, without using it",
+        body: mailedTokenSchema,
+        response: { 200: linkPreviewSchema },
+      },
+    },
+    async (request) => previewLink(context, request.body.token, await findViewer(context, bearerToken(request))),
   );
 
   api.post(

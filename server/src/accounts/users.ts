@@ -19,6 +19,14 @@ export const selectUserByAddress = prepared((db, param: Params<{ address: string
   db.selectFrom("users").selectAll().where("sign_in_email", "=", param("address")),
 );
 
+export const lockUser = prepared((db, param: Params<{ id: string }>) =>
+  db.selectFrom("users").selectAll().where("id", "=", param("id")).forNoKeyUpdate(),
+);
+
+const selectUsernameKey = prepared((db, param: Params<{ key: string }>) =>
+  db.selectFrom("users").select("id").where("username_key", "=", param("key")),
+);
+
 export const lockUserByAddress = prepared((db, param: Params<{ address: string }>) =>
   db.selectFrom("users").selectAll().where("sign_in_email", "=", param("address")).forNoKeyUpdate(),
 );
@@ -71,8 +79,18 @@ export function newUserRow({ address, username, language, passwordHash }: NewUse
   };
 }
 
+export async function refuseIfTaken(
+  db: Db,
+  { address, username }: Pick<NewUser, "address" | "username">,
+): Promise<void> {
+  if (await selectUserByAddress.first(db, { address })) throw new RequestError("email_taken");
+  if (await selectUsernameKey.first(db, { key: username.toLowerCase() })) throw new RequestError("username_taken");
+}
+
 export async function createUser({ db, now }: Write, account: NewUser): Promise<UserRow> {
   const user = newUserRow(account, now);
   if (await insertUser.run(db, user)) return user;
-  throw new RequestError((await selectUserByAddress.first(db, account)) ? "email_taken" : "username_taken");
+  await refuseIfTaken(db, account);
+  // The address was taken a moment ago, by an account that has been deleted since.
+  throw new RequestError("email_taken");
 }
