@@ -3,8 +3,9 @@ import { isDeepStrictEqual } from "node:util";
 import type { Article, ArticleEdit } from "@tenvotes/contract";
 
 import type { Context } from "../context";
+import { acceptPictures } from "../images/access";
 import { pictureNamesIn } from "../images/names";
-import { acceptPictures, attachPictures } from "../images/usage";
+import { attachPictures } from "../images/usage";
 import { RequestError } from "../request-error";
 import type { Viewer } from "../viewer";
 import { refuseIfBanned, writeAs } from "../writes/write-as";

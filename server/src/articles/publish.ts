@@ -4,8 +4,9 @@ import type { Context } from "../context";
 import { newId } from "../db/ids";
 import { preparedInsert } from "../db/prepared";
 import type { ArticleRow } from "../db/tables";
+import { acceptPictures } from "../images/access";
 import { pictureNamesIn } from "../images/names";
-import { acceptPictures, attachPictures } from "../images/usage";
+import { attachPictures } from "../images/usage";
 import { joinArticlePeople } from "../people/suggestions";
 import { startPublishCooldown } from "../writes/cooldowns";
 import { idempotentWrite, type Caller } from "../writes/idempotency";
@@ -18,6 +19,9 @@ export interface ArticleToInsert extends Required<NewArticle> {
   /** From `acceptPictures`. */
   imageIds: string[];
   createdAt: number;
+  editedAt?: number | null;
+  /** One that `newId` made from `createdAt` beforehand. */
+  id?: string;
 }
 
 const insertRow = preparedInsert("articles");
@@ -26,11 +30,11 @@ const insertBody = preparedInsert("article_bodies");
 /** Adds an article of the locked user, checking nothing, and gives its id. Its date is its place in every list. */
 export async function insertArticle(
   write: UserWrite,
-  { title, body, tags, imageIds, createdAt }: ArticleToInsert,
+  { title, body, tags, imageIds, createdAt, editedAt = null, id = newId(createdAt) }: ArticleToInsert,
 ): Promise<string> {
   const { db, user } = write;
   const article: ArticleRow = {
-    id: newId(createdAt),
+    id,
     author_id: user.id,
     title,
     tags: JSON.stringify(tags),
@@ -40,7 +44,7 @@ export async function insertArticle(
     revision: 1,
     status: "published",
     created_at: createdAt,
-    edited_at: null,
+    edited_at: editedAt,
   };
   await insertRow.run(db, article);
   await insertBody.run(db, { article_id: article.id, body });

@@ -1,6 +1,5 @@
 import type { Context } from "../context";
 import type { ArticleRow } from "../db/tables";
-import { barPicturesOf } from "../images/barred";
 import { withdrawNotifications } from "../mentions/notify";
 import type { Viewer } from "../viewer";
 import type { Write } from "../writes/transaction";
@@ -15,7 +14,6 @@ export async function withdrawArticle(write: Write, article: ArticleRow, status:
   await db.updateTable("articles").set({ status, title: "", tags: "[]" }).where("id", "=", article.id).execute();
   await db.deleteFrom("article_bodies").where("article_id", "=", article.id).execute();
   await replaceTags(db, article, []);
-  if (status === "removed") await barPicturesOf(db, article.id);
   await refreshLatestArticle.run(db, { authorId: article.author_id });
   await withdrawNotifications(write, "article_id", article.id);
 }

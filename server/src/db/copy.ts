@@ -19,6 +19,7 @@ const PRIMARY_KEYS: { [Name in keyof Tables]: (keyof Tables[Name] & string)[] } 
   images: ["id"],
   barred_pictures: ["digest"],
   article_images: ["article_id", "position"],
+  picture_history: ["image_id", "article_id"],
   comments: ["id"],
   comment_mentions: ["article_id", "comment_id", "position"],
   article_people: ["article_id", "username_key"],

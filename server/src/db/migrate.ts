@@ -10,6 +10,7 @@ import { barredPictures } from "./migrations/005-barred-pictures";
 import { authorFeeds } from "./migrations/006-author-feeds";
 import { shownUsers } from "./migrations/007-shown-users";
 import { authorTagSections } from "./migrations/008-author-tag-sections";
+import { pictureHistory } from "./migrations/009-picture-history";
 import type { Db } from "./tables";
 
 /** Forward only: a released step never changes. Each gives SQL statements, with semicolons between them. */
@@ -22,6 +23,7 @@ const STEPS: Record<string, (words: SchemaWords) => string> = {
   "006-author-feeds": authorFeeds,
   "007-shown-users": shownUsers,
   "008-author-tag-sections": authorTagSections,
+  "009-picture-history": pictureHistory,
 };
 
 function migrationOf(script: string): Migration {

@@ -57,7 +57,7 @@ export interface ImageRow {
   bytes: number;
   is_large: Flag;
   /** Of the uploaded bytes. */
-  digest: string | null;
+  digest: string;
   created_at: number;
 }
 
@@ -139,8 +139,11 @@ export interface Tables {
   /** Only of visible articles. The tallies are copies, exact from the figure that enters a section. */
   article_tags: { tag: string; article_id: string; author_id: string; plus: number; minus: number };
   images: ImageRow;
+  /** The bars of release 0.1.0. Later ones follow from `picture_history`. */
   barred_pictures: { digest: string };
   article_images: { article_id: string; image_id: string; position: number };
+  /** Every picture that each article has ever shown. */
+  picture_history: { image_id: string; article_id: string; digest: string };
   comments: CommentRow;
   comment_mentions: { article_id: string; comment_id: string; position: number; user_id: string };
   /** The author and the commenters of each article, for suggesting names. */

@@ -1,27 +1,30 @@
+import { sql } from "kysely";
+
 import { prepared, type Params } from "../db/prepared";
 import type { Db } from "../db/tables";
 import { invalidField } from "../request-error";
 
-const selectBar = prepared((db, param: Params<{ digest: string }>) =>
-  db.selectFrom("barred_pictures").select("digest").where("digest", "=", param("digest")),
+/** A removal bars the bytes of all that the article ever showed. Only its status says so, so undoing it lifts the bar. */
+const selectRemovals = prepared((db, param: Params<{ digest: string }>) =>
+  db
+    .selectFrom("picture_history")
+    .innerJoin("articles", "articles.id", "picture_history.article_id")
+    .where("picture_history.digest", "=", param("digest"))
+    .where("articles.status", "=", sql.lit("removed"))
+    .select(sql<string | null>`author_id`.as("author_id"))
+    .union(
+      db
+        .selectFrom("barred_pictures")
+        .where("digest", "=", param("digest"))
+        .select(sql<null>`null`.as("author_id")),
+    ),
 );
 
-/** From now on nobody may upload the files that this article's pictures were made from. */
-export async function barPicturesOf(db: Db, articleId: string): Promise<void> {
-  const digests = db
-    .selectFrom("article_images")
-    .innerJoin("images", "images.id", "article_images.image_id")
-    .where("article_id", "=", articleId)
-    .where("digest", "is not", null)
-    .select("digest");
-  await db
-    .insertInto("barred_pictures")
-    .columns(["digest"])
-    .expression(digests)
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+/** The authors of the removed articles that showed these bytes. A bar that 0.1.0 recorded has null for its author. */
+export async function removedAuthorsOf(db: Db, digest: string): Promise<(string | null)[]> {
+  return (await selectRemovals.all(db, { digest })).map((removal) => removal.author_id);
 }
 
 export async function refuseIfBarred(db: Db, digest: string): Promise<void> {
-  if (await selectBar.first(db, { digest })) throw invalidField("file", "picture_removed");
+  if ((await removedAuthorsOf(db, digest)).length > 0) throw invalidField("file", "picture_removed");
 }

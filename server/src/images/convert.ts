@@ -1,34 +1,28 @@
-import { LARGE_PICTURE, LIMITS } from "@tenvotes/contract";
+import { LARGE_PICTURE } from "@tenvotes/contract";
 import pLimit from "p-limit";
 import type { Sharp } from "sharp";
 
 import type { ImageRow } from "../db/tables";
 import { RequestError } from "../request-error";
-
-type Format = ImageRow["format"];
+import { stripMetadata, trimForDecoding } from "./chunks";
+import { CONVERSION_MEMORY, memoryFor, type Encoding } from "./encodings";
+import { openPicture, refuseAsDamaged } from "./header";
+import type { Upload } from "./inspect";
 
 export interface ConvertedPicture {
-  format: Format;
-  width: number;
-  height: number;
-  isLarge: boolean;
+  format: ImageRow["format"];
   original: Buffer;
   display: Buffer;
 }
 
-// One picture at a time on one thread: a single photo can take 300 MB, and readers need the other cores.
-const converting = pLimit(1);
+/** Both copies together, with room for the disk's own rounding. */
+export const MOST_STORED_BYTES = 19_900_000;
 
-/** Judged here because sharp would also open SVG, GIF and TIFF. */
-function formatOf(upload: Buffer): Format {
-  const head = upload.toString("latin1", 0, 12);
-  if (head.startsWith("\xFF\xD8\xFF")) return "jpeg";
-  if (head.startsWith("\x89PNG\r\n\x1A\n")) return "png";
-  if (head.startsWith("RIFF") && head.endsWith("WEBP")) return "webp";
-  throw new RequestError("unsupported_image");
-}
+// Each lane converts one picture at a time on one thread, since readers need the other cores.
+const [smallLane, largeLane] = [pLimit(1), pLimit(1)];
+const SMALL = { memory: 100_000_000, pixels: 25_000_000 };
 
-function encode(picture: Sharp, format: Format, quality: number): Promise<Buffer> {
+function encode(picture: Sharp, format: Encoding["format"], quality: number): Promise<Buffer> {
   // Optimised coding holds a whole JPEG in memory. For PNG a quality would mean a palette, and lost colours.
   // WebP's usual effort takes 90 MB more for a photo, and half as long again, for a file of the same size.
   const options = {
@@ -36,43 +30,42 @@ function encode(picture: Sharp, format: Format, quality: number): Promise<Buffer
     png: { adaptiveFiltering: true },
     webp: { quality, effort: 2 },
   };
-  return picture.toFormat(format, options[format]).toBuffer();
-}
-
-type Open = (file: Buffer) => Sharp;
-
-/** sharp is loaded by the first upload, which spares every start its time and memory. */
-async function loadOpener(): Promise<Open> {
-  const { default: sharp } = await import("sharp");
-  sharp.concurrency(1);
-  sharp.cache(false);
-  return (file) => sharp(file, { autoOrient: true, limitInputPixels: false }).timeout({ seconds: 60 });
+  return picture.toFormat(format, options[format]).toBuffer().catch(refuseAsDamaged);
 }
 
 function greyCopyOf(picture: Sharp): Sharp {
   return picture.resize({ width: LARGE_PICTURE.width, withoutEnlargement: true }).greyscale().toColourspace("b-w");
 }
 
-async function convert(open: Open, upload: Buffer, format: Format): Promise<ConvertedPicture> {
-  const { width, height } = (await open(upload).metadata()).autoOrient;
-  if (width * height > LIMITS.picturePixels) throw new RequestError("too_large");
-  const isLarge = width > LARGE_PICTURE.width || upload.length > LARGE_PICTURE.bytes;
-
-  const original = await encode(open(upload), format, 92);
-  // The new original is upright and not progressive, so it shrinks without being held in memory whole.
-  const shown = isLarge ? greyCopyOf(open(original)) : open(upload);
+/** Gives nothing if the copies would take too much of the disk. */
+async function makeCopies(
+  file: Buffer,
+  isLarge: boolean,
+  { format, quality }: Encoding,
+): Promise<ConvertedPicture | null> {
+  const original =
+    quality === undefined ? stripMetadata(file, format) : await encode(await openPicture(file), format, quality);
+  if (original.length > MOST_STORED_BYTES) return null;
+  // A new original is upright and not progressive, so it shrinks without being held in memory whole.
+  const shown = isLarge ? greyCopyOf(await openPicture(original)) : await openPicture(file);
   // On white, so that dark lines on transparency show on a dark page.
   const display = await encode(shown.flatten({ background: "white" }), format, isLarge ? 80 : 88);
-  return { format, width, height, isLarge, original, display };
+  return original.length + display.length > MOST_STORED_BYTES ? null : { format, original, display };
 }
 
-/** Both copies are encoded anew, which turns them upright and leaves all metadata behind. */
-export async function convertPicture(upload: Buffer): Promise<ConvertedPicture> {
-  const format = formatOf(upload);
-  const open = await loadOpener();
-  try {
-    return await converting(convert, open, upload, format);
-  } catch (error) {
-    throw error instanceof RequestError ? error : new RequestError("unsupported_image");
+async function convert({ read, header, isLarge, encodings }: Upload): Promise<ConvertedPicture> {
+  const file = await trimForDecoding(await read(), header.format);
+  for (const encoding of encodings) {
+    const picture = await makeCopies(file, isLarge, encoding);
+    if (picture) return picture;
   }
+  throw new RequestError("too_large");
+}
+
+/** Both copies come out upright and without metadata. A phone's photo passes a huge picture, if memory has room for both. */
+export function convertPicture(upload: Upload): Promise<ConvertedPicture> {
+  const { header, encodings } = upload;
+  const memory = Math.max(...encodings.map((encoding) => memoryFor(header, encoding)));
+  if (memory <= SMALL.memory && header.width * header.height <= SMALL.pixels) return smallLane(convert, upload);
+  return largeLane(() => (memory + SMALL.memory <= CONVERSION_MEMORY ? convert(upload) : smallLane(convert, upload)));
 }

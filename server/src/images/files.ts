@@ -9,7 +9,7 @@ import { fileNamesOf, type NamedImage } from "./names";
 /** Pictures never take the last of the disk, which the database needs more. */
 const RESERVED_BYTES = 200 * 1024 * 1024;
 
-async function checkRoom(folder: string, bytes: number): Promise<void> {
+export async function checkRoom(folder: string, bytes: number): Promise<void> {
   const { bavail, bsize } = await statfs(folder);
   if (bavail * bsize - bytes < RESERVED_BYTES) {
     throw Object.assign(new Error("DATA_DIR has too little free space for more pictures"), { code: "ENOSPC" });

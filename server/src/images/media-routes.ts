@@ -6,7 +6,7 @@ import type { Context } from "../context";
 import { mediaDir } from "../data-dir";
 import { RequestError } from "../request-error";
 import { DAY } from "../time";
-import { isServed } from "./usage";
+import { isServed } from "./access";
 
 export function mediaRoutes(app: FastifyInstance, { db, settings }: Context): void {
   // A day, not for good, so that a removed picture leaves caches too.

@@ -1,37 +1,23 @@
 import multipart from "@fastify/multipart";
 import { LIMITS, pictureSchema } from "@tenvotes/contract";
-import type { FastifyRequest } from "fastify";
-import { LRUCache } from "lru-cache";
-import pLimit, { type LimitFunction } from "p-limit";
 import * as z from "zod";
 
 import type { Context } from "../context";
 import { viewerOf } from "../http/access";
 import type { Api } from "../http/api";
-import { invalidField, RequestError } from "../request-error";
+import { refuseIfBanned } from "../writes/write-as";
+import { discardUnread, fileChunksOf, FORM_LIMITS, refuseIfDeclaredTooLarge } from "./form";
+import { queueForEachUser } from "./queues";
+import { Spool } from "./spool";
 import { storePicture } from "./upload";
 
-/** Each upload is held in memory until its turn to be converted. Further ones wait unread on their sockets. */
-const UPLOADS_IN_MEMORY = 6;
-/** So that one person's slow connections cannot take every place. */
-const UPLOADS_OF_ONE_USER = 2;
-
-async function readUpload(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const part = await request.file();
-    const upload = await part?.toBuffer();
-    if (upload && part?.fieldname === "file") return upload;
-  } catch (error) {
-    // Any other failure means that the form is missing or cut short.
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw new RequestError("too_large");
-  }
-  throw invalidField("file", "required");
-}
+const SPOOL_BYTES = 1000 * 1024 * 1024;
 
 export function uploadRoutes(api: Api, context: Context): void {
-  const receiving = pLimit(UPLOADS_IN_MEMORY);
-  const turns = new LRUCache<string, LimitFunction>({ max: 1000, memoMethod: () => pLimit(UPLOADS_OF_ONE_USER) });
-  api.register(multipart, { limits: { fileSize: LIMITS.pictureBytes, parts: 10, fieldSize: 1024 } });
+  const spool = new Spool(context.settings.dataDir, SPOOL_BYTES);
+  // So that one person cannot fill the spool. Their further uploads wait unread on their sockets.
+  const receiving = queueForEachUser(LIMITS.picturesPerArticle);
+  api.register(multipart, { limits: FORM_LIMITS });
 
   api.post(
     "/images",
@@ -44,20 +30,18 @@ export function uploadRoutes(api: Api, context: Context): void {
       },
       // The schema only describes the form, which arrives as a stream.
       validatorCompiler: () => () => true,
+      onSend: discardUnread,
     },
     async (request, reply) => {
       const viewer = viewerOf(request);
+      refuseIfDeclaredTooLarge(request);
+      refuseIfBanned(viewer, context.clock.now());
       // A connection is also silent while its upload waits for the server, and is then not to be dropped as idle.
-      let isReading = false;
-      reply.raw.on("timeout", () => isReading && reply.raw.destroy());
-      const picture = await turns.memo(viewer.id)(receiving, async () => {
-        // The form of a client that left while waiting would never end.
-        if (request.raw.destroyed) throw invalidField("file", "required");
-        isReading = true;
-        const upload = await readUpload(request);
-        isReading = false;
-        return storePicture(context, viewer, upload);
-      });
+      reply.raw.on("timeout", () => request.raw.readableFlowing && !request.raw.complete && reply.raw.destroy());
+      const sender = { chunks: fileChunksOf(request), drop: () => reply.raw.destroy() };
+      const picture = await receiving(viewer.id, () =>
+        spool.hold(sender, (read) => storePicture(context, viewer, read)),
+      );
       return reply.code(201).send(picture);
     },
   );
