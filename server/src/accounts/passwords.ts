@@ -5,8 +5,8 @@ import type { Context } from "../context";
 import type { UserRow } from "../db/tables";
 import { RequestError } from "../request-error";
 import { MINUTE } from "../time";
-import { passThrottle } from "../writes/throttles";
-import { transact, type Write } from "../writes/transaction";
+import { passThrottle, refuseIfThrottled } from "../writes/throttles";
+import type { Write } from "../writes/transaction";
 
 // Argon2id is the library's default algorithm.
 const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
@@ -28,7 +28,7 @@ export function hashPassword(password: string): Promise<string> {
 
 /** Whether the password is the user's. After too many wrong ones it refuses, without hashing. */
 export async function tryPassword(context: Context, user: UserRow, password: string): Promise<boolean> {
-  await transact(context, (write) => passThrottle(write, WRONG_PASSWORDS, user.id));
+  await refuseIfThrottled(context, WRONG_PASSWORDS, user.id);
   const stored = user.password_hash;
   return stored !== null && inTurn(() => verify(stored, password.normalize("NFC")));
 }
