@@ -29,11 +29,32 @@ const SERVER_LAYERS = [
   ...["data-dir", "settings", "request-error", "operator-error", "secrets", "time"],
 ];
 
+const APP_LAYERS = [
+  ...["testing", "components", "session", "drafts", "queries"],
+  ...["mentions", "markdown", "editing", "monster"],
+  ...["services", "pictures", "api", "i18n", "storage", "theme", "config", "utils"],
+];
+
+const COMPONENT_LAYERS = [
+  "root",
+  // Features
+  ...["home", "profile", "settings", "notifications", "editor", "drafts", "article", "comments"],
+  ...["account", "moderation", "feed", "markdown", "people"],
+  // The frame of a screen, and the parts that know no feature
+  ...["navigation", "ui"],
+];
+
+const SCREENS = ["mobile/app/**", "mobile/src/components/**"];
+const DATA_MESSAGE = "Screens read and write through the hooks of queries/, session/ and drafts/.";
+const STYLE_MESSAGE = "Screens are styled with props. Only ui/ and the article's text use style sheets.";
+
 const ZONES = [
   { target: "contract", from: ["server", "mobile"] },
   { target: "server", from: "mobile" },
   { target: "mobile", from: "server" },
   ...layers("server/src", SERVER_LAYERS),
+  ...layers("mobile/src", APP_LAYERS),
+  ...layers("mobile/src/components", COMPONENT_LAYERS),
 ];
 
 export default defineConfig(
@@ -58,12 +79,37 @@ export default defineConfig(
     ignores: tests,
     rules: { "import/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones: ZONES }] },
   },
+  {
+    files: SCREENS,
+    ignores: tests,
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        { patterns: [{ regex: "/services/|/api/http$|/account-cache$|^@tanstack/|^axios$", message: DATA_MESSAGE }] },
+      ],
+    },
+  },
+  {
+    files: SCREENS,
+    ignores: ["mobile/src/components/{ui,markdown}/**"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "ImportSpecifier[imported.name='StyleSheet'], JSXOpeningElement[name.name!='StatusBar'] > JSXAttribute[name.name='style']",
+          message: STYLE_MESSAGE,
+        },
+      ],
+    },
+  },
   // Metro finds assets, and Jest its mocks, only through `require`.
   {
     files: ["mobile/src/theme/font-files*", "mobile/**/testing/**/*.ts", "mobile/**/*.test.{ts,tsx}"],
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
   { files: ["mobile/**/*.mjs"], languageOptions: { ecmaVersion: "latest", parserOptions: { ecmaVersion: "latest" } } },
+  { files: ["mobile/**"], settings: { "import/resolver": { typescript: { project: "mobile/tsconfig.json" } } } },
   // tsc already proves that imports resolve, and knows the platform twins.
   { files: ["mobile/**"], rules: { "import/no-unresolved": "off", "import/namespace": "off" } },
 );

@@ -2,11 +2,12 @@ const android = require("jest-expo/android/jest-preset");
 const ios = require("jest-expo/ios/jest-preset");
 
 const SHIPPED_UNCOMPILED =
-  "(jest-)?react-native|@react-native|expo|@expo|standard-navigation|@shopify|@gorhom|@tamagui|markdown-it";
+  "(jest-)?react-native|@react-native|expo|@expo|standard-navigation|@shopify|@gorhom|@tamagui|markdown-it|p-limit|yocto-queue";
 
-function project({ watchPlugins: _, ...preset }) {
+function project(displayName, { watchPlugins: _, ...preset }) {
   return {
     ...preset,
+    displayName,
     rootDir: module.path,
     testMatch: ["<rootDir>/src/**/*.test.ts?(x)"],
     testEnvironment: "<rootDir>/src/testing/environment.mjs",
@@ -30,7 +31,7 @@ function project({ watchPlugins: _, ...preset }) {
 }
 
 module.exports = {
-  projects: [project(ios), project(android)],
+  projects: [project("ios", ios), project("android", android)],
   // Jest's default would leave one of two cores idle.
   maxWorkers: "100%",
   globalSetup: "<rootDir>/src/testing/bundle-stand-in.mjs",

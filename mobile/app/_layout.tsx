@@ -1,2 +1,2 @@
-export { AppRoot as default } from "@/components/navigation/app-root";
-export { CrashScreen as ErrorBoundary } from "@/components/navigation/crash-screen";
+export { AppRoot as default } from "@/components/root/app-root";
+export { CrashScreen as ErrorBoundary } from "@/components/root/crash-screen";

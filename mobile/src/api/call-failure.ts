@@ -2,7 +2,7 @@ import { errorAnswerSchema, type ErrorAnswer, type ErrorCode } from "@tenvotes/c
 import type { AxiosError } from "axios";
 
 import { i18n } from "@/i18n";
-import { dateAndClockText } from "@/utils/time";
+import { dateAndClockText } from "@/i18n/time";
 
 type Details = Omit<ErrorAnswer, "code" | "message">;
 
@@ -43,7 +43,7 @@ export function blockedText(bannedUntil: string): string {
 }
 
 /** A sentence for people about anything that was thrown. */
-export function failureText(error: unknown): string {
+export function errorMessage(error: unknown): string {
   if (!(error instanceof CallFailure)) return i18n.t("common.unexpected");
   if (error.details.bannedUntil) return blockedText(error.details.bannedUntil);
   return Object.values(error.details.fields ?? {})[0] ?? error.message;

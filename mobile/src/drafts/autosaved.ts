@@ -1,4 +1,5 @@
 import debounce from "lodash.debounce";
+import pLimit from "p-limit";
 
 import { saveProblemOf, type SaveProblem } from "@/storage/device-store";
 
@@ -28,10 +29,12 @@ export abstract class Autosaved {
   /** Once true, nothing is written again. */
   ended = false;
 
+  /** Runs one read or write of the store at a time. */
+  protected readonly enqueue = pLimit(1);
+
   private changes = 0;
   private storedChanges = 0;
   private holders = 0;
-  private turns: Promise<unknown> = Promise.resolve();
   private retry: ReturnType<typeof setTimeout> | undefined;
   private readonly subscribers = new Set<() => void>();
   private readonly saveSoon = debounce(() => void this.save(), PAUSE_MS, { maxWait: LONGEST_WAIT_MS });
@@ -56,7 +59,7 @@ export abstract class Autosaved {
   /** Keeps the text live until the returned function is called, which also saves it. */
   hold(): () => Promise<boolean> {
     this.holders++;
-    this.announce();
+    this.notify();
     return () => {
       this.holders--;
       return this.save();
@@ -66,17 +69,17 @@ export abstract class Autosaved {
   /** Stores the text now. Says whether that worked, and never throws. */
   save(): Promise<boolean> {
     this.saveSoon.cancel();
-    return this.inTurn(() => this.attempt());
+    return this.enqueue(() => this.attempt());
   }
 
   /** Runs `remove` after any write in progress. Unless it throws, no later timer or change writes again. */
   end(remove?: () => Promise<void>): Promise<void> {
-    return this.inTurn(async () => {
+    return this.enqueue(async () => {
       await remove?.();
       this.ended = true;
       this.saveSoon.cancel();
       clearTimeout(this.retry);
-      this.announce();
+      this.notify();
     });
   }
 
@@ -86,16 +89,10 @@ export abstract class Autosaved {
     // A failure stays in view until a write has worked.
     if (this.status.phase !== "failed" && this.status.phase !== "saving") this.status = { phase: "saving" };
     this.saveSoon();
-    this.announce();
+    this.notify();
   }
 
-  protected inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
-    const turn = this.turns.then(task);
-    this.turns = turn.catch(() => undefined);
-    return turn;
-  }
-
-  protected announce(): void {
+  protected notify(): void {
     this.setLive(!this.ended && (this.holders > 0 || this.unsaved));
     for (const subscriber of this.subscribers) subscriber();
   }
@@ -130,7 +127,7 @@ export abstract class Autosaved {
       this.retry = setTimeout(() => void this.save(), RETRY_MS);
       return false;
     } finally {
-      this.announce();
+      this.notify();
     }
   }
 }

@@ -11,7 +11,7 @@ export class NotPublishable extends Error {
 }
 
 /** The key of one of the contract's field problems. */
-export function problemOf(field: keyof DraftText, typed: string): string | undefined {
+export function fieldProblemOf(field: keyof DraftText, typed: string): string | undefined {
   const value = field === "tags" ? splitTagsField(typed) : typed;
   return newArticleSchema.shape[field].safeParse(value).error?.issues[0]?.message;
 }

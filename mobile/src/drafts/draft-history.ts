@@ -2,7 +2,7 @@ import { spliceBetween } from "@/editing/splices";
 import { saveProblemOf } from "@/storage/device-store";
 import type { VersionReason } from "@/storage/device-store-keys";
 
-import { hasWords, sameText, sizeOf, textOf, type DraftText } from "./draft";
+import { hasText, sameText, sizeOf, textOf, type DraftText } from "./draft";
 import { readVersions, storeVersion, versionLabelsOf, type Version } from "./versions";
 
 const ROUTINE_GAP_MS = 5 * 60_000;
@@ -43,7 +43,7 @@ export class DraftHistory {
   take(text: DraftText, reason: VersionReason): void {
     this.routineFrom = Date.now();
     if (reason !== "routine") this.shrinking = undefined;
-    if (!hasWords(text)) return;
+    if (!hasText(text)) return;
     // The time is part of the key, so no two versions may share one.
     this.last = { text: textOf(text), reason, takenAt: Math.max(Date.now(), (this.last?.takenAt ?? 0) + 1) };
     this.waiting.push(this.last);

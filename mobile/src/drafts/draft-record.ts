@@ -2,16 +2,16 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { keysStartingWith, removeKeys, writeMakingRoom } from "@/storage/device-store";
 import { draftKey, versionKeysOf } from "@/storage/device-store-keys";
+import { randomId } from "@/utils/random-id";
 
 import type { Draft } from "./draft";
 import { decodeDraft, encodeDraft, type WriteStamp } from "./draft-format";
-import { randomId } from "./random-id";
 
 /**
  * How the stored record stands to what this window last read or wrote. It is `overwritten` when
  * another window wrote without having seen this one's last write, or when it cannot be read.
  */
-export type RecordStanding = "ours" | "continued" | "overwritten" | "removed";
+export type RecordState = "ours" | "continued" | "overwritten" | "removed";
 
 /** The draft's own key comes first: if the removal is cut short, only versions are left over. */
 export async function keysOfDraft(ownerId: string, draftId: string): Promise<string[]> {
@@ -32,7 +32,7 @@ export class DraftRecord {
     this.key = draftKey(ownerId, draftId);
   }
 
-  async standing(): Promise<RecordStanding> {
+  async readState(): Promise<RecordState> {
     const stored = await AsyncStorage.getItem(this.key);
     if (stored === null) return this.stamp ? "removed" : "ours";
     const stamp = decodeDraft(stored)?.stamp;

@@ -2,8 +2,7 @@ import { splitTagsField, type Article, type NewArticle, type Picture } from "@te
 
 import { addressSplices } from "@/editing/picture-marks";
 import { applySplices, caretAt, type SelectedText, type Span } from "@/editing/splices";
-
-import { randomId } from "./random-id";
+import { randomId } from "@/utils/random-id";
 
 /** The three fields exactly as typed, valid or not. */
 export interface DraftText {
@@ -61,7 +60,7 @@ export function sameText(one: DraftText, other: DraftText): boolean {
   return one.title === other.title && one.body === other.body && one.tags === other.tags;
 }
 
-export function hasWords({ title, body, tags }: DraftText): boolean {
+export function hasText({ title, body, tags }: DraftText): boolean {
   return [title, body, tags].some((field) => /\S/.test(field));
 }
 

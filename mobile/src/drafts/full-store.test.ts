@@ -8,8 +8,8 @@ let device: Device;
 beforeEach(() => void (device = new Device()));
 
 async function readArticles(count: number) {
-  const client = new QueryClient({ defaultOptions: { queries: { meta: { persist: true } } } });
-  device.app.persistQueries(client);
+  const client = new QueryClient();
+  await device.app.storeQueries(client, "anna", (_key, data) => data);
   for (let id = 0; id < count; id++) {
     await client.fetchQuery({ queryKey: ["article", id], queryFn: () => ({ body: LONG }) });
     await device.pass(1);
@@ -76,6 +76,6 @@ test.each([
   const saidSaved = open.status.phase === "saved";
 
   expect((await device.bodiesAfterRestart()).sort()).toEqual(saidSaved ? ["open, and typed on", "sound"] : ["sound"]);
-  expect((await device.app.readShelf("anna")).unreadable.map(({ id }) => id)).toEqual([draft.id]);
+  expect((await device.app.readSavedDrafts("anna")).unreadable.map(({ id }) => id)).toEqual([draft.id]);
   expect(device.disk.rows.get(storageKey)).toBe(damaged);
 });

@@ -1,6 +1,6 @@
-import { dropWaitingPictures } from "@/services/pictures-waiting";
+import { dropWaitingPictures } from "@/pictures/waiting";
 import { keysStartingWith, removeKeys } from "@/storage/device-store";
-import { draftKey, keptTextKey, versionKeysOf } from "@/storage/device-store-keys";
+import { draftKey, unsentTextKey, versionKeysOf } from "@/storage/device-store-keys";
 
 import { liveTexts } from "./autosaved";
 
@@ -13,6 +13,6 @@ export async function saveOpenDrafts(): Promise<void> {
 export async function eraseDraftsOf(userId: string): Promise<void> {
   const open = liveTexts().filter((text) => text.ownerId === userId);
   await Promise.all(open.map((text) => text.end()));
-  await removeKeys(await keysStartingWith(draftKey(userId), versionKeysOf(userId), keptTextKey(userId)));
+  await removeKeys(await keysStartingWith(draftKey(userId), versionKeysOf(userId), unsentTextKey(userId)));
   await dropWaitingPictures(userId);
 }

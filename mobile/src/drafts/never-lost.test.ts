@@ -74,7 +74,7 @@ class Writer {
     this.release = undefined;
     this.publishing.clear();
     this.device.restart();
-    const { drafts, unreadable } = await this.waitFor(this.device.app.readShelf("anna"));
+    const { drafts, unreadable } = await this.waitFor(this.device.app.readSavedDrafts("anna"));
     expect(unreadable).toEqual([]);
     for (const { id } of drafts) expect([...this.told.keys()]).toContain(id);
     for (const [id, { title, typed, saved, deleting, finished }] of this.told) {
@@ -131,7 +131,7 @@ class Writer {
 
   private async switchTo(index: number) {
     const { app } = this.device;
-    const draft = (await this.waitFor(app.readShelf("anna"))).drafts[index];
+    const draft = (await this.waitFor(app.readSavedDrafts("anna"))).drafts[index];
     const reopened =
       draft && !this.told.get(draft.id)?.deleting && (await this.waitFor(app.reopenDraft("anna", draft.id)));
     this.show(reopened || new app.OpenDraft("anna"));

@@ -1,26 +1,17 @@
 import type { Article } from "@tenvotes/contract";
 
 import type { Span } from "@/editing/splices";
+import { randomId } from "@/utils/random-id";
 
 import { Autosaved, liveTexts } from "./autosaved";
-import {
-  fingerprintOf,
-  hasWords,
-  newDraft,
-  sameText,
-  textOf,
-  textOfArticle,
-  type Draft,
-  type DraftText,
-} from "./draft";
+import { fingerprintOf, hasText, newDraft, sameText, textOf, textOfArticle, type Draft, type DraftText } from "./draft";
 import type { StoredDraft } from "./draft-format";
 import { DraftHistory } from "./draft-history";
 import { DraftRecord } from "./draft-record";
-import { randomId } from "./random-id";
 import type { Version } from "./versions";
 
 /** What another window did to this draft; `copied` once this window's text has gone on as a draft of its own. */
-export type Elsewhere = "continued" | "removed" | "copied";
+export type OtherWindowChange = "continued" | "removed" | "copied";
 
 export function liveDraftsOf(ownerId: string): OpenDraft[] {
   return liveTexts().filter((text): text is OpenDraft => text instanceof OpenDraft && text.ownerId === ownerId);
@@ -31,9 +22,9 @@ export class OpenDraft extends Autosaved {
   draft: Draft;
   /** Kept apart from `draft`, so that moving it draws nothing anew. */
   caret: Span;
-  elsewhere: Elsewhere | null = null;
+  otherWindow: OtherWindowChange | null = null;
   /** The published article, when it has changed since this edit began. */
-  rival: Article | null = null;
+  conflict: Article | null = null;
 
   private published = false;
   private record: DraftRecord;
@@ -50,7 +41,7 @@ export class OpenDraft extends Autosaved {
     if (stored) this.status = { phase: "saved", at: this.draft.updatedAt };
   }
 
-  /** An edit whose text comes with the first `followArticle`. */
+  /** An edit whose text comes with the first `syncWithArticle`. */
   static editing(ownerId: string, articleId: string): OpenDraft {
     const open = new OpenDraft(ownerId);
     open.draft = { ...open.draft, articleId };
@@ -70,11 +61,11 @@ export class OpenDraft extends Autosaved {
     const typed = { ...textOf(this.draft), ...fields };
     if (sameText(typed, this.draft)) return;
     this.history.follow(this.draft, typed);
-    this.amend({ ...typed, updatedAt: Date.now() });
+    this.update({ ...typed, updatedAt: Date.now() });
   }
 
   /** Changes what is stored with the text. */
-  amend(fields: Partial<Draft>): void {
+  update(fields: Partial<Draft>): void {
     this.draft = { ...this.draft, ...fields };
     this.noteChange();
   }
@@ -86,15 +77,15 @@ export class OpenDraft extends Autosaved {
   /** Swaps the whole text. The present one becomes an earlier version. */
   replaceText(text: DraftText): void {
     this.history.take(this.draft, "replaced");
-    this.amend({ ...textOf(text), updatedAt: Date.now() });
+    this.update({ ...textOf(text), updatedAt: Date.now() });
   }
 
   listVersions(): Promise<Version[]> {
-    return this.inTurn(() => this.history.list(this.draft.id));
+    return this.enqueue(() => this.history.list(this.draft.id));
   }
 
   /** Takes note of the published article as it now stands. An untouched editor simply shows it. */
-  followArticle(article: Article): void {
+  syncWithArticle(article: Article): void {
     const { baseRevision, unanswered } = this.draft;
     if (article.revision < (baseRevision ?? 0)) return;
     const published = textOfArticle(article);
@@ -106,36 +97,36 @@ export class OpenDraft extends Autosaved {
     } else if (sameText(published, this.draft) || unanswered.includes(fingerprintOf(article))) {
       this.rebase(article);
     } else {
-      this.rival = article;
+      this.conflict = article;
     }
-    this.announce();
+    this.notify();
   }
 
   /** Whichever text is not chosen stays among the earlier versions. */
-  settleRivalry(choice: "draft" | "published"): void {
-    if (!this.rival) return;
-    if (choice === "draft") this.history.take(textOfArticle(this.rival), "published");
-    else this.replaceText(textOfArticle(this.rival));
-    this.rebase(this.rival);
+  resolveConflict(choice: "draft" | "published"): void {
+    if (!this.conflict) return;
+    if (choice === "draft") this.history.take(textOfArticle(this.conflict), "published");
+    else this.replaceText(textOfArticle(this.conflict));
+    this.rebase(this.conflict);
   }
 
   /** Makes the text a draft of a new article, for when the one that it belonged to is gone. */
   detach(): void {
     this.original = undefined;
-    this.rival = null;
-    this.amend({ articleId: null, baseRevision: null, publishKey: randomId(), unanswered: [] });
+    this.conflict = null;
+    this.update({ articleId: null, baseRevision: null, publishKey: randomId(), unanswered: [] });
   }
 
   /** To be called when the store says that another window wrote to this draft's key. */
-  async checkElsewhere(): Promise<void> {
-    const standing = await this.inTurn(() => this.record.standing());
-    if (standing === "overwritten") this.noteChange();
-    else this.tell(standing === "ours" ? null : standing);
+  async checkOtherWindows(): Promise<void> {
+    const state = await this.enqueue(() => this.record.readState());
+    if (state === "overwritten") this.noteChange();
+    else this.setOtherWindow(state === "ours" ? null : state);
   }
 
-  tell(elsewhere: Elsewhere | null): void {
-    this.elsewhere = elsewhere;
-    this.announce();
+  setOtherWindow(otherWindow: OtherWindowChange | null): void {
+    this.otherWindow = otherWindow;
+    this.notify();
   }
 
   /** Removes the published draft for good. If the store fails, the removal is tried again like any save. */
@@ -146,7 +137,7 @@ export class OpenDraft extends Autosaved {
   }
 
   protected async write(): Promise<boolean> {
-    const ours = (await this.record.standing()) === "ours";
+    const ours = (await this.record.readState()) === "ours";
     if (this.published) {
       // Another window may have put its own text there.
       if (ours) await this.record.remove();
@@ -156,7 +147,7 @@ export class OpenDraft extends Autosaved {
     // Read before the versions are stored, so that no deletion is written ahead of the version that guards it.
     const draft = { ...this.draft, caret: this.caret };
     await this.history.storeWaiting(draft.id);
-    const untouched = !hasWords(draft) || (this.original !== undefined && sameText(draft, this.original));
+    const untouched = !hasText(draft) || (this.original !== undefined && sameText(draft, this.original));
     if (untouched && !(await this.history.guardsText(draft.id))) {
       await this.record.remove();
       return false;
@@ -173,13 +164,13 @@ export class OpenDraft extends Autosaved {
 
   private rebase(article: Article): void {
     this.original = textOfArticle(article);
-    this.rival = null;
-    this.amend({ baseRevision: article.revision, unanswered: [] });
+    this.conflict = null;
+    this.update({ baseRevision: article.revision, unanswered: [] });
   }
 
   private continueAsCopy(): void {
     this.draft = { ...this.draft, id: randomId(), publishKey: randomId(), unanswered: [] };
     this.record = new DraftRecord(this.ownerId, this.draft.id);
-    this.elsewhere = "copied";
+    this.otherWindow = "copied";
   }
 }

@@ -13,7 +13,7 @@ beforeEach(() => {
 function editOf(article: ArticleServer["articles"][number]) {
   const open = device.app.OpenDraft.editing("anna", article.id);
   open.hold();
-  open.followArticle(article);
+  open.syncWithArticle(article);
   return open;
 }
 
@@ -65,7 +65,7 @@ describe("publishing", () => {
     await open.save();
     device.disk.failing = true;
     await device.app.publishDraft(open);
-    expect((await device.app.readShelf("anna")).drafts).toEqual([]);
+    expect((await device.app.readSavedDrafts("anna")).drafts).toEqual([]);
     device.disk.failing = false;
     await device.pass(3000);
     expect(device.disk.keys("")).toEqual([]);
@@ -80,8 +80,8 @@ describe("an edit", () => {
     await open.save();
     open.type({ body: TEXT.body });
     await open.save();
-    open.followArticle(server.edit(article.id, { body: "Newer" }));
-    expect(open).toMatchObject({ rival: null, draft: { body: "Newer", baseRevision: 2 } });
+    open.syncWithArticle(server.edit(article.id, { body: "Newer" }));
+    expect(open).toMatchObject({ conflict: null, draft: { body: "Newer", baseRevision: 2 } });
     expect(device.disk.keys("")).toEqual([]);
   });
 
@@ -99,8 +99,8 @@ describe("an edit", () => {
 
       const open = (await device.app.reopenEditOf("anna", article.id))!;
       await expect(device.app.publishDraft(open)).rejects.toMatchObject({ code: "edit_conflict" });
-      expect(open.rival).toEqual(theirs);
-      open.settleRivalry(choice);
+      expect(open.conflict).toEqual(theirs);
+      open.resolveConflict(choice);
       await open.save();
       expect(await device.bodiesAfterRestart()).toEqual([kept]);
       const reopened = await device.reopen(open.draft.id);

@@ -14,7 +14,7 @@ const UNANSWERED_KEPT = 20;
 async function send(open: OpenDraft, content: NewArticle): Promise<Article> {
   await open.save();
   const earlier = open.draft.unanswered;
-  open.amend({ unanswered: [...new Set([...earlier, fingerprintOf(content)])].slice(-UNANSWERED_KEPT) });
+  open.update({ unanswered: [...new Set([...earlier, fingerprintOf(content)])].slice(-UNANSWERED_KEPT) });
   await open.save();
   const { articleId, baseRevision, publishKey } = open.draft;
   try {
@@ -22,8 +22,8 @@ async function send(open: OpenDraft, content: NewArticle): Promise<Article> {
     return await articleCalls.edit(articleId, { ...content, revision: baseRevision ?? undefined });
   } catch (error) {
     // The server looks for a repeated key before the cooldown, so this refusal answers the earlier tries too.
-    if (failedWith(error, "rate_limited")) open.amend({ unanswered: [] });
-    else if (error instanceof CallFailure && !error.outcomeUnknown) open.amend({ unanswered: earlier });
+    if (failedWith(error, "rate_limited")) open.update({ unanswered: [] });
+    else if (error instanceof CallFailure && !error.outcomeUnknown) open.update({ unanswered: earlier });
     throw error;
   }
 }
@@ -32,10 +32,11 @@ async function send(open: OpenDraft, content: NewArticle): Promise<Article> {
 async function catchUp(open: OpenDraft, error: unknown): Promise<boolean> {
   const { articleId, baseRevision } = open.draft;
   if (failedWith(error, "idempotency_mismatch") && error.details.existingId) {
-    open.amend({ articleId: error.details.existingId, baseRevision: FIRST_REVISION, unanswered: [] });
+    open.update({ articleId: error.details.existingId, baseRevision: FIRST_REVISION, unanswered: [] });
     return true;
   }
-  if (failedWith(error, "edit_conflict") && articleId !== null) open.followArticle(await articleCalls.read(articleId));
+  if (failedWith(error, "edit_conflict") && articleId !== null)
+    open.syncWithArticle(await articleCalls.read(articleId));
   return open.draft.baseRevision !== baseRevision;
 }
 
@@ -61,7 +62,7 @@ export async function publishDraft(open: OpenDraft): Promise<Article> {
         return article;
       }
       // A keyboard can deliver its last word after the button was pressed.
-      open.amend({ articleId: article.id, baseRevision: article.revision, unanswered: [] });
+      open.update({ articleId: article.id, baseRevision: article.revision, unanswered: [] });
     }
   } finally {
     void release();

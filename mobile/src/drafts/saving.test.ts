@@ -105,7 +105,7 @@ describe("saving", () => {
         text: { title: stored.title, body: "We carried the samovar up.", tags: "" },
       },
     ]);
-    const comment = device.app.KeptText.of("anna", "comment:a81");
+    const comment = device.app.UnsentText.of("anna", "comment:a81");
     expect(await comment.beginSending()).toBe("c7m1q5v9z3b8k2x6");
     expect(comment.text).toBe("Was it warm?");
   });
@@ -147,7 +147,7 @@ describe("accounts", () => {
   test("that are deleted leave no draft, version or unsent comment, open ones included", async () => {
     const open = device.write({ body: "x".repeat(500) });
     open.type({ body: "y" });
-    device.app.KeptText.of("anna", "comment:1").setText("unsent");
+    device.app.UnsentText.of("anna", "comment:1").setText("unsent");
     const other = device.write({ body: "stays" }, "boris");
     await device.app.saveOpenDrafts();
     open.type({ body: "yz" });
@@ -168,11 +168,11 @@ describe("two windows on one draft", () => {
     const [first, second] = await twoWindows();
     first.type({ body: "start, first" });
     await first.save();
-    await second.checkElsewhere();
-    expect(second.elsewhere).toBe("continued");
+    await second.checkOtherWindows();
+    expect(second.otherWindow).toBe("continued");
     second.type({ body: "start, second" });
     await second.save();
-    expect(second.elsewhere).toBe("copied");
+    expect(second.otherWindow).toBe("copied");
     expect(second.draft.publishKey).not.toBe(first.draft.publishKey);
     expect((await device.bodiesAfterRestart()).sort()).toEqual(["start, first", "start, second"]);
   });
@@ -181,7 +181,7 @@ describe("two windows on one draft", () => {
     const windows = await twoWindows();
     windows.forEach((open, index) => open.type({ body: `text ${index}` }));
     await Promise.all(windows.map((open) => open.save()));
-    await Promise.all(windows.map((open) => open.checkElsewhere()));
+    await Promise.all(windows.map((open) => open.checkOtherWindows()));
     await device.pass(1000);
     expect((await device.bodiesAfterRestart()).sort()).toEqual(["text 0", "text 1"]);
   });
@@ -189,21 +189,21 @@ describe("two windows on one draft", () => {
   test("do not bring a deleted draft back by only moving the caret and leaving", async () => {
     const [first, second] = await twoWindows();
     await device.app.deleteDraft("anna", first.draft.id);
-    await second.checkElsewhere();
+    await second.checkOtherWindows();
     second.moveCaret({ start: 1, end: 1 });
     await second.save();
-    expect(second.elsewhere).toBe("removed");
+    expect(second.otherWindow).toBe("removed");
     expect(device.disk.keys("")).toEqual([]);
   });
 });
 
 describe("an unsent comment", () => {
   test("outlives a kill with its idempotency key, until it is cleared", async () => {
-    const typed = device.app.KeptText.of("anna", "comment:1");
+    const typed = device.app.UnsentText.of("anna", "comment:1");
     typed.setText("Well said");
     const key = await typed.beginSending();
     device.restart();
-    const kept = device.app.KeptText.of("anna", "comment:1");
+    const kept = device.app.UnsentText.of("anna", "comment:1");
     await kept.load();
     expect(kept.text).toBe("Well said");
     expect(await kept.beginSending()).toBe(key);

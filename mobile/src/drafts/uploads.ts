@@ -1,11 +1,6 @@
+import { fitPicture, type PickedPicture } from "@/pictures/picking";
+import { dropWaitingPictures, keepWaitingPicture, readWaitingPicture, type PictureFile } from "@/pictures/waiting";
 import { pictureCalls } from "@/services/pictures";
-import { fitPicture, type PickedPicture } from "@/services/pictures-picking";
-import {
-  dropWaitingPictures,
-  keepWaitingPicture,
-  readWaitingPicture,
-  type PictureFile,
-} from "@/services/pictures-waiting";
 import { observable } from "@/utils/observable";
 
 import type { DraftUpload } from "./draft";
@@ -24,7 +19,7 @@ function setTransfer(uploadId: string, transfer: Transfer | undefined): void {
 }
 
 function recordUpload(open: OpenDraft, upload: DraftUpload): void {
-  open.amend({ uploads: [...open.draft.uploads.filter(({ id }) => id !== upload.id), upload] });
+  open.update({ uploads: [...open.draft.uploads.filter(({ id }) => id !== upload.id), upload] });
 }
 
 /** The draft is held meanwhile, so that it gets the picture's address even after the editor has closed. */

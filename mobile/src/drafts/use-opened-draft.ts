@@ -1,9 +1,9 @@
 import { useFocusEffect, useNavigation } from "expo-router";
 import { useCallback, useEffect, useRef, useState } from "react";
 
-import { reopenDraft, reopenEditOf } from "./draft-shelf";
 import { OpenDraft } from "./open-draft";
 import { watchOtherWindows } from "./other-windows";
+import { reopenDraft, reopenEditOf } from "./saved-drafts";
 
 /** The editor's address: a draft, the article to edit, or neither for a new text. */
 export type EditorParams = { draft?: string; article?: string };
@@ -67,7 +67,7 @@ export function useOpenedDraft(ownerId: string, { draft, article }: EditorParams
     nameInAddress();
     const unsubscribe = open.subscribe(nameInAddress);
     const unwatch = watchOtherWindows((key) => {
-      if (key === null || key === open.storageKey) void open.checkElsewhere();
+      if (key === null || key === open.storageKey) void open.checkOtherWindows();
     });
     return () => {
       unsubscribe();

@@ -1,12 +1,13 @@
-import { useMutation } from "@tanstack/react-query";
+import type { QueryClient } from "@tanstack/react-query";
+import type { Article } from "@tenvotes/contract";
 import { router, useNavigation } from "expo-router";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
-import { storeArticle } from "@/api/cache-edits";
 import { failedWith } from "@/api/call-failure";
-import { afterSeconds, editMe, useMe } from "@/hooks/use-me";
-import { currentSession } from "@/storage/session-store";
+import { useWrite } from "@/queries/actions";
+import { storeArticle } from "@/queries/articles";
+import { afterSeconds, editMe, useMe } from "@/queries/me";
 import { showToast } from "@/utils/toasts";
 
 import type { OpenDraft } from "./open-draft";
@@ -24,6 +25,18 @@ export interface Publishing {
   bannedUntil: string | null;
 }
 
+async function publishAndStore(client: QueryClient, open: OpenDraft): Promise<Article> {
+  try {
+    const article = await publishDraft(open);
+    storeArticle(client, article);
+    return article;
+  } catch (error) {
+    if (failedWith(error, "rate_limited"))
+      editMe(client, { mayPublishAt: afterSeconds(error.details.retryAfterSeconds ?? 0) });
+    throw error;
+  }
+}
+
 export function usePublishing(open: OpenDraft, onFailure: (error: unknown) => void): Publishing {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -32,24 +45,11 @@ export function usePublishing(open: OpenDraft, onFailure: (error: unknown) => vo
   const limited = useDraftValue(open, ({ draft }) => draft.articleId === null && draft.unanswered.length === 0);
   const busy = useRef(false);
 
-  const { mutate, isPending, error, reset } = useMutation({
-    mutationFn: (_edits: boolean) => publishDraft(open),
-    gcTime: 0,
-    onSuccess(article, edits) {
-      if (open.ownerId !== currentSession.get()?.userId) return;
-      storeArticle(article);
-      if (!navigation.isFocused())
-        showToast({ tone: "success", text: t(edits ? "editor.updated" : "editor.published") });
-    },
-    onError(failure) {
-      if (failedWith(failure, "rate_limited"))
-        editMe({ mayPublishAt: afterSeconds(failure.details.retryAfterSeconds ?? 0) });
-    },
-    onSettled: () => void (busy.current = false),
-  });
+  const { mutateAsync, isPending, error, reset } = useWrite(publishAndStore);
 
-  function showArticle(id: string): void {
-    if (!navigation.isFocused()) return;
+  function showArticle({ id }: Article, edited: boolean): void {
+    if (!navigation.isFocused())
+      return showToast({ tone: "success", text: t(edited ? "editor.updated" : "editor.published") });
     const below = navigation.getState()?.routes.at(-2)?.params;
     if (below && "id" in below && below.id === id) router.back();
     else router.replace(`/article/${id}`);
@@ -58,7 +58,10 @@ export function usePublishing(open: OpenDraft, onFailure: (error: unknown) => vo
   function publish(): void {
     if (busy.current) return;
     busy.current = true;
-    mutate(open.draft.articleId !== null, { onSuccess: ({ id }) => showArticle(id), onError: onFailure });
+    const edits = open.draft.articleId !== null;
+    void mutateAsync(open)
+      .then((article) => showArticle(article, edits), onFailure)
+      .finally(() => (busy.current = false));
   }
 
   return {

@@ -1,7 +1,17 @@
-import type { Article, ArticleEdit, ArticleTally, Card, NewArticle, Page, VoteValue } from "@tenvotes/contract";
+import type {
+  Article,
+  ArticleEdit,
+  ArticleTally,
+  Card,
+  FeedQuery,
+  NewArticle,
+  Page,
+  VoteValue,
+} from "@tenvotes/contract";
 
 import { call, path } from "@/api/http";
-import type { FeedFilter } from "@/api/query-keys";
+
+export type FeedFilter = Omit<FeedQuery, "cursor">;
 
 export const articleCalls = {
   feed(filter: FeedFilter, cursor?: string): Promise<Page<Card>> {

@@ -1,8 +1,7 @@
 import type { Picture } from "@tenvotes/contract";
 
 import { call } from "@/api/http";
-
-import type { PictureFile } from "./pictures-waiting";
+import type { PictureFile } from "@/pictures/waiting";
 
 /** Enough for 10 MB at half a megabit. */
 const UPLOAD_TIMEOUT_MS = 180_000;

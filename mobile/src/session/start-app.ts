@@ -3,27 +3,26 @@ import { focusManager, onlineManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 
 import { sessionRefusal } from "@/api/http";
-import { queryClient } from "@/api/query-client";
 import { API_URL } from "@/config/server-address";
-import { editMe } from "@/hooks/use-me";
 import { i18n, restoreLanguage } from "@/i18n";
-import { persistQueries, restoreQueries } from "@/storage/query-persistence";
-import { currentSession, readStoredSession, watchStoredSession } from "@/storage/session-store";
+import { accountCache } from "@/queries/account-cache";
+import { editMe } from "@/queries/me";
+import { currentSession, watchStoredSession } from "@/storage/session-store";
 import { loadFonts } from "@/theme/font-files";
 import { showToast } from "@/utils/toasts";
 
-import { actAs, dropSession } from "./switch-session";
+import { endSession, rereadSession, restoreSession } from "./switch-session";
 
-function heedRefusal(): void {
+async function handleRefusal(): Promise<void> {
   const refusal = sessionRefusal.get();
-  if (refusal?.code === "banned") editMe({ bannedUntil: refusal.details.bannedUntil });
-  if (refusal?.code !== "unauthenticated") return;
-  showToast({ tone: "warning", text: i18n.t("account.sessionEnded") });
-  void dropSession();
+  const session = currentSession.get();
+  if (refusal?.code === "banned") editMe(accountCache.get().client, { bannedUntil: refusal.details.bannedUntil });
+  if (refusal?.code === "unauthenticated" && session && (await endSession(session)))
+    showToast({ tone: "warning", text: i18n.t("account.sessionEnded") });
 }
 
-/** Keeps the app in step with the device and the server, until the returned function is called. */
-export function followSurroundings(): () => void {
+/** Follows the connection, the app's state, other tabs and the server's refusals, until the returned function is called. */
+export function subscribeToEvents(): () => void {
   // NetInfo would otherwise ask Google whether we are online.
   NetInfo.configure({
     reachabilityUrl: `${API_URL}/health`,
@@ -36,19 +35,13 @@ export function followSurroundings(): () => void {
     NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
       onlineManager.setOnline(isConnected !== false && isInternetReachable !== false),
     ),
-    sessionRefusal.subscribe(heedRefusal),
-    persistQueries(queryClient),
-    watchStoredSession(() => void readStoredSession().then(actAs)),
+    sessionRefusal.subscribe(() => void handleRefusal()),
+    watchStoredSession(() => void rereadSession()),
   ];
   return () => stops.forEach((stop) => stop());
 }
 
-async function restoreAccount(): Promise<void> {
-  currentSession.set(await readStoredSession());
-  await restoreQueries(queryClient);
-}
-
 /** Whatever cannot be restored has a default: a guest, English, the system's font. */
 export async function restoreApp(): Promise<void> {
-  await Promise.allSettled([restoreAccount(), restoreLanguage(), loadFonts()]);
+  await Promise.allSettled([restoreSession(), restoreLanguage(), loadFonts()]);
 }

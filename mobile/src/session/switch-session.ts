@@ -1,42 +1,67 @@
 import type { SignedIn } from "@tenvotes/contract";
+import pLimit from "p-limit";
 
-import { queryClient } from "@/api/query-client";
 import { saveOpenDrafts } from "@/drafts";
-import { storeMe } from "@/hooks/use-me";
 import { chooseLanguage } from "@/i18n";
-import { accountCalls } from "@/services/accounts";
-import { clearPersistedQueries } from "@/storage/query-persistence";
-import { currentSession, storeSession, type Session } from "@/storage/session-store";
+import { accountCache, createAccountCache } from "@/queries/account-cache";
+import { storeMe } from "@/queries/me";
+import { offlinePart } from "@/queries/offline";
+import { currentSession, readStoredSession, storeSession, type Session } from "@/storage/session-store";
+import { storeQueries } from "@/storage/stored-queries";
+import { toasts } from "@/utils/toasts";
 
-/** Makes the app act as this session, with nothing left of what another account saw. Drafts stay. */
-export async function actAs(session: Session | null): Promise<void> {
-  if (session?.userId === currentSession.get()?.userId) return currentSession.set(session);
-  await saveOpenDrafts();
-  for (const query of queryClient.getQueryCache().getAll()) query.reset();
-  const cleared = clearPersistedQueries();
+/** Sign-ins, sign-outs, 401s and other tabs all change the session, and must not interleave. */
+const oneAtATime = pLimit(1);
+
+let stopStoring: (() => void) | undefined;
+
+/** With `carryOver`, the screens keep the cache that they have, and so their content and their place. */
+async function activate(session: Session | null, carryOver: boolean): Promise<void> {
+  const cache = carryOver ? accountCache.get() : createAccountCache();
+  stopStoring?.();
+  stopStoring = await storeQueries(cache.client, session?.userId ?? "guest", offlinePart);
+  // A guest's answer that is still on its way must not pass for the account's.
+  await cache.client.cancelQueries();
+  if (!carryOver) toasts.set([]);
+  accountCache.set(cache);
   currentSession.set(session);
-  // After the screens have drawn again, only the queries that suit the new session are active.
-  setTimeout(() => void queryClient.refetchQueries({ type: "active" }, { cancelRefetch: false }));
-  await cleared;
+  void cache.client.invalidateQueries();
 }
 
-export async function beginSession({ token, user }: SignedIn): Promise<void> {
+/** What a guest saw carries over into an account. What an account saw goes with it; its drafts stay. */
+async function switchTo(session: Session | null): Promise<void> {
+  const before = currentSession.get();
+  if (session?.userId === before?.userId) return currentSession.set(session);
+  await saveOpenDrafts();
+  await activate(session, before === null);
+}
+
+/** At the app's start. A session that cannot be read leaves a guest. */
+export function restoreSession(): Promise<void> {
+  return oneAtATime(async () => activate(await readStoredSession().catch(() => null), false));
+}
+
+/** After another tab has signed in or out. */
+export function rereadSession(): Promise<void> {
+  return oneAtATime(async () => switchTo(await readStoredSession()));
+}
+
+export function beginSession({ token, user }: SignedIn): Promise<void> {
   const session = { token, userId: user.id };
-  // Stored last: a kill in between must not leave the new account with the old one's cache.
-  await actAs(session);
-  storeMe(user);
-  await storeSession(session);
-  await chooseLanguage(user.language);
+  return oneAtATime(async () => {
+    await switchTo(session);
+    storeMe(accountCache.get().client, user);
+    await storeSession(session);
+    await chooseLanguage(user.language);
+  });
 }
 
-export async function dropSession(): Promise<void> {
-  await actAs(null);
-  await storeSession(null);
-}
-
-/** Works offline too. The server then ends the session itself, once it has gone unused. */
-export async function signOut(): Promise<void> {
-  const session = currentSession.get();
-  await dropSession();
-  if (session) accountCalls.signOut(session.token).catch(() => undefined);
+/** False if another session, or none, had taken its place already. */
+export function endSession(session: Session): Promise<boolean> {
+  return oneAtATime(async () => {
+    if (currentSession.get()?.token !== session.token) return false;
+    await switchTo(null);
+    await storeSession(null);
+    return true;
+  });
 }

@@ -2,14 +2,14 @@
 export const QUERY_KEYS = "query:";
 export const VERSION_KEYS = "version:";
 const DRAFT_KEYS = "draft:";
-const KEPT_TEXT_KEYS = "kept-text:";
+const UNSENT_TEXT_KEYS = "kept-text:";
 
 export function draftKey(ownerId: string, draftId = ""): string {
   return `${DRAFT_KEYS}${ownerId}:${draftId}`;
 }
 
-export function keptTextKey(ownerId: string, slot = ""): string {
-  return `${KEPT_TEXT_KEYS}${ownerId}:${slot}`;
+export function unsentTextKey(ownerId: string, slot = ""): string {
+  return `${UNSENT_TEXT_KEYS}${ownerId}:${slot}`;
 }
 
 export function versionKeysOf(ownerId: string, draftId?: string): string {

@@ -1,4 +1,4 @@
-import { observable } from "@/utils/observable";
+import { observable, useObservable } from "@/utils/observable";
 
 import { secretStore } from "./secret-store";
 
@@ -11,6 +11,11 @@ export interface Session {
 const KEY = "tenvotes.session";
 
 export const currentSession = observable<Session | null>(null);
+
+/** Null for a guest. Known offline too. */
+export function useSession(): Session | null {
+  return useObservable(currentSession);
+}
 
 export async function readStoredSession(): Promise<Session | null> {
   const stored = await secretStore.read(KEY);

@@ -5,8 +5,7 @@ import { getMockContext } from "expo-router/testing-library";
 import path from "node:path";
 import { AppState } from "react-native";
 
-import { queryClient } from "@/api/query-client";
-import { clearPersistedQueries } from "@/storage/query-persistence";
+import { accountCache } from "@/queries/account-cache";
 import { currentSession, storeSession } from "@/storage/session-store";
 import { openQuestion } from "@/utils/confirmation";
 import { toasts } from "@/utils/toasts";
@@ -41,7 +40,7 @@ beforeEach(async () => {
 afterEach(async () => {
   await setAppState("active");
   closeApp();
-  await clearPersistedQueries();
+
   currentSession.set(null);
   await storeSession(null);
   await AsyncStorage.clear();
@@ -59,14 +58,18 @@ export async function openApp(address = "/", member?) {
 export function closeApp() {
   running?.unmount();
   running = undefined;
-  queryClient.clear();
+  accountCache.get().client.clear();
   toasts.set([]);
   openQuestion.set(null);
 }
 
-/** Presses the control with this name, once it is there. Of several, the last: the one in front. */
+/** Presses the control with this name, once it is there and enabled. Of several, the last: the one in front. */
 export async function press(name, role = "button") {
-  const control = (await screen.findAllByRole(role, { name })).at(-1);
+  const control = await waitFor(() => {
+    const last = screen.getAllByRole(role, { name }).at(-1);
+    expect(last).toBeEnabled();
+    return last;
+  });
   await act(async () => void fireEvent.press(control));
 }
 

@@ -2,17 +2,17 @@ import type { Credentials } from "@tenvotes/contract";
 import type { ReactElement } from "react";
 import type { Path } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { TextInputProps } from "react-native";
 
 import { FormField } from "@/components/ui/form-field";
+import type { InputProps } from "@/components/ui/native";
 import { FailureNotice } from "@/components/ui/states";
-import type { ServerForm } from "@/hooks/use-server-form";
+import type { ServerForm } from "@/components/ui/use-server-form";
 
 import { ADDRESS_KEYPAD } from "./keypads";
 
 interface CredentialFieldsProps<Values extends Credentials> {
   of: ServerForm<Values>;
-  passwordKeypad: TextInputProps;
+  passwordKeypad: InputProps;
 }
 
 /** Email and Password, with the form's refusal under them. */

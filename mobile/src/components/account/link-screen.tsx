@@ -1,5 +1,4 @@
-import { useMutation } from "@tanstack/react-query";
-import { usernameSchema } from "@tenvotes/contract";
+import { usernameSchema, type RedeemedLink } from "@tenvotes/contract";
 import { openURL } from "expo-linking";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
@@ -9,13 +8,13 @@ import * as z from "zod";
 
 import { failedWith } from "@/api/call-failure";
 import { RulesButton } from "@/components/moderation/rules-screen";
+import { continueTo } from "@/components/navigation/sign-in-route";
 import { Button } from "@/components/ui/button";
 import { FailureNotice } from "@/components/ui/states";
-import { useServerForm } from "@/hooks/use-server-form";
-import { accountCalls } from "@/services/accounts";
-import { beginSession } from "@/session/switch-session";
+import { useServerForm } from "@/components/ui/use-server-form";
+import { redeemLink, useRedeemLink } from "@/session/sign-in";
 import { takeLinkDestination } from "@/storage/link-destination";
-import { goOnTo } from "@/utils/sign-in-route";
+import { useSession } from "@/storage/session-store";
 
 import { PasswordForm } from "./password-form";
 import { UsernameField } from "./username-field";
@@ -26,7 +25,7 @@ const nameSchema = z.object({ username: usernameSchema });
 function PickName({ token }: { token: string }): ReactElement {
   const { t } = useTranslation();
   const { form, submit, busy, failure } = useServerForm(nameSchema, { username: "" }, async ({ username }) => {
-    await beginSession(await accountCalls.redeemLink({ token, username }));
+    await redeemLink({ token, username });
     router.replace({ pathname: "/welcome", params: { next: (await takeLinkDestination()) ?? "/" } });
   });
   return (
@@ -40,35 +39,31 @@ function PickName({ token }: { token: string }): ReactElement {
 }
 
 function goOn(): void {
-  void takeLinkDestination().then(goOnTo);
+  void takeLinkDestination().then(continueTo);
+}
+
+/** The offer is part of the address, because a link of another account mounts the screen anew. */
+function afterRedeeming({ credentialsReset }: RedeemedLink): void {
+  if (credentialsReset) router.setParams({ offer: "password" });
+  else goOn();
+}
+
+function PasswordOffer(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <WelcomeFrame title={t("account.resetTitle")} lead={t("account.resetLead")}>
+      <PasswordForm onSaved={goOn} />
+      <Button pill look="quiet" label={t("account.notNow")} onPress={goOn} />
+    </WelcomeFrame>
+  );
 }
 
 /** Opening a link changes nothing, because mail scanners open links too. Only the button redeems it. */
 function Redemption({ token }: { token: string }): ReactElement {
   const { t } = useTranslation();
-  const {
-    mutate,
-    isPending,
-    error,
-    data: credentialsReset,
-  } = useMutation({
-    async mutationFn() {
-      const redeemed = await accountCalls.redeemLink({ token });
-      await beginSession(redeemed);
-      if (!redeemed.credentialsReset) goOn();
-      return redeemed.credentialsReset;
-    },
-  });
+  const { mutate, isPending, error } = useRedeemLink(afterRedeeming);
 
   if (failedWith(error, "username_required")) return <PickName token={token} />;
-  if (credentialsReset) {
-    return (
-      <WelcomeFrame title={t("account.resetTitle")} lead={t("account.resetLead")}>
-        <PasswordForm onSaved={goOn} />
-        <Button pill look="quiet" label={t("account.notNow")} onPress={goOn} />
-      </WelcomeFrame>
-    );
-  }
   const spent = failedWith(error, "invalid_link");
   return (
     <WelcomeFrame title={t("account.linkTitle")} lead={t("account.linkLead")}>
@@ -76,7 +71,7 @@ function Redemption({ token }: { token: string }): ReactElement {
       {spent ? (
         <Button look="main" label={t("account.newLink")} onPress={() => router.replace("/sign-in")} />
       ) : (
-        <Button look="main" label={t("account.signIn")} busy={isPending} onPress={() => mutate()} />
+        <Button look="main" label={t("account.signIn")} busy={isPending} onPress={() => mutate({ token })} />
       )}
       {Platform.OS === "web" && !spent && (
         <Button
@@ -89,6 +84,7 @@ function Redemption({ token }: { token: string }): ReactElement {
 }
 
 export function LinkScreen(): ReactElement {
-  const { token = "" } = useLocalSearchParams<{ token?: string }>();
+  const { token = "", offer } = useLocalSearchParams<{ token?: string; offer?: string }>();
+  if (useSession() && offer === "password") return <PasswordOffer />;
   return <Redemption key={token} token={token} />;
 }

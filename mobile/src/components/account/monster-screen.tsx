@@ -2,10 +2,10 @@ import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { continueTo } from "@/components/navigation/sign-in-route";
 import { MonsterPortrait } from "@/components/people/monster";
 import { Button } from "@/components/ui/button";
-import { useMe } from "@/hooks/use-me";
-import { goOnTo } from "@/utils/sign-in-route";
+import { useMe } from "@/queries/me";
 
 import { WelcomeFrame } from "./welcome-frame";
 
@@ -21,7 +21,7 @@ export function MonsterScreen(): ReactElement {
       lead={t("account.welcomeLead", { name: me.username })}
       portrait={<MonsterPortrait of={me} size={184} />}
     >
-      <Button look="main" label={t("account.goOn")} onPress={() => goOnTo(next)} />
+      <Button look="main" label={t("account.goOn")} onPress={() => continueTo(next)} />
     </WelcomeFrame>
   );
 }

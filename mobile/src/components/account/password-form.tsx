@@ -3,13 +3,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { failedWith } from "@/api/call-failure";
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { FormField } from "@/components/ui/form-field";
 import { FailureNotice } from "@/components/ui/states";
-import { Words } from "@/components/ui/words";
-import { editMe, useMe } from "@/hooks/use-me";
-import { useServerForm } from "@/hooks/use-server-form";
-import { accountCalls } from "@/services/accounts";
+import { useServerForm } from "@/components/ui/use-server-form";
+import { useMe } from "@/queries/me";
+import { useChangePassword } from "@/queries/settings";
 import { showToast } from "@/utils/toasts";
 
 import { CURRENT_PASSWORD_KEYPAD, NEW_PASSWORD_KEYPAD } from "./keypads";
@@ -18,6 +18,7 @@ import { MailLinkButton } from "./mail-link-button";
 export function PasswordForm({ onSaved }: { onSaved?: () => void }): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
+  const changePassword = useChangePassword();
   const { form, submit, busy, failure } = useServerForm(
     passwordChangeSchema,
     { currentPassword: "", password: "" },
@@ -25,8 +26,8 @@ export function PasswordForm({ onSaved }: { onSaved?: () => void }): ReactElemen
   );
 
   async function save(change: PasswordChange): Promise<void> {
-    await accountCalls.changePassword({ ...change, currentPassword: change.currentPassword || undefined });
-    editMe({ hasPassword: true });
+    await changePassword({ ...change, currentPassword: change.currentPassword || undefined });
+
     form.reset();
     showToast({ tone: "success", text: t("settings.passwordSaved") });
     onSaved?.();
@@ -53,7 +54,7 @@ export function PasswordForm({ onSaved }: { onSaved?: () => void }): ReactElemen
       <Button look="brand" label={t("settings.savePassword")} busy={busy} onPress={submit} />
       {me && failedWith(failure, "forbidden") && (
         <>
-          <Words kind="meta">{t("settings.passwordHint")}</Words>
+          <AppText kind="meta">{t("settings.passwordHint")}</AppText>
           <MailLinkButton getAddress={async () => me.signInEmail} next="/settings" />
         </>
       )}

@@ -3,12 +3,11 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { continueTo } from "@/components/navigation/sign-in-route";
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
-import { Words } from "@/components/ui/words";
-import { useServerForm } from "@/hooks/use-server-form";
-import { accountCalls } from "@/services/accounts";
-import { beginSession } from "@/session/switch-session";
-import { goOnTo } from "@/utils/sign-in-route";
+import { useServerForm } from "@/components/ui/use-server-form";
+import { signIn } from "@/session/sign-in";
 
 import { CredentialFields } from "./credential-fields";
 import { CURRENT_PASSWORD_KEYPAD } from "./keypads";
@@ -19,8 +18,8 @@ export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ next?: string }>();
   const signingIn = useServerForm(credentialsSchema, { email: "", password: "" }, async (credentials) => {
-    await beginSession(await accountCalls.signIn(credentials));
-    goOnTo(params.next);
+    await signIn(credentials);
+    continueTo(params.next);
   });
   const { form, submit, busy } = signingIn;
 
@@ -33,9 +32,9 @@ export function SignInScreen(): ReactElement {
     <WelcomeFrame title={t("account.signInTitle")} lead={t("account.signInLead")}>
       <CredentialFields of={signingIn} passwordKeypad={CURRENT_PASSWORD_KEYPAD} />
       <Button look="main" label={t("account.signIn")} busy={busy} onPress={submit} />
-      <Words kind="meta" textAlign="center">
+      <AppText kind="meta" textAlign="center">
         {t("account.mailLinkHint")}
-      </Words>
+      </AppText>
       <MailLinkButton getAddress={getAddress} next={params.next} />
       <Button
         pill

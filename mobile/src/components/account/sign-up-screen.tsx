@@ -5,10 +5,8 @@ import { useTranslation } from "react-i18next";
 
 import { RulesButton } from "@/components/moderation/rules-screen";
 import { Button } from "@/components/ui/button";
-import { useServerForm } from "@/hooks/use-server-form";
-import { currentLanguage } from "@/i18n";
-import { accountCalls } from "@/services/accounts";
-import { beginSession } from "@/session/switch-session";
+import { useServerForm } from "@/components/ui/use-server-form";
+import { signUp } from "@/session/sign-in";
 
 import { CredentialFields } from "./credential-fields";
 import { NEW_PASSWORD_KEYPAD } from "./keypads";
@@ -19,7 +17,7 @@ export function SignUpScreen(): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ next?: string }>();
   const signingUp = useServerForm(signUpSchema, { username: "", email: "", password: "" }, async (account) => {
-    await beginSession(await accountCalls.signUp({ ...account, language: currentLanguage() }));
+    await signUp(account);
     router.replace({ pathname: "/welcome", params });
   });
   const { form, submit, busy } = signingUp;

@@ -2,24 +2,24 @@ import { hasUsernameCharacters, hasUsernameLength, LIMITS } from "@tenvotes/cont
 import type { ReactElement } from "react";
 import { useWatch, type Control, type Path } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
+import { AppText } from "@/components/ui/app-text";
 import { FormField } from "@/components/ui/form-field";
 import { Icon } from "@/components/ui/icon";
 import { Box, Row } from "@/components/ui/layout";
-import { Words } from "@/components/ui/words";
+import { NativeView } from "@/components/ui/native";
 
 import { USERNAME_KEYPAD } from "./keypads";
 
 function Rule({ rule, met }: { rule: string; met: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View accessible role="img" aria-label={t(met ? "account.ruleMet" : "account.ruleUnmet", { rule })}>
+    <NativeView accessible role="img" aria-label={t(met ? "account.ruleMet" : "account.ruleUnmet", { rule })}>
       <Row gap={6}>
         <Icon name={met ? "checkmark-circle" : "ellipse-outline"} size={16} color={met ? "successToast" : "hint"} />
-        <Words kind="meta">{rule}</Words>
+        <AppText kind="meta">{rule}</AppText>
       </Row>
-    </View>
+    </NativeView>
   );
 }
 

@@ -1,14 +1,13 @@
-import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Screen } from "@/components/navigation/screen";
 import { BackButton } from "@/components/navigation/top-bar";
+import { Heading, AppText } from "@/components/ui/app-text";
+import { WelcomeGradient } from "@/components/ui/gradient";
 import { FormScroll } from "@/components/ui/keyboard";
 import { Column, Panel, Row } from "@/components/ui/layout";
-import { Heading, Words } from "@/components/ui/words";
-import { sizes, welcomeGradient } from "@/theme/tokens";
+import { sizes } from "@/theme/tokens";
 
 interface WelcomeFrameProps {
   title: string;
@@ -24,10 +23,11 @@ export function WelcomeFrame({ title, lead, portrait, children }: WelcomeFramePr
   const textAlign = portrait ? "center" : undefined;
   return (
     <Screen title={title} bar={null}>
-      <LinearGradient colors={welcomeGradient} style={StyleSheet.absoluteFill} />
-      <FormScroll contentContainerStyle={[styles.page, Boolean(portrait) && styles.centred]}>
+      <WelcomeGradient />
+      <FormScroll>
         <Column
           maxWidth={480}
+          marginVertical={portrait ? "auto" : 0}
           gap={12}
           paddingHorizontal="$gutter"
           paddingTop={top + 8}
@@ -41,9 +41,9 @@ export function WelcomeFrame({ title, lead, portrait, children }: WelcomeFramePr
           <Heading aria-level={1} kind="title" marginTop={8} textAlign={textAlign}>
             {title}
           </Heading>
-          <Words color="$heading" textAlign={textAlign}>
+          <AppText color="$heading" textAlign={textAlign}>
             {lead}
-          </Words>
+          </AppText>
           <Panel marginTop={8} gap={14} borderWidth={0}>
             {children}
           </Panel>
@@ -52,5 +52,3 @@ export function WelcomeFrame({ title, lead, portrait, children }: WelcomeFramePr
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ page: { flexGrow: 1 }, centred: { justifyContent: "center" } });

@@ -2,13 +2,14 @@ import type { Article } from "@tenvotes/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { whenSignedIn } from "@/components/navigation/sign-in-route";
 import { IconButton } from "@/components/ui/button";
 import { serverUrl } from "@/config/server-address";
-import { useFavorite } from "@/hooks/use-favorite";
-import { toastFailure } from "@/hooks/use-write";
+import { toastError } from "@/queries/actions";
+import { useSetFavorite } from "@/queries/favorites";
 import { articleRoute } from "@/utils/routes";
-import { shareLink } from "@/utils/share-link";
-import { whenSignedIn } from "@/utils/sign-in-route";
+
+import { shareLink } from "./share-link";
 
 interface ArticleActionsProps {
   article: Article;
@@ -17,7 +18,7 @@ interface ArticleActionsProps {
 
 export function ArticleActions({ article, onJumpToComments }: ArticleActionsProps): ReactElement {
   const { t } = useTranslation();
-  const favorite = useFavorite(article.id);
+  const favorite = useSetFavorite(article.id);
   const favorited = favorite.isPending ? favorite.variables : article.favorited;
   const here = articleRoute(article.id);
   return (
@@ -32,7 +33,7 @@ export function ArticleActions({ article, onJumpToComments }: ArticleActionsProp
       <IconButton
         icon="share-social-outline"
         label={t("article.share")}
-        onPress={() => void shareLink(article.title, serverUrl(here)).catch(toastFailure)}
+        onPress={() => void shareLink(article.title, serverUrl(here)).catch(toastError)}
       />
     </>
   );

@@ -1,16 +1,15 @@
 import type { Article } from "@tenvotes/contract";
-import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { TagChips } from "@/components/feed/tag-chips";
 import { ArticleBody } from "@/components/markdown/article-body";
 import { ReportButton } from "@/components/moderation/report-button";
-import { Button } from "@/components/ui/button";
+import { Heading } from "@/components/ui/app-text";
 import { Box } from "@/components/ui/layout";
-import { Heading } from "@/components/ui/words";
-import { articleRoute, unreadArticleRoute } from "@/utils/routes";
+import { articleRoute } from "@/utils/routes";
 
+import { NextUnreadButton } from "./next-unread-button";
 import { VotePanel } from "./vote-panel";
 
 interface ArticleContentProps {
@@ -32,7 +31,7 @@ export const ArticleContent = memo(function ArticleContent({
   onDrawn,
 }: ArticleContentProps): ReactElement {
   const { t } = useTranslation();
-  const { id, nextUnreadId } = article;
+  const { id } = article;
   return (
     <>
       <ArticleBody body={article.body} pictures={article.images} startFolded={forComment} onComplete={onDrawn} />
@@ -43,14 +42,7 @@ export const ArticleContent = memo(function ArticleContent({
             <VotePanel article={article} />
             <ReportButton targetType="article" targetId={id} here={articleRoute(id)} />
           </Box>
-          {inOrder && nextUnreadId && (
-            <Button
-              look="brand"
-              icon="arrow-forward"
-              label={t("article.nextUnread")}
-              onPress={() => router.replace(unreadArticleRoute(nextUnreadId))}
-            />
-          )}
+          {inOrder && <NextUnreadButton article={article} />}
           <Heading>{`${t("comments.title")} · ${article.commentCount}`}</Heading>
         </>
       )}

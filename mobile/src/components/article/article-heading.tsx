@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 
 import { Byline } from "@/components/people/byline";
 import { FollowButton } from "@/components/people/follow-button";
+import { Heading } from "@/components/ui/app-text";
 import { Box, Row } from "@/components/ui/layout";
-import { Heading } from "@/components/ui/words";
-import { useSession } from "@/hooks/use-session";
+import { dateText } from "@/i18n/time";
+import { useSession } from "@/storage/session-store";
 import { articleRoute } from "@/utils/routes";
-import { dateText } from "@/utils/time";
 
 import { AuthorActions } from "./author-actions";
 

@@ -5,13 +5,14 @@ import { useTranslation } from "react-i18next";
 import { failedWith } from "@/api/call-failure";
 import { CommentComposer } from "@/components/comments/comment-composer";
 import { ThreadList } from "@/components/comments/thread-list";
+import { useThread } from "@/components/comments/use-thread";
 import { Screen, ScreenScroll } from "@/components/navigation/screen";
 import { BackBar } from "@/components/navigation/top-bar";
 import { AboveKeyboard } from "@/components/ui/keyboard";
 import { PendingState, StaleNotice } from "@/components/ui/states";
-import { findListedCard, useArticle } from "@/hooks/use-article";
-import { useMarkRead } from "@/hooks/use-mark-read";
-import { useThread } from "@/hooks/use-thread";
+import { useArticle } from "@/queries/articles";
+import { useListedCard } from "@/queries/feeds";
+import { useMarkRead } from "@/queries/follows";
 import { observable } from "@/utils/observable";
 
 import { ArticleActions } from "./article-actions";
@@ -24,7 +25,7 @@ function OpenArticle({ id, comment, from }: ArticleParams): ReactElement {
   const { t } = useTranslation();
   const query = useArticle(id);
   const thread = useThread(id, comment);
-  const [card] = useState(() => findListedCard(id));
+  const card = useListedCard(id);
   const [replyTo] = useState(() => observable(""));
   const [drawn, setDrawn] = useState(false);
   const markDrawn = useCallback(() => setDrawn(true), []);

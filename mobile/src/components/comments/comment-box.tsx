@@ -1,24 +1,23 @@
 import { countCodePoints, LIMITS, type Comment } from "@tenvotes/contract";
 import { useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, type TextInput } from "react-native";
+import type { TextInput } from "react-native";
 
 import { failedWith } from "@/api/call-failure";
-import { textControl } from "@/components/ui/text-control";
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Counter } from "@/components/ui/counter";
 import { Field } from "@/components/ui/field";
 import { Box, Row } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/notice";
 import { FailureNotice } from "@/components/ui/states";
-import { Words } from "@/components/ui/words";
-import { useKeptText } from "@/drafts/use-kept-text";
-import { useCountdown } from "@/hooks/use-countdown";
-import { useMe } from "@/hooks/use-me";
-import { useSendComment } from "@/hooks/use-send-comment";
-import { sizes } from "@/theme/tokens";
+import { textControl } from "@/components/ui/text-control";
+import { useUnsentText } from "@/drafts/use-unsent-text";
+import { countdownText } from "@/i18n/time";
+import { useSendComment } from "@/queries/comments";
+import { useMe } from "@/queries/me";
 import type { Observable } from "@/utils/observable";
-import { countdownText } from "@/utils/time";
+import { useCountdown } from "@/utils/use-countdown";
 
 import { PeopleSuggestions } from "./people-suggestions";
 import { useMentionInput } from "./use-mention-input";
@@ -40,13 +39,13 @@ function Refusal({ error }: { error: unknown }): ReactElement | null {
 export function CommentBox({ userId, articleId, replyTo, onSent }: CommentBoxProps & { userId: string }): ReactElement {
   const { t } = useTranslation();
   const input = useRef<TextInput>(null);
-  const kept = useKeptText(userId, `comment:${articleId}`);
-  const sending = useSendComment(articleId, kept, onSent);
+  const unsent = useUnsentText(userId, `comment:${articleId}`);
+  const sending = useSendComment(articleId, unsent);
   const { caret, people, activeIndex, mention, onCaret, onKeyPress } = useMentionInput(
     input,
     articleId,
-    kept.text,
-    kept.setText,
+    unsent.text,
+    unsent.setText,
   );
   const wait = useCountdown(useMe()?.mayCommentAt);
 
@@ -54,7 +53,7 @@ export function CommentBox({ userId, articleId, replyTo, onSent }: CommentBoxPro
 
   function type(text: string): void {
     if (sending.isError) sending.reset();
-    kept.setText(text);
+    unsent.setText(text);
     // A browser reports no change of selection for text that arrives without a key, as from dictation.
     if (input.current) onCaret(textControl.readSelection(input.current, { start: caret, end: caret }).end);
   }
@@ -65,7 +64,7 @@ export function CommentBox({ userId, articleId, replyTo, onSent }: CommentBoxPro
         <PeopleSuggestions people={people} activeIndex={activeIndex} onChoose={({ username }) => mention(username)} />
       )}
       <Refusal error={sending.error} />
-      {kept.saveFailed && <Notice tone="warning" text={t("comments.notKept")} />}
+      {unsent.saveFailed && <Notice tone="warning" text={t("comments.notKept")} />}
       <Row gap={8} alignItems="flex-end">
         <Box flex={1}>
           <Field
@@ -74,9 +73,14 @@ export function CommentBox({ userId, articleId, replyTo, onSent }: CommentBoxPro
             hideLabel
             multiline
             placeholder={t("comments.placeholder")}
-            readOnly={!kept.ready || sending.isPending}
-            value={kept.text}
-            style={[styles.input, textControl.growsWithText]}
+            readOnly={!unsent.ready || sending.isPending}
+            value={unsent.text}
+            minHeight="$touch"
+            maxHeight={132}
+            paddingHorizontal={14}
+            paddingVertical={10}
+            lineHeight={22}
+            {...textControl.growsWithText}
             onChangeText={type}
             onSelectionChange={({ nativeEvent }) => onCaret(nativeEvent.selection.end)}
             onKeyPress={onKeyPress}
@@ -88,27 +92,23 @@ export function CommentBox({ userId, articleId, replyTo, onSent }: CommentBoxPro
           look={wait > 0 ? "plain" : "main"}
           label={t("comments.send")}
           busy={sending.isPending}
-          onPress={() => sending.mutate()}
+          onPress={() => sending.mutate(undefined, { onSuccess: onSent })}
         />
       </Row>
-      {(wait > 0 || kept.text !== "") && (
+      {(wait > 0 || unsent.text !== "") && (
         <Row flexWrap="wrap" justifyContent="space-between" columnGap={12}>
-          <Counter used={countCodePoints(kept.text.trim())} limit={LIMITS.comment} />
+          <Counter used={countCodePoints(unsent.text.trim())} limit={LIMITS.comment} />
           {wait > 0 && (
-            <Words
+            <AppText
               role="timer"
               kind="meta"
               color={failedWith(sending.error, "rate_limited") ? "$errorToast" : "$amber"}
             >
               {t("comments.wait", { time: countdownText(wait) })}
-            </Words>
+            </AppText>
           )}
         </Row>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  input: { minHeight: sizes.touch, maxHeight: 132, paddingHorizontal: 14, paddingVertical: 10, lineHeight: 22 },
-});

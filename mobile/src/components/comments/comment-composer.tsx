@@ -2,15 +2,15 @@ import { useDeferredValue, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { blockedText } from "@/api/call-failure";
+import { openSignIn } from "@/components/navigation/sign-in-route";
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
-import { useBottomInset } from "@/components/ui/use-bottom-inset";
 import { Box, Column, Row } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/notice";
-import { Words } from "@/components/ui/words";
-import { useMe } from "@/hooks/use-me";
-import { useSession } from "@/hooks/use-session";
+import { useBottomInset } from "@/components/ui/use-bottom-inset";
+import { useMe } from "@/queries/me";
+import { useSession } from "@/storage/session-store";
 import { articleRoute } from "@/utils/routes";
-import { openSignIn } from "@/utils/sign-in-route";
 
 import { CommentBox, type CommentBoxProps } from "./comment-box";
 
@@ -22,7 +22,7 @@ function BoxOrNotice(props: CommentBoxProps): ReactElement {
   if (session) return <CommentBox key={session.userId} userId={session.userId} {...props} />;
   return (
     <Row justifyContent="space-between" gap={12}>
-      <Words kind="meta">{t("comments.guest")}</Words>
+      <AppText kind="meta">{t("comments.guest")}</AppText>
       <Button pill look="main" label={t("account.signIn")} onPress={() => openSignIn(articleRoute(props.articleId))} />
     </Row>
   );

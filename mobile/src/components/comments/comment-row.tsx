@@ -2,39 +2,23 @@ import { useRecyclingState } from "@shopify/flash-list";
 import type { Comment } from "@tenvotes/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import { editCard, editItem } from "@/api/cache-edits";
-import { queryKeys } from "@/api/query-keys";
 import { ReportButton } from "@/components/moderation/report-button";
+import { whenSignedIn } from "@/components/navigation/sign-in-route";
 import { Byline } from "@/components/people/byline";
+import { AppText } from "@/components/ui/app-text";
 import { Button, IconButton } from "@/components/ui/button";
 import { Column, Row } from "@/components/ui/layout";
+import { NativeView } from "@/components/ui/native";
 import { FailureNotice } from "@/components/ui/states";
-import { Words } from "@/components/ui/words";
-import { useSession } from "@/hooks/use-session";
-import { voteCommentUp } from "@/hooks/use-votes";
-import { i18n } from "@/i18n";
-import { commentCalls } from "@/services/comments";
-import { colors, radii } from "@/theme/tokens";
+import { ageText } from "@/i18n/time";
+import { useDeleteComment } from "@/queries/comments";
+import { useCommentVote } from "@/queries/votes";
+import { useSession } from "@/storage/session-store";
 import { askToConfirm } from "@/utils/confirmation";
 import { articleRoute } from "@/utils/routes";
-import { whenSignedIn } from "@/utils/sign-in-route";
-import { ageText } from "@/utils/time";
 
 import { CommentText } from "./comment-text";
-
-async function deleteIfConfirmed({ id, articleId }: Comment): Promise<void> {
-  const question = { title: i18n.t("comments.deleteTitle"), text: i18n.t("comments.deleteText") };
-  if (!(await askToConfirm({ ...question, confirmLabel: i18n.t("common.delete"), destructive: true }))) return;
-  await commentCalls.delete(id);
-  editItem<Comment>(queryKeys.threadsOf(articleId), id, () => ({
-    status: "deleted_by_author",
-    text: "",
-    mentions: [],
-  }));
-  editCard(articleId, ({ commentCount }) => ({ commentCount: commentCount - 1 }));
-}
 
 interface CommentRowProps {
   comment: Comment;
@@ -46,11 +30,19 @@ interface CommentRowProps {
 export function CommentRow({ comment, highlighted, articleAuthorId, onReply }: CommentRowProps): ReactElement {
   const { t } = useTranslation();
   const userId = useSession()?.userId;
+  const voteUp = useCommentVote();
+  const deleteComment = useDeleteComment();
   const { id, author, score, status } = comment;
   const [refusal, setRefusal] = useRecyclingState<unknown>(null, [id]);
   const here = articleRoute(comment.articleId, id);
   const own = userId !== undefined && author?.id === userId;
   const mayDelete = own || (userId !== undefined && articleAuthorId === userId);
+
+  async function deleteIfConfirmed(): Promise<void> {
+    const question = { title: t("comments.deleteTitle"), text: t("comments.deleteText") };
+    if (await askToConfirm({ ...question, confirmLabel: t("common.delete"), destructive: true }))
+      await deleteComment(comment);
+  }
 
   function attempt(action: (comment: Comment) => Promise<void>): void {
     setRefusal(null);
@@ -59,7 +51,17 @@ export function CommentRow({ comment, highlighted, articleAuthorId, onReply }: C
 
   return (
     <Column paddingHorizontal="$gutter" paddingBottom={10}>
-      <View role="article" aria-current={highlighted} style={[styles.card, highlighted && styles.highlighted]}>
+      <NativeView
+        role="article"
+        aria-current={highlighted}
+        paddingHorizontal={14}
+        paddingTop={10}
+        paddingBottom={2}
+        borderWidth={1}
+        borderRadius="$rowCorner"
+        borderColor={highlighted ? "$violet" : "$border"}
+        backgroundColor={highlighted ? "$violetTint" : "$row"}
+      >
         {status === "visible" ? (
           <>
             <Row justifyContent="space-between" gap={8}>
@@ -70,8 +72,9 @@ export function CommentRow({ comment, highlighted, articleAuthorId, onReply }: C
                 icon="arrow-up"
                 label={String(score)}
                 aria-label={t("comments.voteUp", { score })}
-                style={styles.vote}
-                onPress={() => attempt(voteCommentUp)}
+                gap={4}
+                paddingHorizontal={12}
+                onPress={() => attempt(voteUp)}
               />
             </Row>
             <CommentText comment={comment} />
@@ -81,7 +84,8 @@ export function CommentRow({ comment, highlighted, articleAuthorId, onReply }: C
                   pill
                   look="quiet"
                   label={t("comments.reply")}
-                  style={styles.reply}
+                  marginRight="auto"
+                  paddingHorizontal={10}
                   onPress={() => whenSignedIn(here, () => onReply(author.username))}
                 />
               )}
@@ -90,7 +94,7 @@ export function CommentRow({ comment, highlighted, articleAuthorId, onReply }: C
                 <IconButton
                   icon="trash-outline"
                   size={20}
-                  color="hint"
+                  iconColor="hint"
                   label={t("comments.delete")}
                   onPress={() => attempt(deleteIfConfirmed)}
                 />
@@ -98,32 +102,16 @@ export function CommentRow({ comment, highlighted, articleAuthorId, onReply }: C
             </Row>
           </>
         ) : (
-          <Words kind="note" paddingBottom={8}>
+          <AppText kind="note" paddingBottom={8}>
             {t(`comments.${status}`)}
-          </Words>
+          </AppText>
         )}
         {refusal !== null && (
-          <View style={styles.refusal}>
+          <NativeView paddingBottom={12}>
             <FailureNotice error={refusal} />
-          </View>
+          </NativeView>
         )}
-      </View>
+      </NativeView>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    paddingHorizontal: 14,
-    paddingTop: 10,
-    paddingBottom: 2,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radii.row,
-    backgroundColor: colors.row,
-  },
-  highlighted: { borderColor: colors.violet, backgroundColor: colors.violetGround },
-  vote: { gap: 4, paddingHorizontal: 12 },
-  reply: { marginRight: "auto", paddingHorizontal: 10 },
-  refusal: { paddingBottom: 12 },
-});

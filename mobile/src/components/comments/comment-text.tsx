@@ -1,40 +1,39 @@
 import type { Comment } from "@tenvotes/contract";
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, Text } from "react-native";
 
+import { NativeText } from "@/components/ui/native";
+import { outsideLinkProps } from "@/components/ui/outside-link";
 import { splitComment, type CommentPart } from "@/mentions/comment-parts";
 import { fonts } from "@/theme/fonts";
-import { colors } from "@/theme/tokens";
-import { outsideLinkProps } from "@/utils/open-link";
 import { profileRoute } from "@/utils/routes";
 
 function renderPart({ text, href, username }: CommentPart, index: number): ReactNode {
   if (username) {
     return (
-      <Text key={index} role="link" style={styles.mention} onPress={() => router.push(profileRoute(username))}>
+      <NativeText
+        key={index}
+        role="link"
+        fontFamily={fonts.bold}
+        color="$violet"
+        onPress={() => router.push(profileRoute(username))}
+      >
         {text}
-      </Text>
+      </NativeText>
     );
   }
   if (!href) return text;
   return (
-    <Text key={index} style={styles.link} {...outsideLinkProps(href)}>
+    <NativeText key={index} color="$violet" textDecorationLine="underline" {...outsideLinkProps(href)}>
       {text}
-    </Text>
+    </NativeText>
   );
 }
 
 export function CommentText({ comment }: { comment: Comment }): ReactElement {
   return (
-    <Text selectable style={styles.text}>
+    <NativeText selectable marginTop={4} fontFamily={fonts.regular} fontSize={15} lineHeight={24} color="$text">
       {splitComment(comment).map(renderPart)}
-    </Text>
+    </NativeText>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { marginTop: 4, fontFamily: fonts.regular, fontSize: 15, lineHeight: 24, color: colors.text },
-  mention: { fontFamily: fonts.bold, color: colors.violet },
-  link: { color: colors.violet, textDecorationLine: "underline" },
-});

@@ -1,9 +1,9 @@
-import { QueryClientProvider } from "@tanstack/react-query";
 import { act, renderHook, screen, waitFor } from "@testing-library/react-native";
 
-import { queryClient } from "@/api/query-client";
-import { useThread } from "@/hooks/use-thread";
+import { AccountScope } from "@/session/account-scope";
 import { closeApp, community, fill, openApp, press, see, seeNo, setAppState } from "@/testing/app";
+
+import { useThread } from "./use-thread";
 
 let anna, boris, article;
 
@@ -113,9 +113,7 @@ test("a commenter deletes their own comment and nobody else's", async () => {
 
 test("a sent comment stays in the list when it begins a new page", async () => {
   for (let number = 1; number <= 50; number++) await anna.comment(article, `Number ${number}`);
-  const { result } = renderHook(() => useThread(article.id, undefined), {
-    wrapper: ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>,
-  });
+  const { result } = renderHook(() => useThread(article.id, undefined), { wrapper: AccountScope });
   await waitFor(() => expect(result.current.comments).toHaveLength(50));
   const sent = await boris.comment(article, "Mine");
   act(() => result.current.showSent(sent));

@@ -1,12 +1,13 @@
 import type { Author } from "@tenvotes/contract";
 import { useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import type { ScrollView } from "react-native";
 
 import { Monster } from "@/components/people/monster";
-import { Tap } from "@/components/ui/tap";
-import { Words } from "@/components/ui/words";
-import { colors, radii, sizes } from "@/theme/tokens";
+import { AppText } from "@/components/ui/app-text";
+import { Scroll } from "@/components/ui/native";
+import { Touchable } from "@/components/ui/touchable";
+import { sizes } from "@/theme/tokens";
 
 /** Half a row more shows that the list scrolls. */
 const ROWS_IN_VIEW = 3.5;
@@ -25,39 +26,33 @@ export function PeopleSuggestions({ people, activeIndex, onChoose }: PeopleSugge
     [activeIndex],
   );
   return (
-    <ScrollView
+    <Scroll
       ref={scroller}
       role="menu"
       aria-label={t("comments.people")}
       keyboardShouldPersistTaps="always"
-      style={styles.list}
+      flexGrow={0}
+      maxHeight={sizes.touch * ROWS_IN_VIEW}
     >
       {people.map((person, index) => (
-        <Tap
+        <Touchable
           key={person.id}
           role="menuitem"
-          style={[styles.row, index === activeIndex && styles.active]}
+          flexDirection="row"
+          alignItems="center"
+          justifyContent="flex-start"
+          gap={10}
+          paddingHorizontal={8}
+          borderRadius="$cardCorner"
+          backgroundColor={index === activeIndex ? "$violetBorder" : undefined}
           onPress={() => onChoose(person)}
         >
           <Monster seed={person.monsterSeed} size={32} />
-          <Words kind="label" fontSize={15} numberOfLines={1}>
+          <AppText kind="label" fontSize={15} numberOfLines={1}>
             {person.username}
-          </Words>
-        </Tap>
+          </AppText>
+        </Touchable>
       ))}
-    </ScrollView>
+    </Scroll>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flexGrow: 0, maxHeight: sizes.touch * ROWS_IN_VIEW },
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "flex-start",
-    gap: 10,
-    paddingHorizontal: 8,
-    borderRadius: radii.card,
-  },
-  active: { backgroundColor: colors.violetBorder },
-});

@@ -2,21 +2,22 @@ import { FlashList } from "@shopify/flash-list";
 import type { Comment } from "@tenvotes/contract";
 import { useCallback, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, View } from "react-native";
+import { Platform } from "react-native";
 
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Box, Column } from "@/components/ui/layout";
+import { NativeView } from "@/components/ui/native";
 import { loadNextPage, NextPageState } from "@/components/ui/paged-list";
 import { FailureNotice, Loading } from "@/components/ui/states";
-import { Words } from "@/components/ui/words";
-import { idOf } from "@/hooks/use-pages";
-import type { Thread } from "@/hooks/use-thread";
+import { idOf } from "@/queries/pages";
 
 import { CommentRow } from "./comment-row";
-import { useHeldTarget } from "./use-held-target";
+import { useScrollTarget } from "./use-scroll-target";
+import type { Thread } from "./use-thread";
 
 const NO_COMMENTS: Comment[] = [];
-/** The list is moved on purpose, by `useHeldTarget`, and the platform's own anchoring would fight it. */
+/** The list is moved on purpose, by `useScrollTarget`, and the platform's own anchoring would fight it. */
 const NO_ANCHORING = { disabled: true };
 
 interface ThreadListProps {
@@ -32,7 +33,7 @@ interface ThreadListProps {
 export function ThreadList({ thread, articleAuthorId, headerDrawn, onReply, children }: ThreadListProps): ReactElement {
   const { t } = useTranslation();
   const { query, comments, highlightedId } = thread;
-  const { list, hold, release } = useHeldTarget(thread.target, comments, headerDrawn);
+  const { list, hold, release } = useScrollTarget(thread.target, comments, headerDrawn);
   // FlashList measures its header only when it renders, so a change of height has to make it.
   const [, setHeaderHeight] = useState(0);
 
@@ -64,7 +65,7 @@ export function ThreadList({ thread, articleAuthorId, headerDrawn, onReply, chil
         onEndReached={() => headerDrawn && loadNextPage(query)}
         onEndReachedThreshold={2}
         ListHeaderComponent={
-          <View onLayout={({ nativeEvent }) => headerDrawn && setHeaderHeight(nativeEvent.layout.height)}>
+          <NativeView onLayout={({ nativeEvent }) => headerDrawn && setHeaderHeight(nativeEvent.layout.height)}>
             <Column padding="$gutter" paddingBottom={8} gap={16}>
               {children}
               {query.isFetchPreviousPageError && <FailureNotice error={query.error} />}
@@ -78,13 +79,13 @@ export function ThreadList({ thread, articleAuthorId, headerDrawn, onReply, chil
                 />
               )}
             </Column>
-          </View>
+          </NativeView>
         }
         ListFooterComponent={
           <Column paddingHorizontal="$gutter" paddingBottom={12}>
             {(query.isPending || !headerDrawn) && <Loading />}
             {query.isLoadingError && <FailureNotice error={query.error} onRetry={query.refetch} />}
-            {headerDrawn && query.data && comments.length === 0 && <Words kind="note">{t("comments.none")}</Words>}
+            {headerDrawn && query.data && comments.length === 0 && <AppText kind="note">{t("comments.none")}</AppText>}
             <NextPageState query={query} />
           </Column>
         }

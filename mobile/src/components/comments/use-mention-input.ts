@@ -3,8 +3,8 @@ import { useLayoutEffect, useRef, useState, type RefObject } from "react";
 import { Platform, type TextInput, type TextInputKeyPressEvent } from "react-native";
 
 import { textControl } from "@/components/ui/text-control";
-import { usePeopleSuggestions } from "@/hooks/use-people-suggestions";
 import { insertMention } from "@/mentions/insert-mention";
+import { usePeopleSuggestions } from "@/queries/people";
 
 interface MentionInput {
   caret: number;

@@ -5,12 +5,12 @@ import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ScreenScroll } from "@/components/navigation/screen";
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Column } from "@/components/ui/layout";
 import { EmptyState, ErrorState, Loading } from "@/components/ui/states";
-import { Words } from "@/components/ui/words";
-import { deleteDraft, sweepWaitingPictures } from "@/drafts/draft-shelf";
-import { useShelf } from "@/drafts/use-shelf";
+import { deleteDraft, sweepWaitingPictures } from "@/drafts/saved-drafts";
+import { useSavedDrafts } from "@/drafts/use-saved-drafts";
 import { sizes } from "@/theme/tokens";
 import { showToast } from "@/utils/toasts";
 
@@ -20,7 +20,7 @@ export function DraftList({ ownerId }: { ownerId: string }): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const navigation = useNavigation();
-  const { shelf, failed, refresh } = useShelf(ownerId);
+  const { saved, failed, refresh } = useSavedDrafts(ownerId);
 
   // Here rather than at deletion, which can be undone. What a failed sweep leaves, the next one finds.
   useEffect(() => void sweepWaitingPictures(ownerId).catch(() => undefined), [ownerId]);
@@ -51,9 +51,9 @@ export function DraftList({ ownerId }: { ownerId: string }): ReactElement {
     refresh();
   }
 
-  if (!shelf)
+  if (!saved)
     return <ScreenScroll>{failed ? <ErrorState error={failed} onRetry={refresh} /> : <Loading />}</ScreenScroll>;
-  const rows = [...shelf.drafts, ...shelf.unreadable];
+  const rows = [...saved.drafts, ...saved.unreadable];
   if (rows.length === 0) {
     return (
       <ScreenScroll>
@@ -71,12 +71,12 @@ export function DraftList({ ownerId }: { ownerId: string }): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ padding: sizes.gutter, paddingBottom: bottom + sizes.gutter }}
         ListFooterComponent={
-          <Words kind="meta" color="$hint" textAlign="center" paddingTop={4}>
+          <AppText kind="meta" color="$hint" textAlign="center" paddingTop={4}>
             {t("drafts.onThisDevice")}
-          </Words>
+          </AppText>
         }
         renderItem={({ item }) =>
-          "remains" in item ? (
+          "rawText" in item ? (
             <UnreadableRow record={item} onDelete={() => void remove(item.id)} />
           ) : (
             <DraftRow

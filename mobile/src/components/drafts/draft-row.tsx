@@ -1,22 +1,22 @@
 import { countCodePoints } from "@tenvotes/contract";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
+import { AppText } from "@/components/ui/app-text";
 import { Badge } from "@/components/ui/badge";
 import { Button, IconButton } from "@/components/ui/button";
-import { Row } from "@/components/ui/layout";
-import { Tap } from "@/components/ui/tap";
-import { Words } from "@/components/ui/words";
-import { hasWords, type Draft } from "@/drafts/draft";
+import { Box, Row } from "@/components/ui/layout";
+import { Touchable } from "@/components/ui/touchable";
+import { hasText, type Draft } from "@/drafts/draft";
 import { unfinishedUploads } from "@/drafts/draft-checks";
 import { firstWordsOf, nameOf } from "@/drafts/draft-name";
-import type { UnreadableDraft } from "@/drafts/draft-shelf";
-import { ageText } from "@/utils/time";
+import type { UnreadableDraft } from "@/drafts/saved-drafts";
+import { ageText } from "@/i18n/time";
 
 import { copyText } from "./copy-text";
 
 const LABEL_CHARACTERS = 60;
+const SUMMARY = { flex: 1, paddingVertical: 14, paddingLeft: 16 };
 
 function RowFrame({
   name,
@@ -40,10 +40,10 @@ function RowFrame({
       {children}
       <IconButton
         icon="trash-outline"
-        color="hint"
+        iconColor="hint"
         label={t("drafts.delete", { name: name.slice(0, LABEL_CHARACTERS) })}
         onPress={onDelete}
-        style={styles.delete}
+        margin={4}
       />
     </Row>
   );
@@ -58,30 +58,30 @@ interface DraftRowProps {
 export function DraftRow({ draft, onOpen, onDelete }: DraftRowProps): ReactElement {
   const { t } = useTranslation();
   const name = nameOf(draft) || t("drafts.untitled");
-  const opening = hasWords(draft) ? firstWordsOf(draft.body) : t("drafts.emptied");
+  const opening = hasText(draft) ? firstWordsOf(draft.body) : t("drafts.emptied");
   const edits = draft.articleId !== null;
   const waitsForPicture = unfinishedUploads(draft).length > 0;
   return (
     <RowFrame name={name} onDelete={onDelete}>
-      <Tap onPress={onOpen} style={styles.summary}>
-        <Words kind="name" numberOfLines={2}>
+      <Touchable onPress={onOpen} {...SUMMARY} gap={4}>
+        <AppText kind="name" numberOfLines={2}>
           {name}
-        </Words>
+        </AppText>
         {opening !== "" && opening !== name && (
-          <Words kind="note" fontSize={14} lineHeight={20} numberOfLines={2}>
+          <AppText kind="note" fontSize={14} lineHeight={20} numberOfLines={2}>
             {opening}
-          </Words>
+          </AppText>
         )}
-        <Words kind="meta" color="$hint">
+        <AppText kind="meta" color="$hint">
           {`${ageText(draft.updatedAt)} · ${t("drafts.length", { count: countCodePoints(draft.body) })}`}
-        </Words>
+        </AppText>
         {(edits || waitsForPicture) && (
           <Row gap={6} flexWrap="wrap" paddingTop={2}>
             {edits && <Badge text={t("drafts.edits")} />}
             {waitsForPicture && <Badge tone="amber" text={t("drafts.waitsForPicture")} />}
           </Row>
         )}
-      </Tap>
+      </Touchable>
     </RowFrame>
   );
 }
@@ -90,21 +90,15 @@ export function UnreadableRow({ record, onDelete }: { record: UnreadableDraft; o
   const { t } = useTranslation();
   return (
     <RowFrame name={t("drafts.unreadable")} onDelete={onDelete}>
-      <View style={[styles.summary, styles.unreadable]}>
-        <Words kind="name" color="$amber">
+      <Box {...SUMMARY} alignItems="flex-start" gap={8}>
+        <AppText kind="name" color="$amber">
           {t("drafts.unreadable")}
-        </Words>
-        <Words kind="meta">{t("drafts.unreadableHint")}</Words>
-        {record.remains !== "" && (
-          <Button pill label={t("drafts.copy")} onPress={() => void copyText(record.remains)} />
+        </AppText>
+        <AppText kind="meta">{t("drafts.unreadableHint")}</AppText>
+        {record.rawText !== "" && (
+          <Button pill label={t("drafts.copy")} onPress={() => void copyText(record.rawText)} />
         )}
-      </View>
+      </Box>
     </RowFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { flex: 1, gap: 4, paddingVertical: 14, paddingLeft: 16 },
-  unreadable: { alignItems: "flex-start", gap: 8 },
-  delete: { margin: 4 },
-});

@@ -1,11 +1,10 @@
 import { useLayoutEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, type TextInputKeyPressEvent } from "react-native";
+import type { TextInputKeyPressEvent } from "react-native";
 
 import { FieldError } from "@/components/ui/field";
 import { Box } from "@/components/ui/layout";
 import { TOOLS, type Tool } from "@/editing/tools";
-import { sizes } from "@/theme/tokens";
 
 import type { BodyHandle } from "./body-handle";
 import { useFieldProblem, type FieldProps } from "./use-field-problem";
@@ -60,12 +59,13 @@ export function BodyField({ body, hidden, onFocusChange, onEscape, ...field }: B
         onKeyPress={onKeyPress}
         onFocus={() => onFocusChange(true)}
         onBlur={() => onFocusChange(false)}
-        style={styles.body}
+        flex={1}
+        paddingHorizontal="$gutter"
+        paddingTop={14}
+        paddingBottom={14}
+        fontSize={17}
+        lineHeight={28}
       />
     </Box>
   );
 }
-
-const styles = StyleSheet.create({
-  body: { flex: 1, paddingHorizontal: sizes.gutter, paddingTop: 14, paddingBottom: 14, fontSize: 17, lineHeight: 28 },
-});

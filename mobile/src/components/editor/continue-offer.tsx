@@ -2,18 +2,18 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Box, Row } from "@/components/ui/layout";
-import { Words } from "@/components/ui/words";
 import { nameOf } from "@/drafts/draft-name";
 import type { OpenDraft } from "@/drafts/open-draft";
 import { useDraftValue } from "@/drafts/use-draft-value";
-import { useShelf } from "@/drafts/use-shelf";
-import { ageText } from "@/utils/time";
+import { useSavedDrafts } from "@/drafts/use-saved-drafts";
+import { ageText } from "@/i18n/time";
 
 function LatestDraft({ ownerId }: { ownerId: string }): ReactElement | null {
   const { t } = useTranslation();
-  const latest = useShelf(ownerId).shelf?.drafts[0];
+  const latest = useSavedDrafts(ownerId).saved?.drafts[0];
   if (!latest) return null;
   return (
     <Box
@@ -23,15 +23,15 @@ function LatestDraft({ ownerId }: { ownerId: string }): ReactElement | null {
       borderWidth={1}
       borderRadius="$rowCorner"
       borderColor="$violetBorder"
-      backgroundColor="$violetGround"
+      backgroundColor="$violetTint"
     >
-      <Words kind="meta" color="$violet">
+      <AppText kind="meta" color="$violet">
         {t("editor.latestDraft", { age: ageText(latest.updatedAt) })}
-      </Words>
+      </AppText>
       <Row gap={12}>
-        <Words kind="label" color="$heading" flex={1} numberOfLines={2}>
+        <AppText kind="label" color="$heading" flex={1} numberOfLines={2}>
           {nameOf(latest) || t("drafts.untitled")}
-        </Words>
+        </AppText>
         <Button pill look="brand" label={t("editor.continue")} onPress={() => router.setParams({ draft: latest.id })} />
       </Row>
     </Box>

@@ -5,13 +5,13 @@ import { BackHandler, Platform } from "react-native";
 
 import { CallFailure } from "@/api/call-failure";
 import { eraseDraftsOf } from "@/drafts";
-import { readShelf } from "@/drafts/draft-shelf";
+import { readSavedDrafts } from "@/drafts/saved-drafts";
 import { AndroidDisk, androidStore } from "@/drafts/testing/android-store";
 import { pictureCalls } from "@/services/pictures";
 import { closeApp, community, fill, openApp, press, see, seeNo, setAppState } from "@/testing/app";
 
 jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
-jest.mock("@/services/pictures-files", () => ({ fileAsPicked: ({ uri }) => ({ file: { uri }, bytes: 1000 }) }));
+jest.mock("@/pictures/files", () => ({ fileAsPicked: ({ uri }) => ({ file: { uri }, bytes: 1000 }) }));
 
 let disk: AndroidDisk;
 let anna;
@@ -49,7 +49,7 @@ test("a writer formats, previews and publishes, and no draft is left", async () 
   await press("Publish");
   await screen.findByRole("button", { name: "Edit" });
   expect((await anna.read("/articles")).items).toMatchObject([{ title: "Tea on the roof", tags: ["tea", "roofs"] }]);
-  expect((await readShelf(anna.id)).drafts).toEqual([]);
+  expect((await readSavedDrafts(anna.id)).drafts).toEqual([]);
 });
 
 test.each(["inactive", "background"])(
@@ -77,7 +77,7 @@ test("a failing store is told of, leaving asks first, and Retry saves", async ()
   disk.failing = false;
   await press("Retry");
   await see(/^Saved \d/);
-  expect((await readShelf(anna.id)).drafts).toMatchObject([{ body: "Not stored yet." }]);
+  expect((await readSavedDrafts(anna.id)).drafts).toMatchObject([{ body: "Not stored yet." }]);
 });
 
 test("offline, publishing says so and keeps the text for a retry", async () => {

@@ -5,7 +5,7 @@ import { Screen, ScreenScroll } from "@/components/navigation/screen";
 import { EmptyState, ErrorState, Loading } from "@/components/ui/states";
 import type { OpenDraft } from "@/drafts/open-draft";
 import { useDraftValue } from "@/drafts/use-draft-value";
-import { useFollowedArticle } from "@/drafts/use-followed-article";
+import { useEditedArticle } from "@/drafts/use-edited-article";
 import { useOpenedDraft, type EditorParams } from "@/drafts/use-opened-draft";
 
 import { Workspace } from "./workspace";
@@ -21,7 +21,7 @@ function Waiting({ children }: { children: ReactNode }): ReactElement {
 
 function ArticleToEdit({ open, articleId }: { open: OpenDraft; articleId: string }): ReactElement {
   const { t } = useTranslation();
-  const { data, error, refetch } = useFollowedArticle(open, articleId);
+  const { data, error, refetch } = useEditedArticle(open, articleId);
   if (data && data.author?.id !== open.ownerId) {
     return <EmptyState icon="create-outline" title={t("editor.notYoursTitle")} text={t("editor.notYoursText")} />;
   }

@@ -1,16 +1,16 @@
 import { countCodePoints, LIMITS, splitTagsField } from "@tenvotes/contract";
 import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, type TextInput } from "react-native";
+import type { TextInput } from "react-native";
 
+import { AppText } from "@/components/ui/app-text";
 import { Counter } from "@/components/ui/counter";
 import { FieldError } from "@/components/ui/field";
 import { Box, Row } from "@/components/ui/layout";
-import { Words } from "@/components/ui/words";
-import { fonts } from "@/theme/fonts";
-import { colors, sizes } from "@/theme/tokens";
-
+import { Scroll } from "@/components/ui/native";
 import { textControl } from "@/components/ui/text-control";
+import { fonts } from "@/theme/fonts";
+
 import { useFieldProblem, type FieldProps } from "./use-field-problem";
 import { WritingInput } from "./writing-input";
 
@@ -33,9 +33,13 @@ export function HeadingFields({ hidden, onDone, ...field }: HeadingFieldsProps):
   const tagsProblem = typingTags && !refusal && tags.problem === "tag_length" ? undefined : tags.problem;
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      style={[styles.fields, Boolean(tagsProblem) && styles.invalid, hidden && styles.hidden]}
+    <Scroll
+      display={hidden ? "none" : "flex"}
+      flexGrow={0}
+      flexShrink={1}
+      marginHorizontal="$gutter"
+      borderBottomWidth={1}
+      borderColor={tagsProblem ? "$errorToast" : "$border"}
     >
       <Box paddingBottom={6} borderBottomWidth={1} borderColor={title.problem ? "$errorToast" : "$border"}>
         <WritingInput
@@ -50,7 +54,15 @@ export function HeadingFields({ hidden, onDone, ...field }: HeadingFieldsProps):
           readOnly={readOnly}
           onChangeText={(typed) => open.type({ title: typed })}
           onSubmitEditing={() => tagsInput.current?.focus()}
-          style={[styles.title, textControl.growsWithText]}
+          minHeight="$touch"
+          maxHeight={TITLE_LINE * 3 + 14}
+          paddingTop={12}
+          paddingBottom={2}
+          color="$heading"
+          fontFamily={fonts.heavy}
+          fontSize={24}
+          lineHeight={TITLE_LINE}
+          {...textControl.growsWithText}
         />
         <Row gap={12} alignItems="flex-start">
           <Box flex={1}>
@@ -60,9 +72,9 @@ export function HeadingFields({ hidden, onDone, ...field }: HeadingFieldsProps):
         </Row>
       </Box>
       <Row gap={12}>
-        <Words aria-hidden kind="label" color="$secondary" flexShrink={0}>
+        <AppText aria-hidden kind="label" color="$secondary" flexShrink={0}>
           {t("editor.tags")}
-        </Words>
+        </AppText>
         <WritingInput
           ref={tagsInput}
           autoCapitalize="none"
@@ -78,7 +90,11 @@ export function HeadingFields({ hidden, onDone, ...field }: HeadingFieldsProps):
           onFocus={() => setTypingTags(true)}
           onBlur={() => setTypingTags(false)}
           onSubmitEditing={onDone}
-          style={styles.tags}
+          flex={1}
+          minWidth={0}
+          minHeight="$touch"
+          color="$violet"
+          fontSize={16}
         />
         <Counter used={splitTagsField(tags.value).length} limit={LIMITS.tags} />
       </Row>
@@ -87,29 +103,6 @@ export function HeadingFields({ hidden, onDone, ...field }: HeadingFieldsProps):
           <FieldError error={tagsProblem} />
         </Box>
       )}
-    </ScrollView>
+    </Scroll>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: {
-    flexGrow: 0,
-    flexShrink: 1,
-    marginHorizontal: sizes.gutter,
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-  },
-  invalid: { borderColor: colors.errorToast },
-  hidden: { display: "none" },
-  title: {
-    minHeight: sizes.touch,
-    maxHeight: TITLE_LINE * 3 + 14,
-    paddingTop: 12,
-    paddingBottom: 2,
-    color: colors.heading,
-    fontFamily: fonts.heavy,
-    fontSize: 24,
-    lineHeight: TITLE_LINE,
-  },
-  tags: { flex: 1, minWidth: 0, minHeight: sizes.touch, color: colors.violet, fontSize: 16 },
-});

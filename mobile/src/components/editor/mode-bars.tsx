@@ -1,15 +1,14 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { useWindowDimensions } from "react-native";
 
+import { AppText } from "@/components/ui/app-text";
 import { Button, IconButton } from "@/components/ui/button";
 import { Box, Row } from "@/components/ui/layout";
-import { Words } from "@/components/ui/words";
+import { textControl } from "@/components/ui/text-control";
 import type { OpenDraft } from "@/drafts/open-draft";
 import { useDraftValue } from "@/drafts/use-draft-value";
-
-import { textControl } from "@/components/ui/text-control";
 
 /** What the row needs in Russian with an icon before each word. */
 const BOTH_ICONS_WIDTH = 350;
@@ -32,7 +31,8 @@ export function ModeBar({ previewing, onPreview, onVersions, onFullScreen }: Mod
         icon={previewing ? "create-outline" : "eye-outline"}
         label={t(previewing ? "editor.write" : "editor.preview")}
         onPress={onPreview}
-        style={styles.word}
+        paddingHorizontal={9}
+        gap={6}
       />
       <Button
         pill
@@ -40,7 +40,8 @@ export function ModeBar({ previewing, onPreview, onVersions, onFullScreen }: Mod
         icon={wide ? "document-text-outline" : undefined}
         label={t("drafts.title")}
         onPress={() => router.push("/drafts")}
-        style={styles.word}
+        paddingHorizontal={9}
+        gap={6}
       />
       <Box flex={1} />
       <IconButton icon="time-outline" label={t("editor.versions")} onPress={onVersions} />
@@ -68,9 +69,9 @@ export function FoldedBar({ open, fullScreen, onUnfold }: FoldedBarProps): React
       borderColor="$topBarRule"
       {...textControl.keepsFocus}
     >
-      <Words kind="label" color="$hint" flex={1} numberOfLines={1}>
+      <AppText kind="label" color="$hint" flex={1} numberOfLines={1}>
         {title || t("drafts.untitled")}
-      </Words>
+      </AppText>
       <IconButton
         icon={fullScreen ? "contract-outline" : "chevron-down"}
         label={t(fullScreen ? "editor.exitFullScreen" : "editor.hideKeyboard")}
@@ -79,5 +80,3 @@ export function FoldedBar({ open, fullScreen, onUnfold }: FoldedBarProps): React
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ word: { paddingHorizontal: 9, gap: 6 } });

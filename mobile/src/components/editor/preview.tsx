@@ -2,18 +2,16 @@ import { LARGE_PICTURE, type Article, type Picture } from "@tenvotes/contract";
 import { picturePathsIn } from "@tenvotes/contract/markdown";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
 
-import { queryClient } from "@/api/query-client";
-import { queryKeys } from "@/api/query-keys";
 import { ArticleBody } from "@/components/markdown/article-body";
+import { Heading, AppText } from "@/components/ui/app-text";
 import { Badge } from "@/components/ui/badge";
 import { Row } from "@/components/ui/layout";
-import { Heading, Words } from "@/components/ui/words";
-import { articleOf, hasWords, type Draft } from "@/drafts/draft";
+import { Scroll } from "@/components/ui/native";
+import { articleOf, hasText, type Draft } from "@/drafts/draft";
 import type { OpenDraft } from "@/drafts/open-draft";
 import { useDraftValue } from "@/drafts/use-draft-value";
-import { sizes } from "@/theme/tokens";
+import { useCachedArticle } from "@/queries/articles";
 
 /** For an address that was pasted from another text, whose size only the server knows. */
 function unmeasured(path: string): Picture {
@@ -21,9 +19,12 @@ function unmeasured(path: string): Picture {
   return { id: path, width, height: width * 0.75, bytes: 0, originalUrl: path, displayUrl: path, isLarge: false };
 }
 
-function previewOf(draft: Draft): ReturnType<typeof articleOf> & { pictures: Picture[] } {
+function previewOf(
+  draft: Draft,
+  published: Article | undefined,
+): ReturnType<typeof articleOf> & { pictures: Picture[] } {
   const article = articleOf(draft);
-  const published = queryClient.getQueryData<Article>(queryKeys.article(draft.articleId ?? ""));
+
   const known = [...draft.uploads.flatMap(({ picture }) => picture ?? []), ...(published?.images ?? [])];
   const pictures = picturePathsIn(article.body).map(
     (path) => known.find(({ displayUrl }) => displayUrl === path) ?? unmeasured(path),
@@ -35,10 +36,11 @@ function previewOf(draft: Draft): ReturnType<typeof articleOf> & { pictures: Pic
 export function Preview({ open }: { open: OpenDraft }): ReactElement {
   const { t } = useTranslation();
   const draft = useDraftValue(open, () => open.draft);
-  const { title, body, tags, pictures } = useMemo(() => previewOf(draft), [draft]);
+  const published = useCachedArticle(draft.articleId);
+  const { title, body, tags, pictures } = useMemo(() => previewOf(draft, published), [draft, published]);
   return (
-    <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.page}>
-      {!hasWords(draft) && <Words kind="note">{t("editor.nothingToPreview")}</Words>}
+    <Scroll tabIndex={0} flex={1} content={{ padding: "$gutter", gap: 16 }}>
+      {!hasText(draft) && <AppText kind="note">{t("editor.nothingToPreview")}</AppText>}
       {title.trim() !== "" && (
         <Heading kind="title" fontSize={28} lineHeight={34}>
           {title.trim()}
@@ -50,8 +52,6 @@ export function Preview({ open }: { open: OpenDraft }): ReactElement {
           <Badge key={tag} text={`#${tag}`} />
         ))}
       </Row>
-    </ScrollView>
+    </Scroll>
   );
 }
-
-const styles = StyleSheet.create({ scroll: { flex: 1 }, page: { padding: sizes.gutter, gap: 16 } });

@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import type { Publishing } from "@/drafts/use-publishing";
-import { useCountdown } from "@/hooks/use-countdown";
-import { countdownText } from "@/utils/time";
+import { countdownText } from "@/i18n/time";
+import { useCountdown } from "@/utils/use-countdown";
 
 export function PublishButton({ publishing }: { publishing: Publishing }): ReactElement {
   const { t } = useTranslation();
@@ -22,9 +21,7 @@ export function PublishButton({ publishing }: { publishing: Publishing }): React
       busy={sending}
       disabled={waits || bannedUntil !== null}
       onPress={publish}
-      style={styles.button}
+      marginRight={8}
     />
   );
 }
-
-const styles = StyleSheet.create({ button: { marginRight: 8 } });

@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { blockedText, CallFailure, failedWith, failureText } from "@/api/call-failure";
+import { blockedText, CallFailure, failedWith, errorMessage } from "@/api/call-failure";
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
-import { Words } from "@/components/ui/words";
 import { NotPublishable, unfinishedUploads } from "@/drafts/draft-checks";
 import type { OpenDraft } from "@/drafts/open-draft";
 import { useDraftValue } from "@/drafts/use-draft-value";
 import type { Publishing } from "@/drafts/use-publishing";
-import { useCountdown } from "@/hooks/use-countdown";
+import { useCountdown } from "@/utils/use-countdown";
 
 interface PublishNoticeProps {
   open: OpenDraft;
@@ -23,9 +23,9 @@ export function PublishHoldNotice({ publishing }: { publishing: Publishing }): R
   if (publishing.bannedUntil) return <Notice text={blockedText(publishing.bannedUntil)} />;
   if (minutes === 0) return null;
   return (
-    <Words role="status" kind="meta" color="$amber">
+    <AppText role="status" kind="meta" color="$amber">
       {t("editor.cooldown", { count: minutes })}
-    </Words>
+    </AppText>
   );
 }
 
@@ -57,7 +57,7 @@ export function PublishFailureNotice({ open, publishing }: PublishNoticeProps): 
   if (!error || bannedUntil || failedWith(error, "rate_limited", "edit_conflict", "not_found", "banned")) return null;
   if (error instanceof CallFailure && error.details.fields) return null;
   return (
-    <Notice text={failureText(error)}>
+    <Notice text={errorMessage(error)}>
       <Button pill look="danger" label={t("common.retry")} onPress={publish} />
     </Notice>
   );

@@ -3,13 +3,13 @@ import { isToday } from "date-fns/isToday";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AppText } from "@/components/ui/app-text";
 import { Counter } from "@/components/ui/counter";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/layout";
-import { Words } from "@/components/ui/words";
 import type { OpenDraft } from "@/drafts/open-draft";
 import { useDraftValue } from "@/drafts/use-draft-value";
-import { clockText, dateAndClockText } from "@/utils/time";
+import { clockText, dateAndClockText } from "@/i18n/time";
 
 const MARKS = {
   empty: { name: "ellipse-outline", color: "hint" },
@@ -26,9 +26,9 @@ function SaveStatus({ open }: { open: OpenDraft }): ReactElement {
   return (
     <>
       <Icon size={14} {...MARKS[status.phase]} />
-      <Words kind="meta" color={status.phase === "failed" ? "$danger" : "$secondary"}>
+      <AppText kind="meta" color={status.phase === "failed" ? "$danger" : "$secondary"}>
         {t(`editor.status.${status.phase}`, { time })}
-      </Words>
+      </AppText>
     </>
   );
 }

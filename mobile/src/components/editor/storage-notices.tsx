@@ -26,15 +26,20 @@ export function SaveFailureNotice({ open }: { open: OpenDraft }): ReactElement |
 /** Says what another tab has done to this draft. */
 export function OtherWindowNotice({ open, onReload }: { open: OpenDraft; onReload: () => void }): ReactElement | null {
   const { t } = useTranslation();
-  const elsewhere = useDraftValue(open, () => open.elsewhere);
-  const unsaved = useDraftValue(open, () => open.elsewhere !== null && open.unsaved);
-  if (!elsewhere) return null;
+  const otherWindow = useDraftValue(open, () => open.otherWindow);
+  const unsaved = useDraftValue(open, () => open.otherWindow !== null && open.unsaved);
+  if (!otherWindow) return null;
   return (
-    <Notice tone="warning" text={t(`editor.elsewhere.${elsewhere}`)}>
-      {elsewhere === "continued" ? (
+    <Notice tone="warning" text={t(`editor.otherWindow.${otherWindow}`)}>
+      {otherWindow === "continued" ? (
         <Button pill label={t("editor.loadNewer")} disabled={unsaved} onPress={onReload} />
       ) : (
-        <IconButton icon="close" color="amber" label={t("common.close")} onPress={() => open.tell(null)} />
+        <IconButton
+          icon="close"
+          iconColor="amber"
+          label={t("common.close")}
+          onPress={() => open.setOtherWindow(null)}
+        />
       )}
     </Notice>
   );

@@ -1,14 +1,14 @@
 import { countCodePoints } from "@tenvotes/contract";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
 
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Box, Row } from "@/components/ui/layout";
-import { Words } from "@/components/ui/words";
+import { Scroll } from "@/components/ui/native";
 import type { DraftText } from "@/drafts/draft";
 import { spliceBetween } from "@/editing/splices";
-import { dateAndClockText } from "@/utils/time";
+import { dateAndClockText } from "@/i18n/time";
 
 const LEAD_CHARACTERS = 40;
 const EXCERPT_CHARACTERS = 300;
@@ -45,29 +45,29 @@ export function TextCard({ caption, at, text, comparedWith, children }: TextCard
       backgroundColor="$row"
     >
       <Box>
-        <Words kind="label" color="$violet">
+        <AppText kind="label" color="$violet">
           {caption}
-        </Words>
-        <Words kind="meta">{`${dateAndClockText(at)} · ${t("drafts.length", { count: countCodePoints(text.body) })}`}</Words>
+        </AppText>
+        <AppText kind="meta">{`${dateAndClockText(at)} · ${t("drafts.length", { count: countCodePoints(text.body) })}`}</AppText>
       </Box>
       {text.title !== "" && (
-        <Words kind="label" color="$heading" numberOfLines={whole ? undefined : 1}>
+        <AppText kind="label" color="$heading" numberOfLines={whole ? undefined : 1}>
           {text.title}
-        </Words>
+        </AppText>
       )}
       {whole ? (
-        <ScrollView nestedScrollEnabled tabIndex={0} style={styles.whole}>
-          <Words userSelect="text" fontSize={14} lineHeight={21}>
+        <Scroll nestedScrollEnabled tabIndex={0} maxHeight={280}>
+          <AppText userSelect="text" fontSize={14} lineHeight={21}>
             {text.body}
-          </Words>
-        </ScrollView>
+          </AppText>
+        </Scroll>
       ) : (
-        <Words fontSize={14} lineHeight={21} numberOfLines={3}>
+        <AppText fontSize={14} lineHeight={21} numberOfLines={3}>
           {excerptOf(text.body, comparedWith.body)}
-        </Words>
+        </AppText>
       )}
       {text.tags !== "" && (whole || text.tags !== comparedWith.tags) && (
-        <Words kind="meta">{`${t("editor.tags")}: ${text.tags}`}</Words>
+        <AppText kind="meta">{`${t("editor.tags")}: ${text.tags}`}</AppText>
       )}
       <Row gap={8} flexWrap="wrap">
         {children}
@@ -77,11 +77,9 @@ export function TextCard({ caption, at, text, comparedWith, children }: TextCard
           aria-expanded={whole}
           label={t(whole ? "editor.collapse" : "editor.view")}
           onPress={() => setWhole(!whole)}
-          style={styles.toggle}
+          paddingHorizontal={8}
         />
       </Row>
     </Box>
   );
 }
-
-const styles = StyleSheet.create({ whole: { maxHeight: 280 }, toggle: { paddingHorizontal: 8 } });

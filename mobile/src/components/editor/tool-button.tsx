@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { Box } from "@/components/ui/layout";
 import { SvgPicture } from "@/components/ui/svg-picture";
-import { Tap } from "@/components/ui/tap";
+import { Touchable } from "@/components/ui/touchable";
 import type { Tool } from "@/editing/tools";
 import { line } from "@/monster/shapes";
-import { colors, radii } from "@/theme/tokens";
+import { colors } from "@/theme/tokens";
 
 /** Strokes on a grid of 24. Ionicons has no bold, italic, heading or quote, and a set should match. */
 const GLYPHS: Record<Tool | "picture", string> = {
@@ -33,15 +32,19 @@ interface ToolButtonProps {
   onPress: () => void;
 }
 
-export function ToolButton({ name, ...tap }: ToolButtonProps): ReactElement {
+export function ToolButton({ name, ...touchable }: ToolButtonProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Tap aria-label={t(`editor.tools.${name}`)} style={styles.button} {...tap}>
+    <Touchable
+      aria-label={t(`editor.tools.${name}`)}
+      flexGrow={1}
+      alignItems="center"
+      borderRadius="$cardCorner"
+      {...touchable}
+    >
       <Box aria-hidden width={24} height={24}>
         <SvgPicture svg={drawGlyph(name)} />
       </Box>
-    </Tap>
+    </Touchable>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1, alignItems: "center", borderRadius: radii.card } });

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
-import { failedWith, failureText } from "@/api/call-failure";
+import { failedWith, errorMessage } from "@/api/call-failure";
 import { Button } from "@/components/ui/button";
 import { Row } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/notice";
@@ -39,15 +39,15 @@ function UploadNotice({ upload, pictures }: { upload: DraftUpload; pictures: Pic
 
   const reason = transfer
     ? transfer.file
-      ? failureText(transfer.error)
+      ? errorMessage(transfer.error)
       : t("editor.pictureUnreadable")
     : t("editor.interrupted");
-  const hopeless =
+  const needsAnotherFile =
     transfer && (!transfer.file || failedWith(transfer.error, "unsupported_image", "too_large", "invalid"));
   return (
     <Notice text={t("editor.uploadFailed", { name, reason })}>
       <Row gap={8} flexWrap="wrap" width="100%">
-        {hopeless ? (
+        {needsAnotherFile ? (
           <Button pill look="danger" label={t("editor.chooseAnother")} onPress={() => pictures.replace(upload)} />
         ) : (
           <Button pill look="danger" label={t("common.retry")} onPress={() => pictures.retry(upload)} />

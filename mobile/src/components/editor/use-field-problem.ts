@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { CallFailure } from "@/api/call-failure";
 import type { DraftText } from "@/drafts/draft";
-import { problemOf } from "@/drafts/draft-checks";
+import { fieldProblemOf } from "@/drafts/draft-checks";
 import type { OpenDraft } from "@/drafts/open-draft";
 import { useDraftValue } from "@/drafts/use-draft-value";
 
@@ -25,7 +25,7 @@ export function useFieldProblem(
   const [refused, setRefused] = useState({ refusal, value });
   if (refused.refusal !== refusal) setRefused({ refusal, value });
 
-  const problem = problemOf(field, value);
+  const problem = fieldProblemOf(field, value);
   if (problem) return { value, problem: refusal || !EARLY_PROBLEMS.includes(problem) ? problem : undefined };
   const complaint = refusal instanceof CallFailure ? refusal.details.fields?.[field] : undefined;
   return { value, problem: refused.value === value ? complaint : undefined };

@@ -6,11 +6,11 @@ import { useEffect } from "react";
 import { articleOf, withPictureAddresses, type DraftUpload } from "@/drafts/draft";
 import { unfinishedUploads } from "@/drafts/draft-checks";
 import type { OpenDraft } from "@/drafts/open-draft";
-import { randomId } from "@/drafts/random-id";
 import { abandonUpload, retryUpload, startUpload } from "@/drafts/uploads";
 import { insertPicture, removePicture, UPLOAD_ID_LENGTH, uploadIdsIn } from "@/editing/picture-marks";
 import { currentLanguage, i18n } from "@/i18n";
-import { pickPicture, type PickedPicture } from "@/services/pictures-picking";
+import { pickPicture, type PickedPicture } from "@/pictures/picking";
+import { randomId } from "@/utils/random-id";
 import { showToast } from "@/utils/toasts";
 
 import type { BodyHandle } from "./body-handle";

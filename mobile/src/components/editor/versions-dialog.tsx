@@ -1,13 +1,13 @@
-import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Dialog } from "@/components/ui/dialog";
 import { FailureNotice, Loading } from "@/components/ui/states";
-import { Words } from "@/components/ui/words";
 import { sameText } from "@/drafts/draft";
 import type { OpenDraft } from "@/drafts/open-draft";
+import { useVersions } from "@/drafts/use-versions";
 import type { Version } from "@/drafts/versions";
 import { showToast } from "@/utils/toasts";
 
@@ -16,11 +16,7 @@ import { TextCard } from "./text-card";
 export function VersionsDialog({ open, onClose }: { open: OpenDraft; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const present = open.draft;
-  const { data, error, refetch } = useQuery({
-    queryKey: ["draft-versions", present.id, present.updatedAt],
-    queryFn: () => open.listVersions(),
-    gcTime: 0,
-  });
+  const { data, error, refetch } = useVersions(open);
   const versions = data?.filter(({ text }) => !sameText(text, present));
 
   function restore({ text }: Version): void {
@@ -34,7 +30,7 @@ export function VersionsDialog({ open, onClose }: { open: OpenDraft; onClose: ()
     <Dialog title={t("editor.versions")} onClose={onClose}>
       <FailureNotice error={error} onRetry={refetch} />
       {!versions && !error && <Loading />}
-      {versions?.length === 0 && <Words kind="note">{t("editor.noVersions")}</Words>}
+      {versions?.length === 0 && <AppText kind="note">{t("editor.noVersions")}</AppText>}
       {versions?.map((version) => (
         <TextCard
           key={version.takenAt}

@@ -1,17 +1,18 @@
 import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { failedWith } from "@/api/call-failure";
 import { Screen } from "@/components/navigation/screen";
 import { AboveKeyboard } from "@/components/ui/keyboard";
 import { Box } from "@/components/ui/layout";
+import { NativeView } from "@/components/ui/native";
+import { InlineToasts } from "@/components/ui/toast-host";
 import type { OpenDraft } from "@/drafts/open-draft";
 import { useDraftValue } from "@/drafts/use-draft-value";
 import { useLeaveGuard } from "@/drafts/use-leave-guard";
 import { usePublishing } from "@/drafts/use-publishing";
-import { sizes } from "@/theme/tokens";
 
 import { BodyField } from "./body-field";
 import { BodyHandle } from "./body-handle";
@@ -73,8 +74,11 @@ export function Workspace({ open, onReload }: { open: OpenDraft; onReload: () =>
         bar={fullScreen ? <Box height={top} /> : undefined}
         actions={<PublishButton publishing={{ ...publishing, publish }} />}
       >
-        <View
-          style={styles.column}
+        <NativeView
+          flex={1}
+          width="100%"
+          maxWidth="$column"
+          alignSelf="center"
           onLayout={({ nativeEvent }) => setCramped(nativeEvent.layout.height < ROOMY_HEIGHT)}
         >
           {folded ? (
@@ -109,12 +113,13 @@ export function Workspace({ open, onReload }: { open: OpenDraft; onReload: () =>
             onEscape={() => setMode("writing")}
           />
           <NoticeStack>
+            <InlineToasts />
             <SaveFailureNotice open={open} />
             <OtherWindowNotice open={open} onReload={onReload} />
             <UploadNotices open={open} pictures={pictures} />
             {!folded && !cramped && <ContinueOffer open={open} />}
           </NoticeStack>
-        </View>
+        </NativeView>
         <Toolbar
           open={open}
           body={body}
@@ -127,5 +132,3 @@ export function Workspace({ open, onReload }: { open: OpenDraft; onReload: () =>
     </AboveKeyboard>
   );
 }
-
-const styles = StyleSheet.create({ column: { flex: 1, width: "100%", maxWidth: sizes.column, alignSelf: "center" } });

@@ -2,17 +2,16 @@ import type { Card } from "@tenvotes/contract";
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
 
 import { Byline } from "@/components/people/byline";
+import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/layout";
-import { Tap } from "@/components/ui/tap";
-import { Words } from "@/components/ui/words";
-import { prefetchArticle } from "@/hooks/use-article";
-import { colors, radii } from "@/theme/tokens";
+import { NativeView } from "@/components/ui/native";
+import { Touchable } from "@/components/ui/touchable";
+import { ageText } from "@/i18n/time";
+import { usePrefetchArticle } from "@/queries/articles";
 import { articleRoute } from "@/utils/routes";
-import { ageText } from "@/utils/time";
 
 import { TagChips } from "./tag-chips";
 
@@ -24,6 +23,7 @@ interface ArticleCardProps {
 
 export function ArticleCard({ card, action }: ArticleCardProps): ReactElement {
   const { t } = useTranslation();
+  const prefetchArticle = usePrefetchArticle();
   const { id, plus, minus, commentCount } = card;
 
   function open(): void {
@@ -33,51 +33,47 @@ export function ArticleCard({ card, action }: ArticleCardProps): ReactElement {
 
   return (
     // A finger can open it anywhere. Keyboards and screen readers get the title as its link.
-    <Pressable
+    <Touchable
       accessible={false}
+      role={undefined}
       tabIndex={-1}
-      style={({ pressed }) => [styles.card, pressed && styles.pressed]}
+      paddingHorizontal={16}
+      paddingTop={10}
+      borderRadius="$cardCorner"
+      backgroundColor="$card"
+      pressStyle={{ backgroundColor: "$border" }}
       onPress={open}
     >
       <Row justifyContent="space-between" gap={8}>
         <Byline author={card.author} detail={ageText(card.createdAt)} />
         {action}
       </Row>
-      <Tap role="link" style={styles.title} onPress={open}>
-        <Words kind="name" fontSize={19} lineHeight={25}>
+      <Touchable role="link" paddingTop={4} onPress={open}>
+        <AppText kind="name" fontSize={19} lineHeight={25}>
           {card.title}
-        </Words>
-      </Tap>
+        </AppText>
+      </Touchable>
       <TagChips tags={card.tags} />
-      <View
+      <NativeView
         accessible
         role="img"
         aria-label={t("feed.tally", { plus, minus, comments: commentCount })}
-        style={styles.tally}
+        flexDirection="row"
+        alignItems="center"
+        gap={16}
+        paddingVertical={9}
+        borderTopWidth={1}
+        borderColor="$cardRule"
       >
-        <Words kind="label" color="$violet">{`+${plus}`}</Words>
-        <Words kind="label" color="$danger" flexGrow={1}>{`−${minus}`}</Words>
+        <AppText kind="label" color="$violet">{`+${plus}`}</AppText>
+        <AppText kind="label" color="$danger" flexGrow={1}>{`−${minus}`}</AppText>
         <Row gap={6}>
           <Icon name="chatbubble-outline" size={17} />
-          <Words kind="label" color="$secondary">
+          <AppText kind="label" color="$secondary">
             {commentCount}
-          </Words>
+          </AppText>
         </Row>
-      </View>
-    </Pressable>
+      </NativeView>
+    </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingHorizontal: 16, paddingTop: 10, borderRadius: radii.card, backgroundColor: colors.card },
-  pressed: { backgroundColor: colors.border },
-  title: { paddingTop: 4 },
-  tally: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 16,
-    paddingVertical: 9,
-    borderTopWidth: 1,
-    borderColor: colors.cardRule,
-  },
-});

@@ -2,18 +2,15 @@ import type { Card } from "@tenvotes/contract";
 import { Suspense, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { queryKeys } from "@/api/query-keys";
-import { SwipeToRemove } from "@/components/gestures";
 import { SignInInvitation } from "@/components/navigation/sign-in-gate";
 import { LargeTitle, TabScreen } from "@/components/navigation/tab-screen";
 import { IconButton } from "@/components/ui/button";
+import { SwipeToRemove } from "@/components/ui/gestures";
 import { PagedList } from "@/components/ui/paged-list";
 import { EmptyState } from "@/components/ui/states";
-import { setFavorite } from "@/hooks/use-favorite";
-import { idOf, usePages } from "@/hooks/use-pages";
-import { useSession } from "@/hooks/use-session";
-import { toastFailure } from "@/hooks/use-write";
-import { articleCalls } from "@/services/articles";
+import { toastError } from "@/queries/actions";
+import { useFavorites, useRemoveFavorite } from "@/queries/favorites";
+import { useSession } from "@/storage/session-store";
 import { showToast } from "@/utils/toasts";
 
 import { ArticleCard } from "./article-card";
@@ -22,12 +19,15 @@ import { BrowseSectionsButton } from "./feed-list";
 function FavoriteRow({ card }: { card: Card }): ReactElement {
   const { t } = useTranslation();
 
+  const removeFavorite = useRemoveFavorite();
+
+  function offerUndo(restore: () => Promise<void>): void {
+    const undo = { label: t("common.undo"), onPress: () => void restore().catch(toastError) };
+    showToast({ tone: "info", text: t("feed.unfavorited"), action: undo });
+  }
+
   function remove(): Promise<void> {
-    const undo = { label: t("common.undo"), onPress: () => void setFavorite(card.id, true).catch(toastFailure) };
-    return setFavorite(card.id, false).then(
-      () => showToast({ tone: "info", text: t("feed.unfavorited"), action: undo }),
-      toastFailure,
-    );
+    return removeFavorite(card.id).then(offerUndo, toastError);
   }
 
   const content = (
@@ -50,8 +50,7 @@ function FavoriteList(): ReactElement {
   const { t } = useTranslation();
   return (
     <PagedList
-      pages={usePages(queryKeys.favorites, articleCalls.favorites, idOf)}
-      keyOf={idOf}
+      pages={useFavorites()}
       renderRow={renderFavorite}
       header={<LargeTitle>{t("tabs.favorites")}</LargeTitle>}
       empty={

@@ -3,11 +3,9 @@ import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { queryKeys, type FeedFilter } from "@/api/query-keys";
 import { Button } from "@/components/ui/button";
 import { PagedList } from "@/components/ui/paged-list";
-import { idOf, usePages } from "@/hooks/use-pages";
-import { articleCalls } from "@/services/articles";
+import { useFeed, type FeedFilter } from "@/queries/feeds";
 
 import { ArticleCard } from "./article-card";
 
@@ -22,8 +20,7 @@ interface FeedListProps {
 }
 
 export function FeedList({ filter, header, empty }: FeedListProps): ReactElement {
-  const pages = usePages(queryKeys.feed(filter), (cursor) => articleCalls.feed(filter, cursor), idOf);
-  return <PagedList pages={pages} keyOf={idOf} renderRow={renderCard} header={header} empty={empty} />;
+  return <PagedList pages={useFeed(filter)} renderRow={renderCard} header={header} empty={empty} />;
 }
 
 export function BrowseSectionsButton(): ReactElement {

@@ -3,14 +3,14 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { openSignIn } from "@/components/navigation/sign-in-route";
 import { TabScreen } from "@/components/navigation/tab-screen";
 import { Button } from "@/components/ui/button";
 import { Column } from "@/components/ui/layout";
 import { Segments } from "@/components/ui/segments";
 import { EmptyState } from "@/components/ui/states";
-import { useSession } from "@/hooks/use-session";
+import { useSession } from "@/storage/session-store";
 import type { IconName } from "@/theme/icon-names";
-import { openSignIn } from "@/utils/sign-in-route";
 
 import { FeedList } from "./feed-list";
 
@@ -22,13 +22,7 @@ export function SectionsScreen(): ReactElement {
   const params = useLocalSearchParams<{ section?: string }>();
   const section = SECTIONS.find((known) => known === params.section) ?? "mid";
   const signIn = !useSession() && (
-    <Button
-      pill
-      look="quiet"
-      label={t("account.signIn")}
-      style={{ paddingHorizontal: 6 }}
-      onPress={() => openSignIn()}
-    />
+    <Button pill look="quiet" label={t("account.signIn")} paddingHorizontal={6} onPress={() => openSignIn()} />
   );
   return (
     <TabScreen title={t("tabs.sections")} action={signIn}>

@@ -4,11 +4,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { PersonRow } from "@/components/people/person-row";
+import { AppText } from "@/components/ui/app-text";
 import { Badge } from "@/components/ui/badge";
 import { Row } from "@/components/ui/layout";
-import { Words } from "@/components/ui/words";
+import { ageText } from "@/i18n/time";
 import { profileRoute, unreadArticleRoute } from "@/utils/routes";
-import { ageText } from "@/utils/time";
 
 export function FollowedRow({ author, unreadCount, firstUnreadId, latestAt }: FollowedAuthor): ReactElement {
   const { t } = useTranslation();
@@ -16,12 +16,12 @@ export function FollowedRow({ author, unreadCount, firstUnreadId, latestAt }: Fo
   return (
     <PersonRow person={author} onPress={() => router.push(route)}>
       <Row justifyContent="space-between" gap={8}>
-        <Words kind="name" numberOfLines={1}>
+        <AppText kind="name" numberOfLines={1}>
           {author.username}
-        </Words>
+        </AppText>
         {unreadCount > 0 && <Badge tone="brand" text={t("home.unread", { count: unreadCount })} />}
       </Row>
-      <Words kind="meta">{latestAt ? t("home.latest", { age: ageText(latestAt) }) : t("home.nothingYet")}</Words>
+      <AppText kind="meta">{latestAt ? t("home.latest", { age: ageText(latestAt) }) : t("home.nothingYet")}</AppText>
     </PersonRow>
   );
 }

@@ -4,7 +4,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
-import { queryKeys } from "@/api/query-keys";
 import { BrowseSectionsButton } from "@/components/feed/feed-list";
 import { SignInInvitation } from "@/components/navigation/sign-in-gate";
 import { LargeTitle, TabScreen } from "@/components/navigation/tab-screen";
@@ -12,16 +11,11 @@ import { IconButton } from "@/components/ui/button";
 import { Box } from "@/components/ui/layout";
 import { PagedList } from "@/components/ui/paged-list";
 import { EmptyState } from "@/components/ui/states";
-import { usePages } from "@/hooks/use-pages";
-import { useSession } from "@/hooks/use-session";
-import { peopleCalls } from "@/services/people";
+import { useFollowedAuthors } from "@/queries/follows";
+import { useSession } from "@/storage/session-store";
 
 import { FollowedRow } from "./followed-row";
 import { MentionBanner } from "./mention-banner";
-
-function authorIdOf({ author }: FollowedAuthor): string {
-  return author.id;
-}
 
 function renderFollowed(followed: FollowedAuthor): ReactElement {
   return <FollowedRow {...followed} />;
@@ -31,8 +25,7 @@ function FollowedList(): ReactElement {
   const { t } = useTranslation();
   return (
     <PagedList
-      pages={usePages(queryKeys.home, peopleCalls.followed, authorIdOf)}
-      keyOf={authorIdOf}
+      pages={useFollowedAuthors()}
       renderRow={renderFollowed}
       header={
         <Box>

@@ -1,16 +1,14 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { Monster } from "@/components/people/monster";
+import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { Box } from "@/components/ui/layout";
-import { Tap } from "@/components/ui/tap";
-import { Words } from "@/components/ui/words";
-import { useUnreadMentions } from "@/hooks/use-mentions";
-import { colors, radii } from "@/theme/tokens";
-import { nameOf } from "@/utils/names";
+import { Touchable } from "@/components/ui/touchable";
+import { nameOf } from "@/i18n/names";
+import { useUnreadMentions } from "@/queries/unread-mentions";
 
 export function MentionBanner(): ReactElement | null {
   const { t } = useTranslation();
@@ -18,28 +16,26 @@ export function MentionBanner(): ReactElement | null {
   if (!mentions?.latest) return null;
   const { from, excerpt } = mentions.latest;
   return (
-    <Tap role="link" style={styles.banner} onPress={() => router.push("/notifications")}>
+    <Touchable
+      role="link"
+      flexDirection="row"
+      alignItems="center"
+      gap={12}
+      marginTop={12}
+      padding={14}
+      borderRadius="$toastCorner"
+      backgroundColor="$brand"
+      onPress={() => router.push("/notifications")}
+    >
       <Monster seed={from?.monsterSeed} size={48} />
       <Box flex={1}>
-        <Words kind="name">{t("mentions.count", { count: mentions.unreadCount })}</Words>
-        <Words color="$heading" fontSize={14} lineHeight={20} numberOfLines={2}>
-          <Words kind="label" color="$heading">{`${nameOf(from)}: `}</Words>
+        <AppText kind="name">{t("mentions.count", { count: mentions.unreadCount })}</AppText>
+        <AppText color="$heading" fontSize={14} lineHeight={20} numberOfLines={2}>
+          <AppText kind="label" color="$heading">{`${nameOf(from)}: `}</AppText>
           {excerpt}
-        </Words>
+        </AppText>
       </Box>
       <Icon name="chevron-forward" color="heading" />
-    </Tap>
+    </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 12,
-    marginTop: 12,
-    padding: 14,
-    borderRadius: radii.toast,
-    backgroundColor: colors.brand,
-  },
-});

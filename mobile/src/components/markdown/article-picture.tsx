@@ -1,15 +1,13 @@
 import { LARGE_PICTURE, type Picture } from "@tenvotes/contract";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
+import { AppText } from "@/components/ui/app-text";
 import { Badge } from "@/components/ui/badge";
 import { Box } from "@/components/ui/layout";
-import { Tap } from "@/components/ui/tap";
-import { Words } from "@/components/ui/words";
 import { RemoteImage } from "@/components/ui/remote-image";
+import { Touchable } from "@/components/ui/touchable";
 import { serverUrl } from "@/config/server-address";
-import { colors, radii } from "@/theme/tokens";
 
 import { PictureViewer } from "./picture-viewer";
 
@@ -23,15 +21,20 @@ export function ArticlePicture({ picture, alt }: { picture: Picture; alt: string
   const box = { maxWidth: Math.min(picture.width, LARGE_PICTURE.width), aspectRatio: picture.width / picture.height };
   return (
     <>
-      <Tap
+      <Touchable
         aria-label={picture.isLarge ? `${label}. ${t("article.inColour")}` : label}
-        style={[styles.frame, box]}
+        width="100%"
+        alignSelf="center"
+        overflow="hidden"
+        borderRadius="$cardCorner"
+        backgroundColor="$row"
+        {...box}
         onPress={() => setOpened(true)}
       >
         {failed ? (
-          <Words kind="note" textAlign="center" padding={12}>
+          <AppText kind="note" textAlign="center" padding={12}>
             {t("article.pictureFailed")}
-          </Words>
+          </AppText>
         ) : (
           <RemoteImage url={serverUrl(picture.displayUrl)} label={name} onError={() => setFailed(true)} />
         )}
@@ -40,18 +43,8 @@ export function ArticlePicture({ picture, alt }: { picture: Picture; alt: string
             <Badge text={t("article.inColour")} />
           </Box>
         )}
-      </Tap>
+      </Touchable>
       {opened && <PictureViewer picture={picture} name={name} onClose={() => setOpened(false)} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: {
-    width: "100%",
-    alignSelf: "center",
-    overflow: "hidden",
-    borderRadius: radii.card,
-    backgroundColor: colors.row,
-  },
-});

@@ -41,7 +41,7 @@ export const articleStyles = StyleSheet.create({
   },
   table: { flexGrow: 1 },
   tableRow: { flexDirection: "row", borderTopWidth: 1, borderColor: colors.border },
-  headRow: { flexDirection: "row", backgroundColor: colors.violetGround },
+  headRow: { flexDirection: "row", backgroundColor: colors.violetTint },
   cell: { flexGrow: 1, paddingHorizontal: 12, paddingVertical: 8 },
   cellText: { fontSize: 15, lineHeight: 22 },
 });

@@ -1,15 +1,15 @@
 import type { Picture } from "@tenvotes/contract";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { Modal, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/ui/button";
 import { Box, Row } from "@/components/ui/layout";
+import { Scroll } from "@/components/ui/native";
 import { Notice } from "@/components/ui/notice";
 import { RemoteImage } from "@/components/ui/remote-image";
 import { serverUrl } from "@/config/server-address";
-import { colors } from "@/theme/tokens";
 
 const ZOOM = 3;
 
@@ -29,8 +29,8 @@ export function PictureViewer({ picture, name, onClose }: PictureViewerProps): R
   const scale = Math.min(screen.width / picture.width, screen.height / picture.height) * (zoomed ? ZOOM : 1);
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label={name} onRequestClose={onClose}>
-      <ScrollView maximumZoomScale={ZOOM} style={styles.ground} contentContainerStyle={styles.fill}>
-        <ScrollView horizontal tabIndex={0} contentContainerStyle={[styles.fill, styles.centred]}>
+      <Scroll maximumZoomScale={ZOOM} backgroundColor="$tabBar" content={{ flexGrow: 1 }}>
+        <Scroll horizontal tabIndex={0} content={{ flexGrow: 1, alignItems: "center", justifyContent: "center" }}>
           {failed ? (
             <Notice text={t("article.pictureFailed")} />
           ) : (
@@ -43,8 +43,8 @@ export function PictureViewer({ picture, name, onClose }: PictureViewerProps): R
               />
             </Box>
           )}
-        </ScrollView>
-      </ScrollView>
+        </Scroll>
+      </Scroll>
       <Box position="absolute" top={top + 8} right={8}>
         <Row borderRadius="$pillCorner" backgroundColor="$panel">
           <IconButton
@@ -58,9 +58,3 @@ export function PictureViewer({ picture, name, onClose }: PictureViewerProps): R
     </Modal>
   );
 }
-
-const styles = StyleSheet.create({
-  ground: { backgroundColor: colors.tabBar },
-  fill: { flexGrow: 1 },
-  centred: { alignItems: "center", justifyContent: "center" },
-});

@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { Text, type StyleProp, type TextProps, type TextStyle } from "react-native";
 import { hasParents, type ASTNode, type RenderRules } from "react-native-markdown-display";
 
+import { outsideLinkProps } from "@/components/ui/outside-link";
 import { i18n } from "@/i18n";
-import { outsideLinkProps } from "@/utils/open-link";
 
 import { ArticlePicture } from "./article-picture";
 import { articleStyles as styles } from "./article-styles";
@@ -56,10 +56,10 @@ export function textRules(pictures: readonly Picture[]): RenderRules {
       const parts: ReactNode[] = [];
       let runStart = 0;
       function endRun(end: number): void {
-        const hasWords = children
+        const hasText = children
           .slice(runStart, end)
           .some((child) => (typeof child === "string" ? child.trim() : child));
-        if (hasWords) {
+        if (hasText) {
           parts.push(
             <Text key={runStart} selectable {...runProps(parents[0])}>
               {children.slice(runStart, end)}

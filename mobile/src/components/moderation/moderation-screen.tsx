@@ -2,14 +2,12 @@ import type { Report } from "@tenvotes/contract";
 import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { queryKeys } from "@/api/query-keys";
 import { Screen } from "@/components/navigation/screen";
 import { SignInGate } from "@/components/navigation/sign-in-gate";
 import { PersonRow } from "@/components/people/person-row";
 import { PagedList } from "@/components/ui/paged-list";
 import { EmptyState } from "@/components/ui/states";
-import { idOf, usePages } from "@/hooks/use-pages";
-import { moderationCalls } from "@/services/moderation";
+import { useReports } from "@/queries/reports";
 
 import { ModerationSheet } from "./moderation-sheet";
 import { ReportSummary } from "./report-summary";
@@ -28,8 +26,7 @@ function ReportQueue(): ReactElement {
   return (
     <Screen title={t("moderation.title")}>
       <PagedList
-        pages={usePages(queryKeys.reports, moderationCalls.queue, idOf)}
-        keyOf={idOf}
+        pages={useReports()}
         renderRow={renderReport}
         empty={<EmptyState icon="shield-outline" title={t("moderation.emptyTitle")} text={t("moderation.empty")} />}
       />

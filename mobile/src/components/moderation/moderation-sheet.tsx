@@ -1,31 +1,28 @@
-import { useMutation } from "@tanstack/react-query";
 import type { Author, Report } from "@tenvotes/contract";
 import { router } from "expo-router";
 import { Suspense, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
-import { BottomSheet } from "@/components/gestures";
 import { Monster } from "@/components/people/monster";
+import { AppText } from "@/components/ui/app-text";
+import { BottomSheet } from "@/components/ui/gestures";
 import { Icon } from "@/components/ui/icon";
 import { Box, Row } from "@/components/ui/layout";
 import { FailureNotice } from "@/components/ui/states";
-import { Tap } from "@/components/ui/tap";
-import { Words } from "@/components/ui/words";
-import { colors, radii } from "@/theme/tokens";
-import { nameOf } from "@/utils/names";
+import { Touchable } from "@/components/ui/touchable";
+import { nameOf } from "@/i18n/names";
+import { moderationOptions, useModerate, type ModerationOption } from "@/queries/reports";
 import { articleRoute, profileRoute } from "@/utils/routes";
 import { showToast } from "@/utils/toasts";
 
 import { ReportSummary } from "./report-summary";
-import { passVerdict, verdictsOn } from "./verdicts";
 
 const OPTIONS = {
-  open: { icon: "eye-outline", ink: "violet", ground: "violetGround" },
-  dismiss: { icon: "checkmark", ink: "blue", ground: "blueGround" },
-  remove: { icon: "trash-outline", ink: "amber", ground: "amberGround" },
-  ban: { icon: "time-outline", ink: "amber", ground: "amberGround" },
-  both: { icon: "ban-outline", ink: "danger", ground: "dangerGround" },
+  open: { icon: "eye-outline", foreground: "violet", background: "violetTint" },
+  dismiss: { icon: "checkmark", foreground: "blue", background: "blueTint" },
+  remove: { icon: "trash-outline", foreground: "amber", background: "amberTint" },
+  ban: { icon: "time-outline", foreground: "amber", background: "amberTint" },
+  both: { icon: "ban-outline", foreground: "danger", background: "dangerTint" },
 } as const;
 
 interface OptionProps {
@@ -34,19 +31,28 @@ interface OptionProps {
   onPress: () => void;
 }
 
-function Option({ name, ...tap }: OptionProps): ReactElement {
+function Option({ name, ...touchable }: OptionProps): ReactElement {
   const { t } = useTranslation();
-  const { icon, ink, ground } = OPTIONS[name];
+  const { icon, foreground, background } = OPTIONS[name];
   return (
-    <Tap style={[styles.option, { backgroundColor: colors[ground] }]} {...tap}>
-      <Icon name={icon} size={24} color={ink} />
+    <Touchable
+      flexDirection="row"
+      alignItems="center"
+      gap={14}
+      paddingHorizontal={16}
+      paddingVertical={10}
+      borderRadius="$rowCorner"
+      backgroundColor={`$${background}`}
+      {...touchable}
+    >
+      <Icon name={icon} size={24} color={foreground} />
       <Box flex={1}>
-        <Words kind="name" color={`$${ink}`}>
+        <AppText kind="name" color={`$${foreground}`}>
           {t(`moderation.${name}`)}
-        </Words>
-        <Words kind="meta">{t(`moderation.${name}Text`)}</Words>
+        </AppText>
+        <AppText kind="meta">{t(`moderation.${name}Text`)}</AppText>
       </Box>
-    </Tap>
+    </Touchable>
   );
 }
 
@@ -65,13 +71,16 @@ export function ModerationSheet({ person, report, onClose }: ModerationSheetProp
   const { t } = useTranslation();
   const [unfolded, setUnfolded] = useState(false);
   const context = report && contextOf(report);
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: passVerdict,
-    onSuccess(_, { name }) {
-      onClose();
-      showToast({ tone: "success", text: t(`moderation.${name}Done`) });
-    },
-  });
+  const { mutate, isPending, error } = useModerate();
+
+  function moderate(option: ModerationOption): void {
+    mutate(option, {
+      onSuccess() {
+        onClose();
+        showToast({ tone: "success", text: t(`moderation.${option.name}Done`) });
+      },
+    });
+  }
 
   function leaveFor(route: string): void {
     onClose();
@@ -85,31 +94,20 @@ export function ModerationSheet({ person, report, onClose }: ModerationSheetProp
           <Monster seed={person?.monsterSeed} size={48} />
           <Box flex={1} gap={2}>
             {report ? (
-              <Tap aria-expanded={unfolded} onPress={() => setUnfolded(!unfolded)}>
+              <Touchable aria-expanded={unfolded} onPress={() => setUnfolded(!unfolded)}>
                 <ReportSummary report={report} lines={unfolded ? undefined : 4} />
-              </Tap>
+              </Touchable>
             ) : (
-              <Words kind="name">{nameOf(person)}</Words>
+              <AppText kind="name">{nameOf(person)}</AppText>
             )}
           </Box>
         </Row>
         <FailureNotice error={error} />
         {context && <Option name="open" disabled={isPending} onPress={() => leaveFor(context)} />}
-        {verdictsOn(person, report).map((verdict) => (
-          <Option key={verdict.name} name={verdict.name} disabled={isPending} onPress={() => mutate(verdict)} />
+        {moderationOptions(person, report).map((option) => (
+          <Option key={option.name} name={option.name} disabled={isPending} onPress={() => moderate(option)} />
         ))}
       </BottomSheet>
     </Suspense>
   );
 }
-
-const styles = StyleSheet.create({
-  option: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 14,
-    paddingHorizontal: 16,
-    paddingVertical: 10,
-    borderRadius: radii.row,
-  },
-});

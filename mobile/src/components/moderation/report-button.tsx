@@ -2,8 +2,8 @@ import type { NewReport } from "@tenvotes/contract";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { whenSignedIn } from "@/components/navigation/sign-in-route";
 import { Button, IconButton } from "@/components/ui/button";
-import { whenSignedIn } from "@/utils/sign-in-route";
 
 import { ReportDialog } from "./report-dialog";
 
@@ -27,14 +27,14 @@ export function ReportButton({ here, iconOnly, ...target }: ReportButtonProps): 
   return (
     <>
       {iconOnly ? (
-        <IconButton icon="flag-outline" size={20} color="hint" label={t("moderation.report")} onPress={open} />
+        <IconButton icon="flag-outline" size={20} iconColor="hint" label={t("moderation.report")} onPress={open} />
       ) : (
         <Button
           pill
           look="quiet"
           icon="flag-outline"
           label={t("moderation.report")}
-          style={{ alignSelf: "center" }}
+          alignSelf="center"
           onPress={open}
         />
       )}

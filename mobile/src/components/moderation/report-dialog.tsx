@@ -3,15 +3,15 @@ import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { withRetryKey } from "@/api/retry-keys";
 import { Button } from "@/components/ui/button";
 import { Counter } from "@/components/ui/counter";
 import { Dialog } from "@/components/ui/dialog";
 import { FormField } from "@/components/ui/form-field";
 import { Notice } from "@/components/ui/notice";
 import { FailureNotice } from "@/components/ui/states";
-import { useServerForm } from "@/hooks/use-server-form";
-import { moderationCalls } from "@/services/moderation";
+import { TapGuard } from "@/components/ui/tap-guard";
+import { useServerForm } from "@/components/ui/use-server-form";
+import { useSendReport } from "@/queries/reports";
 import { showToast } from "@/utils/toasts";
 
 import { RuleList } from "./rules-screen";
@@ -24,10 +24,11 @@ interface ReportDialogProps {
 /** The rules and the question before discarding unfold in place: iOS shows one modal at a time. */
 export function ReportDialog({ target, onClose }: ReportDialogProps): ReactElement {
   const { t } = useTranslation();
+  const sendReport = useSendReport();
   const [rulesShown, setRulesShown] = useState(false);
   const [leaving, setLeaving] = useState(false);
   const { form, submit, busy, failure } = useServerForm(newReportSchema, { ...target, reason: "" }, async (report) => {
-    await withRetryKey(JSON.stringify(report), (key) => moderationCalls.report(report, key));
+    await sendReport(report);
     onClose();
     showToast({ tone: "success", text: t("moderation.reported") });
   });
@@ -46,14 +47,17 @@ export function ReportDialog({ target, onClose }: ReportDialogProps): ReactEleme
         label={t("moderation.reason")}
         multiline
         autoFocus
-        style={{ height: 104, verticalAlign: "top" }}
+        height={104}
+        verticalAlign="top"
       />
       <Counter used={countCodePoints(reason)} limit={LIMITS.reportReason} />
       <FailureNotice error={failure} />
       <Button look="main" label={t("moderation.sendReport")} busy={busy} onPress={submit} />
       {leaving ? (
         <Notice tone="warning" text={t("moderation.discardText")}>
-          <Button pill look="danger" label={t("moderation.discard")} onPress={onClose} />
+          <TapGuard>
+            <Button pill look="danger" label={t("moderation.discard")} onPress={onClose} />
+          </TapGuard>
         </Notice>
       ) : (
         <Button label={t("common.cancel")} onPress={leave} />

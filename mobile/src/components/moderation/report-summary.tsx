@@ -2,11 +2,11 @@ import type { Report } from "@tenvotes/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AppText } from "@/components/ui/app-text";
 import { Badge } from "@/components/ui/badge";
 import { Row } from "@/components/ui/layout";
-import { Words } from "@/components/ui/words";
-import { nameOf } from "@/utils/names";
-import { ageText } from "@/utils/time";
+import { nameOf } from "@/i18n/names";
+import { ageText } from "@/i18n/time";
 
 const TONES = { article: "violet", comment: "blue", user: "amber" } as const;
 
@@ -15,20 +15,20 @@ export function ReportSummary({ report, lines }: { report: Report; lines?: numbe
   return (
     <>
       <Row flexWrap="wrap" columnGap={8}>
-        <Words kind="name" numberOfLines={1}>
+        <AppText kind="name" numberOfLines={1}>
           {nameOf(report.targetAuthor)}
-        </Words>
+        </AppText>
         <Badge tone={TONES[report.targetType]} text={t(`moderation.${report.targetType}`)} />
       </Row>
       {report.targetType !== "user" && (
-        <Words fontSize={14} lineHeight={21} numberOfLines={lines}>
+        <AppText fontSize={14} lineHeight={21} numberOfLines={lines}>
           {report.excerpt.replace(/\s*\n\s*/g, " ")}
-        </Words>
+        </AppText>
       )}
-      <Words kind="meta" color="$amber" numberOfLines={lines}>
+      <AppText kind="meta" color="$amber" numberOfLines={lines}>
         {t("moderation.reportedBy", { name: nameOf(report.reporter), reason: report.reason })}
-      </Words>
-      <Words kind="meta">{ageText(report.createdAt)}</Words>
+      </AppText>
+      <AppText kind="meta">{ageText(report.createdAt)}</AppText>
     </>
   );
 }

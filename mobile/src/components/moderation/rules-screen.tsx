@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Screen, ScreenScroll } from "@/components/navigation/screen";
+import { Heading, AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Box, Panel } from "@/components/ui/layout";
-import { Heading, Words } from "@/components/ui/words";
 
 const RULES = ["topics", "pace", "votes", "bans"] as const;
 
@@ -16,7 +16,7 @@ export function RuleList(): ReactElement {
       {RULES.map((rule) => (
         <Box key={rule} gap={4}>
           <Heading kind="name">{t(`rules.${rule}Title`)}</Heading>
-          <Words kind="note">{t(`rules.${rule}`)}</Words>
+          <AppText kind="note">{t(`rules.${rule}`)}</AppText>
         </Box>
       ))}
     </Box>

@@ -3,10 +3,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { FormScroll } from "@/components/ui/keyboard";
 import { Box, Column } from "@/components/ui/layout";
-import { usePageTitle } from "@/hooks/use-page-title";
 import { sizes } from "@/theme/tokens";
 
 import { BackBar } from "./top-bar";
+import { usePageTitle } from "./use-page-title";
 
 interface ScreenProps {
   title: string;

@@ -3,11 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/states";
-import { useSession } from "@/hooks/use-session";
-import type { Session } from "@/storage/session-store";
-import { openSignIn } from "@/utils/sign-in-route";
+import { useSession, type Session } from "@/storage/session-store";
 
 import { Screen, ScreenScroll } from "./screen";
+import { openSignIn } from "./sign-in-route";
 
 interface InvitationProps {
   /** What signing in is good for, on this screen. */

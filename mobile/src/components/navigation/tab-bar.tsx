@@ -2,17 +2,16 @@ import { router } from "expo-router";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
+import { AppText } from "@/components/ui/app-text";
 import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { Box, Column, Row } from "@/components/ui/layout";
-import { Tap } from "@/components/ui/tap";
-import { Words } from "@/components/ui/words";
-import { useUnreadMentions } from "@/hooks/use-mentions";
-import { colors, radii, sizes } from "@/theme/tokens";
-import { whenSignedIn } from "@/utils/sign-in-route";
+import { Touchable } from "@/components/ui/touchable";
+import { useUnreadMentions } from "@/queries/unread-mentions";
+import { sizes } from "@/theme/tokens";
 
+import { whenSignedIn } from "./sign-in-route";
 import { APP_TABS, type AppTab } from "./tabs";
 
 const LARGEST_BADGE = 99;
@@ -28,16 +27,19 @@ function TabButton({ tab, active, unread, onPress }: TabButtonProps): ReactEleme
   const { t } = useTranslation();
   const name = t(`tabs.${tab.label}`);
   return (
-    <Tap
+    <Touchable
       role="tab"
       aria-selected={active}
       aria-label={unread > 0 ? t("tabs.withUnread", { tab: name, unread }) : name}
-      style={styles.tab}
+      flex={1}
+      minHeight={sizes.tabBar}
+      alignItems="center"
+      gap={2}
       onPress={onPress}
     >
       {active && <Box position="absolute" top={0} width="100%" maxWidth={90} height={4} backgroundColor="$brand" />}
       <Icon name={active ? tab.activeIcon : tab.icon} size={26} color={active ? "wordmark" : "secondary"} />
-      <Words
+      <AppText
         fontSize={11}
         lineHeight={16}
         color={active ? "$violet" : "$secondary"}
@@ -45,13 +47,13 @@ function TabButton({ tab, active, unread, onPress }: TabButtonProps): ReactEleme
         maxFontSizeMultiplier={1.1}
       >
         {name}
-      </Words>
+      </AppText>
       {unread > 0 && (
         <Box position="absolute" top={6} left="52%">
           <Badge tone="brand" text={unread > LARGEST_BADGE ? `${LARGEST_BADGE}+` : String(unread)} />
         </Box>
       )}
-    </Tap>
+    </Touchable>
   );
 }
 
@@ -82,31 +84,24 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           <Box width="$writeButton" />
           {buttons.slice(2)}
         </Row>
-        <Tap
+        <Touchable
           aria-label={t("tabs.write")}
-          style={styles.write}
+          position="absolute"
+          top={(sizes.tabBar - sizes.writeButton) / 2}
+          alignSelf="center"
+          alignItems="center"
+          width="$writeButton"
+          height="$writeButton"
+          borderWidth={2}
+          borderColor="$violet"
+          borderRadius="$pillCorner"
+          backgroundColor="$brand"
+          transform={[{ scale: 0.9 }]}
           onPress={() => whenSignedIn("/editor", () => router.push("/editor"))}
         >
           <Icon name="add" size={32} color="heading" />
-        </Tap>
+        </Touchable>
       </Column>
     </Box>
   );
 }
-
-const styles = StyleSheet.create({
-  tab: { flex: 1, minHeight: sizes.tabBar, alignItems: "center", gap: 2 },
-  write: {
-    position: "absolute",
-    top: (sizes.tabBar - sizes.writeButton) / 2,
-    alignSelf: "center",
-    alignItems: "center",
-    width: sizes.writeButton,
-    height: sizes.writeButton,
-    borderWidth: 2,
-    borderColor: colors.violet,
-    borderRadius: radii.pill,
-    backgroundColor: colors.brand,
-    transform: [{ scale: 0.9 }],
-  },
-});

@@ -2,9 +2,10 @@ import { router, usePathname } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
 import { useEffect, useState, type ReactElement } from "react";
 
+import { AccountScope } from "@/session/account-scope";
 import { currentSession } from "@/storage/session-store";
 
-import { coveredScreens } from "./covered-screens";
+import { screenLayout } from "./screen-layout";
 import { TabBar } from "./tab-bar";
 import { APP_TABS } from "./tabs";
 
@@ -23,9 +24,13 @@ export function TabFrame(): ReactElement {
     <>
       <Tabs
         backBehavior="history"
-        screenLayout={coveredScreens.layout}
+        screenLayout={screenLayout}
         screenOptions={{ headerShown: false }}
-        tabBar={(props) => <TabBar {...props} />}
+        tabBar={(props) => (
+          <AccountScope>
+            <TabBar {...props} />
+          </AccountScope>
+        )}
       >
         {APP_TABS.map((tab) => (
           <Tabs.Screen key={tab.route} name={tab.route} />

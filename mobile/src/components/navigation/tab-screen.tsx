@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 
-import { Heading } from "@/components/ui/words";
+import { Heading } from "@/components/ui/app-text";
 
 import { Screen } from "./screen";
 import { WordmarkBar } from "./top-bar";

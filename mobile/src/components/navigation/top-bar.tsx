@@ -4,9 +4,9 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Heading, AppText } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/button";
 import { Box, Column, Row } from "@/components/ui/layout";
-import { Heading, Words } from "@/components/ui/words";
 
 /** A screen opened by a link has nothing under it, so its way back leads to the tabs. */
 export function goBack(): void {
@@ -16,7 +16,7 @@ export function goBack(): void {
 
 export function BackButton({ color }: { color?: "heading" }): ReactElement {
   const { t } = useTranslation();
-  return <IconButton icon="arrow-back" color={color} label={t("common.back")} onPress={goBack} />;
+  return <IconButton icon="arrow-back" iconColor={color} label={t("common.back")} onPress={goBack} />;
 }
 
 function Bar({ children }: { children: ReactNode }): ReactElement {
@@ -34,9 +34,9 @@ export function WordmarkBar({ action }: { action?: ReactNode }): ReactElement {
   return (
     <Bar>
       <Box flex={1} />
-      <Words kind="section" fontSize={22} letterSpacing={2} color="$wordmark" maxFontSizeMultiplier={1.2}>
+      <AppText kind="section" fontSize={22} letterSpacing={2} color="$wordmark" maxFontSizeMultiplier={1.2}>
         {PRODUCT_NAME.toUpperCase()}
-      </Words>
+      </AppText>
       <Row flex={1} justifyContent="flex-end">
         {action}
       </Row>

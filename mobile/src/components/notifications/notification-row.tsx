@@ -3,36 +3,32 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { editItem, refetchUnder } from "@/api/cache-edits";
-import { queryKeys } from "@/api/query-keys";
 import { PersonRow } from "@/components/people/person-row";
+import { AppText } from "@/components/ui/app-text";
 import { Badge } from "@/components/ui/badge";
 import { IconButton } from "@/components/ui/button";
 import { Row } from "@/components/ui/layout";
-import { Words } from "@/components/ui/words";
-import { toastFailure } from "@/hooks/use-write";
-import { notificationCalls } from "@/services/notifications";
-import { peopleCalls } from "@/services/people";
+import { nameOf } from "@/i18n/names";
+import { ageText } from "@/i18n/time";
+import { toastError } from "@/queries/actions";
+import { useSetMute } from "@/queries/mutes";
+import { useMarkNotificationRead } from "@/queries/notifications";
 import { askToConfirm } from "@/utils/confirmation";
-import { nameOf } from "@/utils/names";
 import { articleRoute } from "@/utils/routes";
-import { ageText } from "@/utils/time";
 import { showToast } from "@/utils/toasts";
-
-function open({ id, articleId, commentId, read }: Notification): void {
-  router.push(articleRoute(articleId, commentId));
-  if (read) return;
-  // Offline the comment may still be readable from the cache. The mention then simply stays unread.
-  notificationCalls.markRead(id).then(
-    () => editItem<Notification>(queryKeys.notifications, id, () => ({ read: true })),
-    () => undefined,
-  );
-}
 
 export function NotificationRow({ notification }: { notification: Notification }): ReactElement {
   const { t } = useTranslation();
+  const markRead = useMarkNotificationRead();
+  const setMute = useSetMute();
   const { from, read } = notification;
   const name = nameOf(from);
+
+  function open(): void {
+    router.push(articleRoute(notification.articleId, notification.commentId));
+    // Offline the comment may still be readable from the cache. The mention then simply stays unread.
+    if (!read) markRead(notification.id).catch(() => undefined);
+  }
 
   async function mute({ id }: Author): Promise<void> {
     const question = {
@@ -41,8 +37,7 @@ export function NotificationRow({ notification }: { notification: Notification }
       confirmLabel: t("mentions.muteAction"),
     };
     if (!(await askToConfirm(question))) return;
-    await peopleCalls.setMute(id, true);
-    refetchUnder(queryKeys.mutes);
+    await setMute({ userId: id, muted: true });
     showToast({ tone: "success", text: t("mentions.muted", { name }) });
   }
 
@@ -50,27 +45,27 @@ export function NotificationRow({ notification }: { notification: Notification }
     <IconButton
       icon="notifications-off-outline"
       size={20}
-      color="hint"
+      iconColor="hint"
       label={t("mentions.mute", { name })}
-      style={{ marginHorizontal: -10 }}
-      onPress={() => void mute(from).catch(toastFailure)}
+      marginHorizontal={-10}
+      onPress={() => void mute(from).catch(toastError)}
     />
   );
   return (
-    <PersonRow person={from} fresh={!read} action={muteButton} onPress={() => open(notification)}>
+    <PersonRow person={from} fresh={!read} action={muteButton} onPress={open}>
       <Row gap={8}>
-        <Words kind="name" numberOfLines={1}>
+        <AppText kind="name" numberOfLines={1}>
           {name}
-        </Words>
+        </AppText>
         {!read && <Badge tone="brand" text={t("mentions.unread")} />}
       </Row>
-      <Words fontSize={14} lineHeight={21}>
+      <AppText fontSize={14} lineHeight={21}>
         {notification.excerpt}
-      </Words>
-      <Words kind="meta" color="$violet" numberOfLines={2}>
+      </AppText>
+      <AppText kind="meta" color="$violet" numberOfLines={2}>
         {t("mentions.where", { title: notification.articleTitle })}
-      </Words>
-      <Words kind="meta">{ageText(notification.createdAt)}</Words>
+      </AppText>
+      <AppText kind="meta">{ageText(notification.createdAt)}</AppText>
     </PersonRow>
   );
 }

@@ -2,14 +2,23 @@ import type { Author } from "@tenvotes/contract";
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import { Tap } from "@/components/ui/tap";
-import { Words } from "@/components/ui/words";
-import { nameOf } from "@/utils/names";
+import { AppText } from "@/components/ui/app-text";
+import { NativeView } from "@/components/ui/native";
+import { Touchable } from "@/components/ui/touchable";
+import { nameOf } from "@/i18n/names";
 import { profileRoute } from "@/utils/routes";
 
 import { Monster } from "./monster";
+
+const LINK = {
+  flexDirection: "row",
+  alignItems: "center",
+  justifyContent: "flex-start",
+  gap: 10,
+  flexShrink: 1,
+  maxWidth: "100%",
+} as const;
 
 interface ProfileLinkProps {
   author: Author | null;
@@ -20,16 +29,16 @@ interface ProfileLinkProps {
 
 export function ProfileLink({ author, labelled, children }: ProfileLinkProps): ReactElement {
   const { t } = useTranslation();
-  if (!author) return <View style={styles.link}>{children}</View>;
+  if (!author) return <NativeView {...LINK}>{children}</NativeView>;
   return (
-    <Tap
+    <Touchable
       role="link"
       aria-label={labelled ? t("common.profileOf", { name: author.username }) : undefined}
-      style={styles.link}
+      {...LINK}
       onPress={() => router.push(profileRoute(author.username))}
     >
       {children}
-    </Tap>
+    </Touchable>
   );
 }
 
@@ -38,24 +47,12 @@ export function Byline({ author, detail }: { author: Author | null; detail?: str
   return (
     <ProfileLink author={author}>
       <Monster seed={author?.monsterSeed} />
-      <View style={styles.words}>
-        <Words kind="label" fontSize={15} color={author ? "$heading" : "$secondary"} numberOfLines={1}>
+      <NativeView flexShrink={1}>
+        <AppText kind="label" fontSize={15} color={author ? "$heading" : "$secondary"} numberOfLines={1}>
           {nameOf(author)}
-        </Words>
-        {detail !== undefined && <Words kind="meta">{detail}</Words>}
-      </View>
+        </AppText>
+        {detail !== undefined && <AppText kind="meta">{detail}</AppText>}
+      </NativeView>
     </ProfileLink>
   );
 }
-
-const styles = StyleSheet.create({
-  link: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "flex-start",
-    gap: 10,
-    flexShrink: 1,
-    maxWidth: "100%",
-  },
-  words: { flexShrink: 1 },
-});

@@ -1,26 +1,10 @@
-import type { Article, Author, Profile } from "@tenvotes/contract";
+import type { Author } from "@tenvotes/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { refetchUnder } from "@/api/cache-edits";
-import { queryClient } from "@/api/query-client";
-import { queryKeys } from "@/api/query-keys";
+import { whenSignedIn } from "@/components/navigation/sign-in-route";
 import { Button } from "@/components/ui/button";
-import { useWrite } from "@/hooks/use-write";
-import { peopleCalls } from "@/services/people";
-import { whenSignedIn } from "@/utils/sign-in-route";
-
-async function setFollow(author: Author, following: boolean): Promise<void> {
-  await peopleCalls.setFollow(author.id, following);
-  queryClient.setQueriesData<Article>({ queryKey: queryKeys.articles }, (article) =>
-    article?.author?.id === author.id ? { ...article, following, nextUnreadId: null } : undefined,
-  );
-  queryClient.setQueryData<Profile>(
-    queryKeys.profile(author.username),
-    (profile) => profile && { ...profile, following },
-  );
-  refetchUnder(queryKeys.home, queryKeys.profile(author.username));
-}
+import { useSetFollow } from "@/queries/follows";
 
 interface FollowButtonProps {
   author: Author;
@@ -33,7 +17,7 @@ interface FollowButtonProps {
 
 export function FollowButton({ author, following, here, prominent }: FollowButtonProps): ReactElement {
   const { t } = useTranslation();
-  const toggle = useWrite(() => setFollow(author, !following));
+  const toggle = useSetFollow(author);
   const inviting = prominent ? "main" : "brand";
   return (
     <Button
@@ -41,7 +25,7 @@ export function FollowButton({ author, following, here, prominent }: FollowButto
       look={following ? "plain" : inviting}
       label={t(following ? "profile.unfollow" : "profile.follow")}
       busy={toggle.isPending}
-      onPress={() => whenSignedIn(here, toggle.mutate)}
+      onPress={() => whenSignedIn(here, () => toggle.mutate(!following))}
     />
   );
 }

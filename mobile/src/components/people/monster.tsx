@@ -1,20 +1,28 @@
 import type { Author } from "@tenvotes/contract";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { Box } from "@/components/ui/layout";
+import { NativeView } from "@/components/ui/native";
 import { SvgPicture } from "@/components/ui/svg-picture";
 import { drawMonster } from "@/monster/draw-monster";
-import { colors, radii } from "@/theme/tokens";
 
 /** A deleted user has no seed, and gets a blank. */
 export const Monster = memo(function Monster({ seed, size = 40 }: { seed?: string; size?: number }): ReactElement {
   return (
-    <View aria-hidden style={[styles.disc, { width: size, height: size }]}>
+    <NativeView
+      aria-hidden
+      width={size}
+      height={size}
+      overflow="hidden"
+      alignItems="center"
+      justifyContent="center"
+      borderRadius="$pillCorner"
+      backgroundColor="$border"
+    >
       {seed === undefined ? <Icon name="person-outline" size={size / 2} /> : <SvgPicture svg={drawMonster(seed)} />}
-    </View>
+    </NativeView>
   );
 });
 
@@ -29,19 +37,9 @@ export function MonsterPortrait({ of, size }: { of: Author; size: number }): Rea
       borderRadius="$pillCorner"
       backgroundColor="$text"
     >
-      <View accessible role="img" aria-label={t("common.monsterOf", { name: of.username })}>
+      <NativeView accessible role="img" aria-label={t("common.monsterOf", { name: of.username })}>
         <Monster seed={of.monsterSeed} size={size} />
-      </View>
+      </NativeView>
     </Box>
   );
 }
-
-const styles = StyleSheet.create({
-  disc: {
-    overflow: "hidden",
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radii.pill,
-    backgroundColor: colors.border,
-  },
-});

@@ -1,9 +1,8 @@
 import type { Author } from "@tenvotes/contract";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
 
 import { Row } from "@/components/ui/layout";
-import { Tap } from "@/components/ui/tap";
+import { Touchable } from "@/components/ui/touchable";
 
 import { ProfileLink } from "./byline";
 import { Monster } from "./monster";
@@ -32,12 +31,10 @@ export function PersonRow({ person, fresh, onPress, action, children }: PersonRo
       <ProfileLink author={person} labelled>
         <Monster seed={person?.monsterSeed} size={48} />
       </ProfileLink>
-      <Tap role="link" style={styles.words} onPress={onPress}>
+      <Touchable role="link" flex={1} gap={2} paddingVertical={12} onPress={onPress}>
         {children}
-      </Tap>
+      </Touchable>
       {action}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ words: { flex: 1, gap: 2, paddingVertical: 12 } });

@@ -8,23 +8,23 @@ import { ModerationSheet } from "@/components/moderation/moderation-sheet";
 import { ReportButton } from "@/components/moderation/report-button";
 import { FollowButton } from "@/components/people/follow-button";
 import { MonsterPortrait } from "@/components/people/monster";
+import { Heading, AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Box, Row } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/notice";
-import { Heading, Words } from "@/components/ui/words";
-import { useMe } from "@/hooks/use-me";
+import { dateText } from "@/i18n/time";
+import { useMe } from "@/queries/me";
 import { profileRoute } from "@/utils/routes";
-import { dateText } from "@/utils/time";
 
 function Statistic({ value, label }: { value: string; label: string }): ReactElement {
   return (
     <Box flex={1} alignItems="center" paddingHorizontal={6} paddingVertical={12}>
-      <Words kind="name" color="$violet" textAlign="center">
+      <AppText kind="name" color="$violet" textAlign="center">
         {value}
-      </Words>
-      <Words kind="meta" textAlign="center">
+      </AppText>
+      <AppText kind="meta" textAlign="center">
         {label}
-      </Words>
+      </AppText>
     </Box>
   );
 }
@@ -42,7 +42,7 @@ export function ProfileHeader({ profile, own }: { profile: Profile; own: boolean
       <Heading kind="title" textAlign="center">
         {profile.username}
       </Heading>
-      <Row borderWidth={1} borderColor="$violetBorder" borderRadius="$toastCorner" backgroundColor="$violetGround">
+      <Row borderWidth={1} borderColor="$violetBorder" borderRadius="$toastCorner" backgroundColor="$violetTint">
         <Statistic
           value={String(profile.followerCount)}
           label={t("profile.followers", { count: profile.followerCount })}

@@ -7,8 +7,8 @@ import { SignInInvitation } from "@/components/navigation/sign-in-gate";
 import { TabScreen } from "@/components/navigation/tab-screen";
 import { IconButton } from "@/components/ui/button";
 import { PendingState } from "@/components/ui/states";
-import { useMeQuery } from "@/hooks/use-me";
-import { useSession } from "@/hooks/use-session";
+import { useMeQuery } from "@/queries/me";
+import { useSession } from "@/storage/session-store";
 
 import { ProfileView } from "./profile-view";
 

@@ -1,43 +1,45 @@
-import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { continueTo } from "@/components/navigation/sign-in-route";
+import { Heading, AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Panel } from "@/components/ui/layout";
 import { FailureNotice } from "@/components/ui/states";
-import { Heading, Words } from "@/components/ui/words";
-import { eraseDraftsOf } from "@/drafts";
-import { useMe } from "@/hooks/use-me";
-import { accountCalls } from "@/services/accounts";
-import { dropSession, signOut } from "@/session/switch-session";
+import { useMe } from "@/queries/me";
+import { signOut, useDeleteAccount } from "@/session/sign-out";
+import type { Session } from "@/storage/session-store";
 import { askToConfirm } from "@/utils/confirmation";
-import { goOnTo } from "@/utils/sign-in-route";
 import { showToast } from "@/utils/toasts";
 
-export function AccountPanel({ userId }: { userId: string }): ReactElement {
+export function AccountPanel({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
-  const deletion = useMutation({
-    async mutationFn() {
-      const question = {
-        title: t("settings.deleteTitle"),
-        text: t("settings.deleteText"),
-        confirmLabel: t("settings.deleteForGood"),
-      };
-      if (!(await askToConfirm({ ...question, destructive: true }))) return;
-      await accountCalls.delete();
-      await dropSession();
-      await eraseDraftsOf(userId);
-      goOnTo("/sections");
-      showToast({ tone: "success", text: t("settings.deleted") });
-    },
+  const deletion = useDeleteAccount(() => {
+    continueTo("/sections");
+    showToast({ tone: "success", text: t("settings.deleted") });
   });
+
+  async function deleteIfConfirmed(): Promise<void> {
+    const question = {
+      title: t("settings.deleteTitle"),
+      text: t("settings.deleteText"),
+      confirmLabel: t("settings.deleteForGood"),
+    };
+    if (await askToConfirm({ ...question, destructive: true })) deletion.mutate(session);
+  }
+
   return (
     <Panel>
       <Heading>{t("settings.account")}</Heading>
-      {me && <Words kind="note">{t("settings.signedInAs", { email: me.signInEmail })}</Words>}
-      <Button label={t("settings.signOut")} onPress={() => void signOut().then(() => goOnTo("/sections"))} />
-      <Button look="danger" label={t("settings.deleteAccount")} onPress={() => deletion.mutate()} />
+      {me && <AppText kind="note">{t("settings.signedInAs", { email: me.signInEmail })}</AppText>}
+      <Button label={t("settings.signOut")} onPress={() => void signOut(session).then(() => continueTo("/sections"))} />
+      <Button
+        look="danger"
+        label={t("settings.deleteAccount")}
+        busy={deletion.isPending}
+        onPress={() => void deleteIfConfirmed()}
+      />
       <FailureNotice error={deletion.error} />
     </Panel>
   );

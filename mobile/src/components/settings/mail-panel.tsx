@@ -1,10 +1,10 @@
-import { useMutation } from "@tanstack/react-query";
-import { linkRequestSchema, type SettingsChange } from "@tenvotes/contract";
+import { linkRequestSchema, type Me, type SettingsChange } from "@tenvotes/contract";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { ADDRESS_KEYPAD } from "@/components/account/keypads";
+import { Heading, AppText } from "@/components/ui/app-text";
 import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { FormField } from "@/components/ui/form-field";
@@ -12,23 +12,29 @@ import { Panel, Row } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/notice";
 import { FailureNotice } from "@/components/ui/states";
 import { Toggle } from "@/components/ui/toggle";
-import { Heading, Words } from "@/components/ui/words";
-import { storeMe, type Viewer } from "@/hooks/use-me";
-import { useServerForm } from "@/hooks/use-server-form";
-import { accountCalls } from "@/services/accounts";
+import { useServerForm } from "@/components/ui/use-server-form";
+import type { Viewer } from "@/queries/me";
+import { useChangeSettings } from "@/queries/settings";
 import { showToast } from "@/utils/toasts";
 
 export function MailPanel({ me }: { me: Viewer }): ReactElement {
   const { t } = useTranslation();
   const { form, submit, busy, failure } = useServerForm(linkRequestSchema, { email: me.email ?? "" }, save);
-  const changing = useMutation({ mutationFn: save });
+  const saving = useChangeSettings();
+  const changing = useChangeSettings();
   const typed = useWatch({ control: form.control, name: "email" });
 
-  async function save(change: SettingsChange): Promise<void> {
-    const saved = await accountCalls.changeSettings(change);
-    storeMe(saved);
-    if (change.email !== undefined) form.reset({ email: saved.email ?? "" });
-    if (change.email && !saved.emailVerified) showToast({ tone: "success", text: t("settings.mailed") });
+  async function save(settings: SettingsChange): Promise<void> {
+    showSaved(await saving.mutateAsync(settings), settings);
+  }
+
+  function change(settings: SettingsChange): void {
+    changing.mutate(settings, { onSuccess: showSaved });
+  }
+
+  function showSaved(saved: Me, { email }: SettingsChange): void {
+    if (email !== undefined) form.reset({ email: saved.email ?? "" });
+    if (email && !saved.emailVerified) showToast({ tone: "success", text: t("settings.mailed") });
   }
 
   return (
@@ -41,14 +47,14 @@ export function MailPanel({ me }: { me: Viewer }): ReactElement {
         {...ADDRESS_KEYPAD}
         onSubmitEditing={submit}
       />
-      {me.email === null && <Words kind="meta">{t("settings.noAddress")}</Words>}
+      {me.email === null && <AppText kind="meta">{t("settings.noAddress")}</AppText>}
       {me.email !== null && !me.emailVerified && (
         <Notice tone="warning" text={t("settings.unverified", { email: me.email })}>
           <Button
             pill
             label={t("settings.resend")}
             disabled={changing.isPending}
-            onPress={() => changing.mutate({ email: me.email })}
+            onPress={() => change({ email: me.email })}
           />
         </Notice>
       )}
@@ -66,13 +72,13 @@ export function MailPanel({ me }: { me: Viewer }): ReactElement {
         )}
         {typed === me.email && me.emailVerified && <Badge tone="blue" text={t("settings.verified")} />}
         {me.email !== null && (
-          <Button pill label={t("settings.clearAddress")} onPress={() => changing.mutate({ email: null })} />
+          <Button pill label={t("settings.clearAddress")} onPress={() => change({ email: null })} />
         )}
       </Row>
       <Toggle
         label={t("settings.emailMentions")}
         on={me.emailMentions}
-        onChange={(emailMentions) => changing.mutate({ emailMentions })}
+        onChange={(emailMentions) => change({ emailMentions })}
       />
     </Panel>
   );

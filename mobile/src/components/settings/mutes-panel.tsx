@@ -1,31 +1,23 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { dropItem } from "@/api/cache-edits";
-import { queryKeys } from "@/api/query-keys";
 import { Byline } from "@/components/people/byline";
+import { Heading, AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Panel, Row } from "@/components/ui/layout";
 import { FailureNotice, Loading } from "@/components/ui/states";
-import { Heading, Words } from "@/components/ui/words";
-import { idOf, usePages } from "@/hooks/use-pages";
-import { useWrite } from "@/hooks/use-write";
-import { peopleCalls } from "@/services/people";
-
-async function unmute(id: string): Promise<void> {
-  await peopleCalls.setMute(id, false);
-  dropItem(queryKeys.mutes, id);
-}
+import { toastError } from "@/queries/actions";
+import { useMutes, useSetMute } from "@/queries/mutes";
 
 export function MutesPanel(): ReactElement {
   const { t } = useTranslation();
-  const { query, items } = usePages(queryKeys.mutes, peopleCalls.muted, idOf);
-  const unmuting = useWrite(unmute);
+  const { query, items } = useMutes();
+  const setMute = useSetMute();
   return (
     <Panel>
       <Heading>{t("settings.mutes")}</Heading>
       {query.isPending && <Loading />}
-      {query.isSuccess && items.length === 0 && <Words kind="note">{t("settings.noMutes")}</Words>}
+      {query.isSuccess && items.length === 0 && <AppText kind="note">{t("settings.noMutes")}</AppText>}
       {items.map((person) => (
         <Row key={person.id} justifyContent="space-between" gap={8}>
           <Byline author={person} />
@@ -33,7 +25,7 @@ export function MutesPanel(): ReactElement {
             pill
             label={t("settings.unmute")}
             aria-label={t("settings.unmuteName", { name: person.username })}
-            onPress={() => unmuting.mutate(person.id)}
+            onPress={() => void setMute({ userId: person.id, muted: false }).catch(toastError)}
           />
         </Row>
       ))}

@@ -1,34 +1,26 @@
-import { useMutation } from "@tanstack/react-query";
-import { LANGUAGES, type Language } from "@tenvotes/contract";
+import { LANGUAGES } from "@tenvotes/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { PasswordForm } from "@/components/account/password-form";
 import { RulesButton } from "@/components/moderation/rules-screen";
 import { Screen, ScreenScroll } from "@/components/navigation/screen";
+import { Heading } from "@/components/ui/app-text";
 import { Panel } from "@/components/ui/layout";
 import { Segments } from "@/components/ui/segments";
 import { FailureNotice, PendingState } from "@/components/ui/states";
-import { Heading } from "@/components/ui/words";
-import { storeMe, useMeQuery } from "@/hooks/use-me";
-import { useSession } from "@/hooks/use-session";
-import { chooseLanguage, currentLanguage } from "@/i18n";
-import { accountCalls } from "@/services/accounts";
-import { currentSession } from "@/storage/session-store";
+import { currentLanguage } from "@/i18n";
+import { useMeQuery } from "@/queries/me";
+import { useChangeLanguage } from "@/queries/settings";
+import { useSession, type Session } from "@/storage/session-store";
 
 import { AccountPanel } from "./account-panel";
 import { MailPanel } from "./mail-panel";
 import { MutesPanel } from "./mutes-panel";
 
-/** The device changes at once. The account learns of it too, since mail is written in its language. */
-async function changeLanguage(language: Language): Promise<void> {
-  await chooseLanguage(language);
-  if (currentSession.get()) storeMe(await accountCalls.changeSettings({ language }));
-}
-
 function LanguagePanel(): ReactElement {
   const { t } = useTranslation();
-  const { mutate, error } = useMutation({ mutationFn: changeLanguage });
+  const { mutate, error } = useChangeLanguage();
   return (
     <Panel>
       <Heading>{t("settings.language")}</Heading>
@@ -44,7 +36,7 @@ function LanguagePanel(): ReactElement {
   );
 }
 
-function MemberPanels({ userId }: { userId: string }): ReactElement {
+function MemberPanels({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
   const query = useMeQuery();
   return (
@@ -55,7 +47,7 @@ function MemberPanels({ userId }: { userId: string }): ReactElement {
         <Heading>{t("settings.password")}</Heading>
         <PasswordForm />
       </Panel>
-      <AccountPanel userId={userId} />
+      <AccountPanel session={session} />
     </>
   );
 }
@@ -67,7 +59,7 @@ export function SettingsScreen(): ReactElement {
     <Screen title={t("settings.title")}>
       <ScreenScroll>
         <LanguagePanel />
-        {session && <MemberPanels key={session.userId} userId={session.userId} />}
+        {session && <MemberPanels session={session} />}
         <RulesButton />
       </ScreenScroll>
     </Screen>

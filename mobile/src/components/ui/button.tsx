@@ -1,23 +1,26 @@
 import type { ReactElement } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { ActivityIndicator } from "react-native";
 
 import type { IconName } from "@/theme/icon-names";
 import { colors, radii, sizes, type ColorName } from "@/theme/tokens";
 
+import { AppText } from "./app-text";
 import { Icon } from "./icon";
-import { Tap, type TapProps } from "./tap";
-import { Words } from "./words";
+import { Touchable, type TouchableProps } from "./touchable";
 
 const LOOKS = {
-  main: { ground: "action", ink: "onAction", edge: "action" },
-  brand: { ground: "brand", ink: "heading", edge: "brand" },
-  plain: { ground: "row", ink: "heading", edge: "cardRule" },
-  quiet: { ground: "clear", ink: "violet", edge: "clear" },
-  danger: { ground: "dangerGround", ink: "danger", edge: "dangerBorder" },
-  disabled: { ground: "card", ink: "secondary", edge: "card" },
-} satisfies Record<string, Record<"ground" | "ink" | "edge", ColorName>>;
+  main: { background: "action", foreground: "onAction", border: "action" },
+  brand: { background: "brand", foreground: "heading", border: "brand" },
+  plain: { background: "row", foreground: "heading", border: "cardRule" },
+  quiet: { background: "clear", foreground: "violet", border: "clear" },
+  danger: { background: "dangerTint", foreground: "danger", border: "dangerBorder" },
+  disabled: { background: "card", foreground: "secondary", border: "card" },
+} satisfies Record<string, Record<"background" | "foreground" | "border", ColorName>>;
 
-interface ButtonProps extends Omit<TapProps, "children"> {
+const TALL = { minHeight: sizes.button, borderRadius: radii.button, paddingHorizontal: 20 };
+const PILL = { borderRadius: radii.pill, paddingHorizontal: 16 };
+
+interface ButtonProps extends Omit<TouchableProps, "children"> {
   label: string;
   /** `main` is the yellow of a screen's one main action. */
   look?: Exclude<keyof typeof LOOKS, "disabled">;
@@ -27,66 +30,46 @@ interface ButtonProps extends Omit<TapProps, "children"> {
   busy?: boolean;
 }
 
-export function Button({
-  label,
-  look = "plain",
-  pill,
-  icon,
-  busy,
-  disabled,
-  style,
-  ...props
-}: ButtonProps): ReactElement {
-  const { ground, ink, edge } = LOOKS[disabled ? "disabled" : look];
+export function Button({ label, look = "plain", pill, icon, busy, disabled, ...props }: ButtonProps): ReactElement {
+  const { background, foreground, border } = LOOKS[disabled ? "disabled" : look];
   return (
-    <Tap
+    <Touchable
       aria-busy={busy}
       disabled={disabled || busy}
-      style={[
-        styles.button,
-        pill ? styles.pill : styles.tall,
-        { backgroundColor: colors[ground], borderColor: colors[edge] },
-        style,
-      ]}
+      flexDirection="row"
+      alignItems="center"
+      gap={8}
+      maxWidth="100%"
+      paddingVertical={6}
+      borderWidth={1}
+      borderColor={colors[border]}
+      backgroundColor={colors[background]}
+      {...(pill ? PILL : TALL)}
       {...props}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden color={colors[ink]} size={18} />
+        <ActivityIndicator aria-hidden color={colors[foreground]} size={18} />
       ) : (
-        icon && <Icon name={icon} size={18} color={ink} />
+        icon && <Icon name={icon} size={18} color={foreground} />
       )}
-      <Words kind="label" fontSize={pill ? 14 : 16} color={`$${ink}`} textAlign="center">
+      <AppText kind="label" fontSize={pill ? 14 : 16} color={`$${foreground}`} textAlign="center">
         {label}
-      </Words>
-    </Tap>
+      </AppText>
+    </Touchable>
   );
 }
 
-interface IconButtonProps extends Omit<TapProps, "children"> {
+interface IconButtonProps extends Omit<TouchableProps, "children"> {
   icon: IconName;
   label: string;
-  color?: ColorName;
+  iconColor?: ColorName;
   size?: number;
 }
 
-export function IconButton({
-  icon,
-  label,
-  color = "violet",
-  size = 24,
-  style,
-  ...props
-}: IconButtonProps): ReactElement {
+export function IconButton({ icon, label, iconColor = "violet", size = 24, ...props }: IconButtonProps): ReactElement {
   return (
-    <Tap aria-label={label} style={[styles.icon, style]} {...props}>
-      <Icon name={icon} size={size} color={color} />
-    </Tap>
+    <Touchable aria-label={label} alignItems="center" borderRadius={radii.pill} {...props}>
+      <Icon name={icon} size={size} color={iconColor} />
+    </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexDirection: "row", alignItems: "center", gap: 8, borderWidth: 1, paddingVertical: 6, maxWidth: "100%" },
-  tall: { minHeight: sizes.button, borderRadius: radii.button, paddingHorizontal: 20 },
-  pill: { borderRadius: radii.pill, paddingHorizontal: 16 },
-  icon: { alignItems: "center", borderRadius: radii.pill },
-});

@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { openQuestion } from "@/utils/confirmation";
 import { useObservable } from "@/utils/observable";
 
+import { AppText } from "./app-text";
 import { Button } from "./button";
 import { Dialog } from "./dialog";
-import { Words } from "./words";
 
 export function ConfirmationHost(): ReactElement | null {
   const { t } = useTranslation();
@@ -14,7 +14,7 @@ export function ConfirmationHost(): ReactElement | null {
   if (!question) return null;
   return (
     <Dialog title={question.title} onClose={() => question.answer(false)}>
-      <Words kind="note">{question.text}</Words>
+      <AppText kind="note">{question.text}</AppText>
       <Button
         look={question.destructive ? "danger" : "main"}
         label={question.confirmLabel}

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Words } from "./words";
+import { AppText } from "./app-text";
 
 export function Counter({ used, limit }: { used: number; limit: number }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Words kind="meta" color={used > limit ? "$errorToast" : "$hint"}>
+    <AppText kind="meta" color={used > limit ? "$errorToast" : "$hint"}>
       {t("common.counter", { used, limit })}
-    </Words>
+    </AppText>
   );
 }

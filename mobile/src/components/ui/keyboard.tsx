@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import type { ScrollViewProps } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardProvider } from "react-native-keyboard-controller";
 
 const FILL = { flex: 1 };
+const GROW = { flexGrow: 1 };
 /** Room for a field's error and the button under it. */
 const BELOW_CARET = 96;
 
@@ -26,6 +26,14 @@ export function AboveKeyboard({ children }: PropsWithChildren): ReactElement {
 }
 
 /** Scrolls the focused field clear of the keyboard. */
-export function FormScroll(props: ScrollViewProps): ReactElement {
-  return <KeyboardAwareScrollView bottomOffset={BELOW_CARET} keyboardShouldPersistTaps="handled" {...props} />;
+export function FormScroll({ children }: PropsWithChildren): ReactElement {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={BELOW_CARET}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={GROW}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
 }

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
 
+import { AppText } from "./app-text";
 import { Box, Row } from "./layout";
-import { Words } from "./words";
 
 const TONES = {
-  danger: { ink: "$danger", ground: "$dangerGround", edge: "$dangerBorder" },
-  warning: { ink: "$amber", ground: "$amberGround", edge: "$amberGround" },
-  info: { ink: "$violet", ground: "$violetGround", edge: "$violetBorder" },
+  danger: { foreground: "$danger", background: "$dangerTint", border: "$dangerBorder" },
+  warning: { foreground: "$amber", background: "$amberTint", border: "$amberTint" },
+  info: { foreground: "$violet", background: "$violetTint", border: "$violetBorder" },
 } as const;
 
 interface NoticeProps {
@@ -17,7 +17,7 @@ interface NoticeProps {
 }
 
 export function Notice({ text, tone = "danger", children }: NoticeProps): ReactElement {
-  const { ink, ground, edge } = TONES[tone];
+  const { foreground, background, border } = TONES[tone];
   return (
     <Row
       flexWrap="wrap"
@@ -26,13 +26,13 @@ export function Notice({ text, tone = "danger", children }: NoticeProps): ReactE
       paddingVertical={10}
       borderWidth={1}
       borderRadius="$rowCorner"
-      borderColor={edge}
-      backgroundColor={ground}
+      borderColor={border}
+      backgroundColor={background}
     >
       <Box flexGrow={1} flexShrink={1} flexBasis={140}>
-        <Words role={tone === "danger" ? "alert" : "status"} color={ink} fontSize={14} lineHeight={20}>
+        <AppText role={tone === "danger" ? "alert" : "status"} color={foreground} fontSize={14} lineHeight={20}>
           {text}
-        </Words>
+        </AppText>
       </Box>
       {children}
     </Row>

@@ -2,7 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { useCallback, useState, type ReactElement, type ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import type { Pages } from "@/hooks/use-pages";
+import type { Pages } from "@/queries/pages";
 import { sizes } from "@/theme/tokens";
 
 import { Box, Column } from "./layout";
@@ -14,7 +14,7 @@ const SHOW_NEW_ITEMS = { disabled: true };
 
 interface PagedListProps<Item> {
   pages: Pages<Item>;
-  keyOf: (item: Item) => string;
+
   /** Keep it the same between renders, or every row draws again. */
   renderRow: (item: Item) => ReactElement;
   header?: ReactNode;
@@ -31,8 +31,8 @@ export function NextPageState({ query }: { query: Pages<unknown>["query"] }): Re
 }
 
 /** A virtualised list with paging, pull to refresh, and its loading, empty and error states. */
-export function PagedList<Item>({ pages, keyOf, renderRow, header, empty }: PagedListProps<Item>): ReactElement {
-  const { query, items, refresh } = pages;
+export function PagedList<Item>({ pages, renderRow, header, empty }: PagedListProps<Item>): ReactElement {
+  const { query, items, keyOf, refresh } = pages;
   const { bottom } = useSafeAreaInsets();
   const [refreshing, setRefreshing] = useState(false);
 

@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 
 import type { IconName } from "@/theme/icon-names";
-import { colors, radii } from "@/theme/tokens";
+import { radii } from "@/theme/tokens";
 
+import { AppText } from "./app-text";
 import { Icon } from "./icon";
 import { Row } from "./layout";
-import { Tap } from "./tap";
-import { Words } from "./words";
+import { Touchable } from "./touchable";
 
 interface SegmentsProps<Value> {
   label: string;
@@ -37,27 +36,27 @@ export function Segments<Value extends string>({
     >
       {options.map((option) => {
         const chosen = option.value === value;
-        const ink = chosen ? "heading" : "secondary";
+        const foreground = chosen ? "heading" : "secondary";
         return (
-          <Tap
+          <Touchable
             key={option.value}
             role={role}
             {...(role === "tab" ? { "aria-selected": chosen } : { "aria-checked": chosen })}
-            style={[styles.segment, chosen && styles.chosen]}
+            flex={1}
+            flexDirection="row"
+            alignItems="center"
+            gap={6}
+            borderRadius={radii.button - 4}
+            backgroundColor={chosen ? "$brand" : undefined}
             onPress={() => onChange(option.value)}
           >
-            {option.icon && <Icon name={option.icon} size={20} color={ink} />}
-            <Words kind="label" fontSize={16} color={`$${ink}`}>
+            {option.icon && <Icon name={option.icon} size={20} color={foreground} />}
+            <AppText kind="label" fontSize={16} color={`$${foreground}`}>
               {option.label}
-            </Words>
-          </Tap>
+            </AppText>
+          </Touchable>
         );
       })}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  segment: { flex: 1, flexDirection: "row", alignItems: "center", gap: 6, borderRadius: radii.button - 4 },
-  chosen: { backgroundColor: colors.brand },
-});

@@ -2,15 +2,15 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
-import { failedWith, failureText } from "@/api/call-failure";
+import { failedWith, errorMessage } from "@/api/call-failure";
 import type { IconName } from "@/theme/icon-names";
 import { colors } from "@/theme/tokens";
 
+import { Heading, AppText } from "./app-text";
 import { Button } from "./button";
 import { Icon } from "./icon";
 import { Box, Column, Panel } from "./layout";
 import { Notice } from "./notice";
-import { Heading, Words } from "./words";
 
 interface EmptyStateProps {
   icon: IconName;
@@ -27,14 +27,14 @@ export function EmptyState({ icon, title, text, children }: EmptyStateProps): Re
         width={64}
         height={64}
         borderRadius="$pillCorner"
-        backgroundColor="$violetGround"
+        backgroundColor="$violetTint"
         alignItems="center"
         justifyContent="center"
       >
         <Icon name={icon} size={30} color="violet" />
       </Box>
       <Heading>{title}</Heading>
-      <Words kind="note">{text}</Words>
+      <AppText kind="note">{text}</AppText>
       {children}
     </Panel>
   );
@@ -68,7 +68,7 @@ export function ErrorState({ error, onRetry }: FailureProps): ReactElement {
     <EmptyState
       icon={offline ? "cloud-offline-outline" : "alert-circle-outline"}
       title={t(offline ? "common.offline" : "common.loadFailed")}
-      text={offline ? t("common.offlineHint") : failureText(error)}
+      text={offline ? t("common.offlineHint") : errorMessage(error)}
     >
       <Button pill icon="refresh" label={t("common.retry")} onPress={() => onRetry()} />
     </EmptyState>
@@ -80,7 +80,7 @@ export function FailureNotice({ error, onRetry }: Partial<FailureProps>): ReactE
   const { t } = useTranslation();
   if (!error) return null;
   return (
-    <Notice text={failureText(error)}>
+    <Notice text={errorMessage(error)}>
       {onRetry && <Button pill look="danger" label={t("common.retry")} onPress={() => onRetry()} />}
     </Notice>
   );

@@ -1,6 +1,8 @@
-import type { TextInput, TextStyle } from "react-native";
+import type { TextInput } from "react-native";
 
 import type { Span, Splice } from "@/editing/splices";
+
+import type { StyleProps } from "./style-props";
 
 /** What differs between a phone's text input and a browser's. */
 export interface TextControl {
@@ -11,8 +13,8 @@ export interface TextControl {
   /** Props for a bar whose buttons must leave the focus, and so the keyboard, where they are. */
   keepsFocus: object;
   /** The caret shows the focus of a writing field. */
-  unframed: TextStyle;
-  growsWithText: TextStyle;
+  unframed: StyleProps;
+  growsWithText: StyleProps;
 }
 
 export const textControl: TextControl = {

@@ -1,5 +1,6 @@
-import type { TextInput, TextStyle } from "react-native";
+import type { TextInput } from "react-native";
 
+import type { StyleProps } from "./style-props";
 import type { TextControl } from "./text-control";
 
 function areaOf(input: TextInput): HTMLTextAreaElement {
@@ -18,5 +19,5 @@ export const textControl: TextControl = {
   },
   keepsFocus: { onMouseDown: (event: MouseEvent) => event.preventDefault() },
   unframed: { outlineStyle: "solid", outlineWidth: 0 },
-  growsWithText: { fieldSizing: "content" } as TextStyle,
+  growsWithText: { fieldSizing: "content" } as StyleProps,
 };

@@ -1,48 +1,35 @@
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { useFocusEffect, useIsFocused } from "expo-router";
+import type { ReactElement, ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { sizes } from "@/theme/tokens";
-import { useObservable } from "@/utils/observable";
-import { dismissToast, toasts, type Toast } from "@/utils/toasts";
+import { observable, useObservable } from "@/utils/observable";
+import { toasts } from "@/utils/toasts";
 
-import { Button, IconButton } from "./button";
-import { Column, Row } from "./layout";
-import { Words } from "./words";
+import { Column } from "./layout";
+import { ToastCard } from "./toast-card";
 
-function ToastCard({ toast }: { toast: Toast }): ReactElement {
-  const { t } = useTranslation();
-  const { tone, text, action } = toast;
-  return (
-    <Row
-      gap={8}
-      padding={4}
-      paddingLeft={16}
-      borderRadius="$toastCorner"
-      backgroundColor={`$${tone}Toast`}
-      pointerEvents="auto"
-    >
-      <Words role="alert" kind="label" color="$onToast" flex={1} paddingVertical={8}>
-        {text}
-      </Words>
-      {action && (
-        <Button
-          pill
-          label={action.label}
-          onPress={() => {
-            dismissToast(toast);
-            action.onPress();
-          }}
-        />
-      )}
-      <IconButton icon="close" color="onToast" label={t("common.close")} onPress={() => dismissToast(toast)} />
-    </Row>
-  );
+const inlineHosts = observable(0);
+
+function countInlineHost(): () => void {
+  inlineHosts.set(inlineHosts.get() + 1);
+  return () => inlineHosts.set(inlineHosts.get() - 1);
+}
+
+function ToastCards(): ReactNode {
+  return useObservable(toasts).map((toast) => <ToastCard key={toast.id} toast={toast} />);
+}
+
+/** For a screen with no room to spare: while it is in front, toasts stand here in its layout, and cover nothing. */
+export function InlineToasts(): ReactNode {
+  useFocusEffect(countInlineHost);
+  return useIsFocused() && <ToastCards />;
 }
 
 /** Toasts hang under the top bar, so that they never cover the way back. */
-export function ToastHost(): ReactElement {
+export function ToastHost(): ReactElement | null {
   const { top } = useSafeAreaInsets();
+  if (useObservable(inlineHosts) > 0) return null;
   return (
     <Column
       position="absolute"
@@ -52,9 +39,7 @@ export function ToastHost(): ReactElement {
       paddingHorizontal="$gutter"
       pointerEvents="box-none"
     >
-      {useObservable(toasts).map((toast, index) => (
-        <ToastCard key={`${index}:${toast.text}`} toast={toast} />
-      ))}
+      <ToastCards />
     </Column>
   );
 }

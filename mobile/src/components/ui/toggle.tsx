@@ -3,8 +3,8 @@ import { Switch } from "react-native";
 
 import { colors } from "@/theme/tokens";
 
+import { AppText } from "./app-text";
 import { Row } from "./layout";
-import { Words } from "./words";
 
 interface ToggleProps {
   label: string;
@@ -19,9 +19,9 @@ const THUMB = { thumbColor: colors.heading, activeThumbColor: colors.heading };
 export function Toggle({ label, on, onChange }: ToggleProps): ReactElement {
   return (
     <Row minHeight="$touch" gap={12} justifyContent="space-between">
-      <Words aria-hidden onPress={() => onChange(!on)}>
+      <AppText aria-hidden onPress={() => onChange(!on)}>
         {label}
-      </Words>
+      </AppText>
       <Switch aria-label={label} value={on} trackColor={TRACK} {...THUMB} onValueChange={onChange} />
     </Row>
   );

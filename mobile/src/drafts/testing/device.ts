@@ -10,19 +10,19 @@ const SHARED = {
   "@/api/call-failure": require("@/api/call-failure"),
   "@/services/articles": require("@/services/articles"),
   "@/services/pictures": require("@/services/pictures"),
-  "@/services/pictures-picking": require("@/services/pictures-picking"),
-  "@/services/pictures-waiting": require("@/services/pictures-waiting"),
+  "@/pictures/picking": require("@/pictures/picking"),
+  "@/pictures/waiting": require("@/pictures/waiting"),
 };
 
 function loadModules() {
   return {
     ...(require("..") as typeof import("..")),
     ...(require("../open-draft") as typeof import("../open-draft")),
-    ...(require("../draft-shelf") as typeof import("../draft-shelf")),
-    ...(require("../kept-text") as typeof import("../kept-text")),
+    ...(require("../saved-drafts") as typeof import("../saved-drafts")),
+    ...(require("../unsent-text") as typeof import("../unsent-text")),
     ...(require("../publish-draft") as typeof import("../publish-draft")),
     ...(require("../uploads") as typeof import("../uploads")),
-    ...(require("@/storage/query-persistence") as typeof import("@/storage/query-persistence")),
+    ...(require("@/storage/stored-queries") as typeof import("@/storage/stored-queries")),
   };
 }
 
@@ -86,6 +86,6 @@ export class Device {
   /** What Drafts shows after a kill. */
   async bodiesAfterRestart(ownerId = "anna") {
     this.restart();
-    return (await this.app.readShelf(ownerId)).drafts.map(({ body }) => body);
+    return (await this.app.readSavedDrafts(ownerId)).drafts.map(({ body }) => body);
   }
 }

@@ -36,7 +36,7 @@ export const editor = {
   leaveText: "Your latest changes could not be stored. They will be lost if the app closes.",
   leave: "Leave anyway",
   stay: "Keep writing",
-  elsewhere: {
+  otherWindow: {
     continued: "This draft was changed in another tab. Typing here makes a separate copy.",
     removed: "This draft was published or deleted in another tab. Typing here starts a new one.",
     copied: "This draft was changed in another tab, so your text here is now a separate copy.",
@@ -58,8 +58,8 @@ export const editor = {
 
   notYoursTitle: "This article is not yours",
   notYoursText: "Only its author can edit an article.",
-  rivalTitle: "The article was changed elsewhere",
-  rivalText: "Choose the text to go on with. The other one stays in Earlier versions.",
+  conflictTitle: "The article was changed elsewhere",
+  conflictText: "Choose the text to go on with. The other one stays in Earlier versions.",
   yourDraft: "Your draft",
   keepMine: "Keep mine",
   takeTheirs: "Use this one",

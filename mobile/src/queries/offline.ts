@@ -1,0 +1,38 @@
+import type { InfiniteData, QueryKey } from "@tanstack/react-query";
+
+import { articleKeys } from "./articles";
+import { cardListsKey } from "./feeds";
+import { followsKey } from "./follows";
+import { meKey } from "./me";
+import { notificationsKey } from "./notifications";
+import { slicePages } from "./page-edits";
+import { profileKeys } from "./profiles";
+import { openingPages, threadKeys } from "./threads";
+import { unreadMentionsKey } from "./unread-mentions";
+
+const STORED_PAGES = 2;
+
+function whole(data: unknown): unknown {
+  return data;
+}
+
+function firstPages(list: InfiniteData<unknown>): unknown {
+  return slicePages(list, 0, STORED_PAGES);
+}
+
+/** What can be read offline and after a restart, by the first part of its key. */
+const STORED: [QueryKey, (data: never, queryKey: QueryKey) => unknown][] = [
+  [meKey, whole],
+  [articleKeys.all, whole],
+  [profileKeys.all, whole],
+  [unreadMentionsKey, whole],
+  [cardListsKey, firstPages],
+  [followsKey, firstPages],
+  [notificationsKey, firstPages],
+  [threadKeys.all, (window, queryKey) => openingPages(window, queryKey, STORED_PAGES)],
+];
+
+/** Undefined where nothing is stored. */
+export function offlinePart(queryKey: QueryKey, data: unknown): unknown {
+  return STORED.find(([[noun]]) => noun === queryKey[0])?.[1](data as never, queryKey);
+}

@@ -1,0 +1,19 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import type { Profile } from "@tenvotes/contract";
+import { useIsFocused } from "expo-router";
+
+import { peopleCalls } from "@/services/people";
+
+export const profileKeys = {
+  all: ["profile"],
+  one: (username: string) => ["profile", username.toLowerCase()],
+};
+
+/** Enabled again, and so refreshed, whenever the screen comes back to the front. */
+export function useProfile(username: string): UseQueryResult<Profile> {
+  return useQuery({
+    queryKey: profileKeys.one(username),
+    queryFn: () => peopleCalls.profile(username),
+    enabled: useIsFocused(),
+  });
+}
