@@ -5,6 +5,7 @@ import type { Language } from "./product";
 const FIELD_PROBLEMS = {
   required: { en: "Fill this in.", ru: "Заполните это поле." },
   not_valid: { en: "This value is not valid.", ru: "Недопустимое значение." },
+  too_long: { en: "This value is too long.", ru: "Слишком длинное значение." },
   unknown_field: { en: "This field is not known.", ru: "Неизвестное поле." },
   is_oneself: { en: "Choose someone other than yourself.", ru: "Выберите кого-нибудь, кроме себя." },
   has_nul: {

@@ -6,11 +6,13 @@ import { guardAccess } from "../http/access";
 import { API_PATH, type Api } from "../http/api";
 import { cacheAnswers } from "../http/cache";
 import { answerError, answerNotFound } from "../http/errors";
+import { shareFairly } from "../http/fair-shares";
 import { readInput, validatorOf } from "../http/input";
 import { sendJson } from "../http/json";
 import { logOptions, type LogStream } from "../http/log";
 import { describeApi } from "../http/openapi";
 import { secure } from "../http/security";
+import { boundUnreadAnswers } from "../http/unread-answers";
 import { serveWeb } from "../http/web";
 import { mediaRoutes } from "../images/media-routes";
 import { MINUTE } from "../time";
@@ -50,6 +52,8 @@ export function buildApp(
 
   app.setErrorHandler(answerError);
   if (checkAnswer) app.addHook("preSerialization", checkAnswer);
+  shareFairly(app);
+  boundUnreadAnswers(app);
   readInput(app);
   secure(app, context.settings);
 

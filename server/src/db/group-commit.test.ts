@@ -2,7 +2,7 @@ import { join } from "node:path";
 
 import Sqlite from "better-sqlite3";
 import { sql } from "kysely";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 
 import { scratchFolder } from "../testing/storage";
 import { openSqlite } from "./sqlite";
@@ -14,10 +14,14 @@ async function openNotes() {
   const outsider = new Sqlite(file);
   onTestFinished(() => (outsider.close(), engine.close()));
 
+  // A group ends by the time that it took, which here passes only when a test says so.
+  const time = vi.spyOn(performance, "now").mockReturnValue(0);
+  onTestFinished(() => time.mockRestore());
+
   function note(text: string, then = async (): Promise<unknown> => text) {
     return engine.atomically((db) => sql`insert into notes values (${text})`.execute(db).then(then));
   }
-  return { ...engine, note, committed: () => outsider.prepare("select text from notes").pluck().all() };
+  return { ...engine, time, note, committed: () => outsider.prepare("select text from notes").pluck().all() };
 }
 
 test("actions that arrive together commit together, before any caller hears of it", async () => {
@@ -27,6 +31,19 @@ test("actions that arrive together commit together, before any caller hears of i
     note("b", async () => committed()),
   ]);
   expect([seenByFirstCaller, seenBySecondAction]).toEqual([["a", "b"], []]);
+});
+
+test("a group that has taken long commits, and the rest form the next", async () => {
+  const { note, time, committed } = await openNotes();
+  const [, , seenByThird] = await Promise.all([
+    note("a"),
+    note("b", async () => time.mockReturnValue(50)),
+    note("c", async () => committed()),
+  ]);
+  expect([seenByThird, committed()]).toEqual([
+    ["a", "b"],
+    ["a", "b", "c"],
+  ]);
 });
 
 test("an action that fails is undone alone", async () => {

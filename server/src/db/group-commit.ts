@@ -7,7 +7,7 @@ import { keptPrepared } from "./prepared";
 import type { Db } from "./tables";
 
 /** Reads wait while a group is open, so a long queue is taken in parts. */
-const LARGEST_GROUP = 64;
+const LARGEST_GROUP = { actions: 64, milliseconds: 20 };
 
 const SAVE = keptPrepared(CompiledQuery.raw("savepoint action"));
 const UNDO = keptPrepared(CompiledQuery.raw("rollback to action"));
@@ -43,11 +43,15 @@ export function groupCommits(database: Db): Atomically {
   const waiting: Action[] = [];
 
   async function commitGroup(): Promise<void> {
-    const group = waiting.slice(0, LARGEST_GROUP);
+    const group = waiting.slice(0, LARGEST_GROUP.actions);
+    const end = performance.now() + LARGEST_GROUP.milliseconds;
     try {
       const outcomes: (() => void)[] = [];
       await database.transaction().execute(async (db) => {
-        for (const action of group) outcomes.push(await perform(db, action));
+        for (const action of group) {
+          outcomes.push(await perform(db, action));
+          if (performance.now() > end) group.length = outcomes.length;
+        }
       });
       for (const tell of outcomes) tell();
     } catch (error) {

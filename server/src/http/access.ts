@@ -29,13 +29,14 @@ export function viewerOf(request: FastifyRequest): Viewer {
   return request.viewer;
 }
 
-export function guardAccess(api: Api, findViewer: (token: string | undefined) => Promise<Viewer | null>): void {
+export function guardAccess(api: Api, findViewer: (token: string) => Promise<Viewer | null>): void {
   api.decorateRequest("viewer", null);
 
   api.addHook("onRequest", async (request) => {
     const { access } = request.routeOptions.config;
     if (access === "anyone" || (access === "guest" && !request.headers.authorization)) return;
-    request.viewer = await findViewer(bearerToken(request));
+    const token = bearerToken(request);
+    request.viewer = token ? await api.inTurn(request, token, () => findViewer(token)) : null;
     viewerOf(request);
   });
 

@@ -1,5 +1,6 @@
 import { hash } from "node:crypto";
-import { gzipSync } from "node:zlib";
+import { promisify } from "node:util";
+import { gzip, gzipSync } from "node:zlib";
 
 import { negotiate } from "@fastify/accept-negotiator";
 import type { FastifyReply, FastifyRequest } from "fastify";
@@ -8,11 +9,14 @@ import type { Api } from "./api";
 
 /** A shorter answer fits one packet anyway. */
 const COMPRESSED_FROM = 1024;
+/** Handing a shorter one to another thread would cost more than it spares this one. */
+const COMPRESSED_ASIDE_FROM = 64 * 1024;
+const GZIP = { level: 4 };
 
 /** An answer's bytes, with the forms that have been made of them so far. */
 interface Json {
   bytes: Buffer;
-  gzipped?: Buffer;
+  gzipped?: Buffer | Promise<Buffer>;
   etag?: string;
 }
 
@@ -40,7 +44,7 @@ function isUnchanged(request: FastifyRequest, reply: FastifyReply, json: Json): 
   return request.headers["if-none-match"]?.includes(json.etag) ?? false;
 }
 
-function bytesFor(request: FastifyRequest, reply: FastifyReply, json: Json): Buffer | null {
+function bytesFor(request: FastifyRequest, reply: FastifyReply, json: Json): Buffer | Promise<Buffer> | null {
   reply.header("vary", "Authorization, Accept-Encoding");
   if (request.method === "GET" && reply.statusCode === 200 && isUnchanged(request, reply, json)) {
     reply.code(304).removeHeader("content-type");
@@ -50,14 +54,17 @@ function bytesFor(request: FastifyRequest, reply: FastifyReply, json: Json): Buf
     return json.bytes;
   }
   reply.header("content-encoding", "gzip");
-  return (json.gzipped ??= gzipSync(json.bytes, { level: 4 }));
+  const compress = json.bytes.length < COMPRESSED_ASIDE_FROM ? gzipSync : promisify(gzip);
+  return (json.gzipped ??= compress(json.bytes, GZIP));
 }
 
 /** Answers are compressed, and reads revalidate. The routes' response schemas type and describe them, but do not run. */
 export function sendJson(api: Api): void {
-  api.addHook("preSerialization", (request, reply, answer: object, done) =>
-    done(null, bytesFor(request, reply, jsonOf(answer))),
-  );
+  api.addHook("preSerialization", (request, reply, answer: object, done) => {
+    const bytes = bytesFor(request, reply, jsonOf(answer));
+    if (bytes instanceof Promise) bytes.then((ready) => done(null, ready), done);
+    else done(null, bytes);
+  });
   // Fastify sends bytes as they are, though its types expect text.
   api.setReplySerializer((bytes) => bytes as string);
 }

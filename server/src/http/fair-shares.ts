@@ -1,0 +1,85 @@
+import type { FastifyInstance, FastifyReply, FastifyRequest, HookHandlerDoneFunction } from "fastify";
+
+import { RequestError } from "../request-error";
+import { networkOf } from "./network";
+import { Turns, type Ticket } from "./turns";
+
+const AT_ONCE = {
+  reads: 4,
+  // An account's writes lock its row, so more would only hold the database's connections.
+  accountWrites: 2,
+  // Those of guests and moderators are short, and gain from sharing a commit.
+  otherWrites: 32,
+  largeBodies: 8,
+};
+const LARGE_BODY = 16 * 1024;
+
+declare module "fastify" {
+  interface FastifyContextConfig {
+    /** For a call that mostly waits: how many of it one caller may have under way. */
+    atOnce?: number;
+  }
+  interface FastifyInstance {
+    /** For work that comes before the caller is known. */
+    inTurn<Result>(request: FastifyRequest, kind: string, work: () => Promise<Result>): Promise<Result>;
+  }
+  interface FastifyRequest {
+    endTurns: (() => void)[] | null;
+  }
+}
+
+/** Only an IPv6 address needs parsing. */
+function clientOf({ ip }: FastifyRequest): string {
+  return ip?.includes(":") ? networkOf({ ip }) : ip;
+}
+
+function callsAtOnce({ method, viewer, routeOptions: { config } }: FastifyRequest): number {
+  if (config.atOnce) return config.atOnce;
+  if (method === "GET" || method === "HEAD") return AT_ONCE.reads;
+  return viewer && config.access !== "moderator" ? AT_ONCE.accountWrites : AT_ONCE.otherWrites;
+}
+
+function hasLargeBody({ headers }: FastifyRequest): boolean {
+  return Number(headers["content-length"]) > LARGE_BODY || headers["transfer-encoding"] !== undefined;
+}
+
+/**
+ * Every call waits for its caller's turn once its body is in, so a slow sender holds none. A large body also waits,
+ * unread, for one of the caller's few places in memory. A route that `consumes` a stream sets its own bounds.
+ */
+export function shareFairly(app: FastifyInstance): void {
+  const turns = new Turns();
+
+  function wait(
+    request: FastifyRequest,
+    reply: FastifyReply,
+    { kind, atOnce }: Omit<Ticket, "caller">,
+    done: HookHandlerDoneFunction,
+  ): void {
+    if (request.routeOptions.schema?.consumes) return done();
+    turns.take({ caller: request.viewer?.id ?? clientOf(request), kind, atOnce }, (end) => {
+      (request.endTurns ??= []).push(end);
+      reply.raw.on("close", end);
+      const hasLeft = request.raw.readableAborted || request.socket.destroyed;
+      done(hasLeft ? new RequestError("unavailable") : undefined);
+    });
+  }
+
+  app.decorateRequest("endTurns", null);
+  app.decorate("inTurn", (request, kind, work) => {
+    const ticket = { caller: `someone at ${clientOf(request)}`, kind, atOnce: AT_ONCE.reads };
+    return new Promise((resolve) => turns.take(ticket, (end) => resolve(work().finally(end))));
+  });
+
+  app.addHook("preParsing", (request, reply, _payload, done) =>
+    hasLargeBody(request) ? wait(request, reply, { kind: "large body", atOnce: AT_ONCE.largeBodies }, done) : done(),
+  );
+  app.addHook("preValidation", (request, reply, done) => {
+    const kind = `${request.method} ${request.routeOptions.url}`;
+    wait(request, reply, { kind, atOnce: callsAtOnce(request) }, done);
+  });
+  app.addHook("onSend", (request, _reply, _payload, done) => {
+    request.endTurns?.forEach((end) => end());
+    done();
+  });
+}
