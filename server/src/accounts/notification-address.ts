@@ -2,6 +2,7 @@ import type { Me, SettingsChange } from "@tenvotes/contract";
 
 import type { Context } from "../context";
 import { flag, type UserRow } from "../db/tables";
+import { dropMailOf } from "../mail/outbox";
 import { RequestError } from "../request-error";
 import type { Viewer } from "../viewer";
 import { transact, type Write } from "../writes/transaction";
@@ -14,7 +15,7 @@ import { lockUser, updateUser } from "./users";
 /** Mail that waits for the earlier address, and the tokens that would verify it, go with it. */
 export async function replaceNotificationAddress({ db }: Write, user: UserRow, email: string | null): Promise<UserRow> {
   await db.deleteFrom("mailed_tokens").where("user_id", "=", user.id).where("purpose", "=", "verify").execute();
-  await db.deleteFrom("outbox").where("user_id", "=", user.id).execute();
+  await dropMailOf(db, user.id);
   return updateUser(db, user, { email, email_verified: 0 });
 }
 

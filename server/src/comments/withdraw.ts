@@ -2,7 +2,7 @@ import { lockVisibleArticle } from "../articles/lookup";
 import type { Context } from "../context";
 import { prepared, type Params } from "../db/prepared";
 import type { CommentRow } from "../db/tables";
-import { withdrawNotifications } from "../mentions/notify";
+import { withdrawNotifications } from "../mentions/withdraw";
 import { orNotFound, RequestError } from "../request-error";
 import type { Viewer } from "../viewer";
 import type { Write } from "../writes/transaction";
@@ -13,7 +13,7 @@ export const selectComment = prepared((db, param: Params<{ id: string }>) =>
   db.selectFrom("comments").selectAll().where("id", "=", param("id")),
 );
 
-/** Erases the text and leaves its place in the thread. A comment that is already gone stays as it is. */
+/** Erases the text and leaves its place in the thread, whose article is locked. One that is gone stays as it is. */
 export async function withdrawComment(
   write: Write,
   { id, article_id }: CommentRow,

@@ -7,7 +7,7 @@ export type RowCounts = Record<string, number>;
 type Row = Record<string, unknown>;
 
 /** Every table with its primary key, in an order where each refers only to earlier ones. */
-const PRIMARY_KEYS: { [Name in keyof Tables]: (keyof Tables[Name] & string)[] } = {
+export const PRIMARY_KEYS: { [Name in keyof Tables]: (keyof Tables[Name] & string)[] } = {
   users: ["id"],
   sessions: ["token_hash"],
   mailed_tokens: ["token_hash"],

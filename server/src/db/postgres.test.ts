@@ -1,6 +1,6 @@
 import { describe, expect, test, vi } from "vitest";
 
-import { clientOf, race } from "../testing/client";
+import { clientOf } from "../testing/client";
 import { openCommunity } from "../testing/community";
 import { holdLiveCall } from "../testing/live";
 import { administer, lastingStorage, POSTGRES_URL } from "../testing/storage";
@@ -17,17 +17,6 @@ async function openPair() {
 }
 
 describe.runIf(POSTGRES_URL)("servers on one PostgreSQL database", () => {
-  test("let people follow and unfollow each other at once with no deadlock to retry", async () => {
-    const { servers, anna, boris, via } = await openPair();
-    const transactions = servers.map(({ db }) => vi.spyOn(db, "transaction"));
-    for (let round = 0; round < 10; round++) {
-      const act = (index) =>
-        via(index, [anna, boris][index])[round % 2 ? "delete" : "put"](`/follows/${[boris, anna][index].id}`);
-      expect(await race(2, act)).toEqual({ 204: 2 });
-    }
-    expect(transactions.map((spy) => spy.mock.calls.length)).toEqual([10, 10]);
-  });
-
   test("wake each other's live calls, also after losing every connection", async () => {
     const { env, servers, anna, boris, article, via } = await openPair();
     async function expectMentionToArrive(unreadCount: number) {

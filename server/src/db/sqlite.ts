@@ -28,6 +28,8 @@ const PRAGMAS = [
   "temp_store = MEMORY",
 ];
 
+const ROW_LOCKS = new Set<SelectModifierNode["modifier"]>(["ForUpdate", "ForNoKeyUpdate", "SkipLocked"]);
+
 class QueuedDriver extends SqliteDriver {
   private lastTurn = Promise.resolve();
   private endTurn = (): void => {};
@@ -56,7 +58,7 @@ class QueuedDriver extends SqliteDriver {
 /** A transaction already holds the whole database, so the row locks that PostgreSQL needs are left out. */
 class LockFreeCompiler extends SqliteQueryCompiler {
   protected override visitSelectModifier(node: SelectModifierNode): void {
-    if (node.modifier !== "ForNoKeyUpdate" && node.modifier !== "SkipLocked") super.visitSelectModifier(node);
+    if (!ROW_LOCKS.has(node.modifier)) super.visitSelectModifier(node);
   }
 }
 

@@ -1,8 +1,9 @@
 import { sql } from "kysely";
 
+import { deleteRows, lockedInOrder } from "../db/batches";
 import { newId } from "../db/ids";
 import { prepared, preparedInsert, type Params } from "../db/prepared";
-import type { OutboxRow } from "../db/tables";
+import type { Db, OutboxRow } from "../db/tables";
 import type { Write } from "../writes/transaction";
 
 export const MAIL_TOPIC = "mail";
@@ -19,6 +20,10 @@ export async function queueMail({ db, now, announce }: Write, mail: NewMail, lif
   const priority = PRIORITIES[mail.kind];
   await insertMail.run(db, { ...mail, id: newId(now), priority, failures: 0, due_at: now, expires_at: now + life });
   announce(MAIL_TOPIC);
+}
+
+export async function dropMailOf(db: Db, userId: string): Promise<void> {
+  await deleteRows(db, "outbox", lockedInOrder(db, "outbox", sql`user_id = ${userId}`));
 }
 
 export function recipientOf(mail: OutboxRow): string {

@@ -2,6 +2,7 @@ import type { Notification, NotificationPage } from "@tenvotes/contract";
 import { sql, type Expression, type SelectQueryBuilder } from "kysely";
 
 import type { Context } from "../context";
+import { inSteps, lockedBatch } from "../db/batches";
 import { PAST_EVERY_KEY } from "../db/ids";
 import { prepared, type Params } from "../db/prepared";
 import type { Db, NotificationRow, Tables } from "../db/tables";
@@ -47,6 +48,15 @@ const selectUnreadCount = prepared((db, param: Params<{ userId: string }>) =>
     .where("user_id", "=", param("userId"))
     .where(IS_UNREAD),
 );
+const markOne = prepared((db, param: Params<{ id: string }>) =>
+  db.updateTable("notifications").set({ is_read: 1 }).where("id", "=", param("id")).where(IS_UNREAD),
+);
+const markBatch = prepared((db, param: Params<{ userId: string }>) =>
+  db
+    .updateTable("notifications")
+    .set({ is_read: 1 })
+    .where(lockedBatch(db, "notifications", sql`user_id = ${param("userId")} and ${IS_UNREAD}`)),
+);
 
 function notificationOf(row: InboxRow): Notification {
   return {
@@ -82,18 +92,19 @@ export async function listNotifications(db: Db, userId: string, cursor?: string)
   return { ...pageOf(LIST, rows, notificationOf, (row) => [row.id]), unreadCount: await countUnread(db, userId) };
 }
 
-/** Marks one notification, or with no id all of them. */
-export function markNotificationsRead(context: Context, userId: string, id?: string): Promise<void> {
+export function markNotificationRead(context: Context, userId: string, id: string): Promise<void> {
   return transact(context, async (write) => {
-    let update = write.db
-      .updateTable("notifications")
-      .set({ is_read: 1 })
-      .where("user_id", "=", userId)
-      .where(IS_UNREAD);
-    if (id !== undefined) {
-      orNotFound(await findNotification(write.db, userId, id));
-      update = update.where("id", "=", id);
-    }
-    if ((await update.executeTakeFirst()).numUpdatedRows) await touchInboxes(write, [userId]);
+    orNotFound(await findNotification(write.db, userId, id));
+    if (await markOne.run(write.db, { id })) await touchInboxes(write, [userId]);
   });
+}
+
+export function markAllNotificationsRead(context: Context, userId: string): Promise<void> {
+  return inSteps(() =>
+    transact(context, async (write) => {
+      if (!(await markBatch.run(write.db, { userId }))) return true;
+      await touchInboxes(write, [userId]);
+      return !(await selectLatestUnread.first(write.db, { userId }));
+    }),
+  );
 }

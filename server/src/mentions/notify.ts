@@ -70,12 +70,3 @@ export async function recordMentions(write: Write, comment: CommentRow, mentione
     notified.map((person) => person.id),
   );
 }
-
-/** Deletes the notifications of a comment or an article. Their waiting mail goes with them. */
-export async function withdrawNotifications(write: Write, of: "comment_id" | "article_id", id: string): Promise<void> {
-  const withdrawn = await write.db.deleteFrom("notifications").where(of, "=", id).returning("user_id").execute();
-  await touchInboxes(
-    write,
-    withdrawn.map((notification) => notification.user_id),
-  );
-}

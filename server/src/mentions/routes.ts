@@ -12,7 +12,7 @@ import * as z from "zod";
 import type { Context } from "../context";
 import { viewerOf } from "../http/access";
 import { idParams, NO_CONTENT, noContent, type Api } from "../http/api";
-import { listNotifications, markNotificationsRead } from "./inbox";
+import { listNotifications, markAllNotificationsRead, markNotificationRead } from "./inbox";
 import { watchInbox, type LiveCall } from "./live";
 import { listMuted, mute, unmute } from "./mutes";
 
@@ -29,6 +29,8 @@ function liveRoute(api: Api, context: Context): void {
   api.get(
     "/notifications/live",
     {
+      // One for each open app. A change wakes them all at once, so further ones wait for a place.
+      config: { atOnce: 64 },
       schema: {
         summary: "Wait up to 25 s for the notifications to differ from a version",
         querystring: liveQuerySchema,
@@ -58,13 +60,13 @@ function inboxRoutes(api: Api, context: Context): void {
   );
 
   api.post("/notifications/read", { schema: { summary: "Mark all as read", response: NO_CONTENT } }, (request, reply) =>
-    noContent(reply, markNotificationsRead(context, viewerOf(request).id)),
+    noContent(reply, markAllNotificationsRead(context, viewerOf(request).id)),
   );
 
   api.post(
     "/notifications/:id/read",
     { schema: { summary: "Mark one as read", params: idParams, response: NO_CONTENT } },
-    (request, reply) => noContent(reply, markNotificationsRead(context, viewerOf(request).id, request.params.id)),
+    (request, reply) => noContent(reply, markNotificationRead(context, viewerOf(request).id, request.params.id)),
   );
 }
 

@@ -19,7 +19,7 @@ type Evidence = Pick<ReportRow, "target_author_id" | "article_id" | "excerpt">;
 const insertReport = preparedInsert("reports");
 
 function excerptOf(text: string): string {
-  const characters = Array.from(text);
+  const characters = Array.from(text.slice(0, 2 * EXCERPT_LENGTH + 1));
   return characters.length > EXCERPT_LENGTH ? `${characters.slice(0, EXCERPT_LENGTH).join("")}…` : text;
 }
 

@@ -4,6 +4,7 @@ import type { UserRow } from "../db/tables";
 import { RequestError } from "../request-error";
 import { isoTime } from "../time";
 import type { Viewer } from "../viewer";
+import { lockUsers } from "./locks";
 import { transact, type Write } from "./transaction";
 
 export interface UserWrite extends Write {
@@ -19,24 +20,19 @@ const lockSessionUser = prepared((db, param: Params<{ tokenHash: string }>) =>
     .forNoKeyUpdate(),
 );
 
-const lockUser = prepared((db, param: Params<{ id: string }>) =>
-  db.selectFrom("users").select("id").where("id", "=", param("id")).forNoKeyUpdate(),
-);
-
 /**
  * One action of one user, as one transaction. It starts by locking their row, so their actions run one after another
  * in every process, and none slips past a ban, a sign-out or the deletion of the account.
- * An action that also changes another user's row names them, so that both rows are always locked in the order of
- * their ids, and two people acting on each other at once do not deadlock.
+ * An action that also changes other users' rows names them, so that all are locked in the order of their ids.
  */
 export function writeAs<Result>(
   context: Context,
   viewer: Viewer,
   work: (write: UserWrite) => Promise<Result>,
-  otherUserId?: string,
+  otherUserIds: string[] = [],
 ): Promise<Result> {
   return transact(context, async (write) => {
-    if (otherUserId && otherUserId < viewer.id) await lockUser.first(write.db, { id: otherUserId });
+    if (otherUserIds.length > 0) await lockUsers(write.db, [viewer.id, ...otherUserIds]);
     const user = await lockSessionUser.first(write.db, { tokenHash: viewer.tokenHash });
     if (!user) throw new RequestError("unauthenticated");
     return work({ ...write, user, now: context.clock.now() });
