@@ -2,7 +2,7 @@ const android = require("jest-expo/android/jest-preset");
 const ios = require("jest-expo/ios/jest-preset");
 
 const SHIPPED_UNCOMPILED =
-  "(jest-)?react-native|@react-native|expo|@expo|standard-navigation|@shopify|@gorhom|@tamagui|markdown-it|p-limit|yocto-queue";
+  "(jest-)?react-native|@react-native|expo|@expo|standard-navigation|@shopify|@gorhom|@tamagui|markdown-it|github-slugger|p-limit|yocto-queue";
 
 function project(displayName, { watchPlugins: _, ...preset }) {
   return {

@@ -1,6 +1,7 @@
 export * from "./errors";
 export * from "./field-problems";
 export * from "./limits";
+export * from "./link-target";
 export * from "./links";
 export * from "./mentions";
 export * from "./product";
@@ -15,3 +16,4 @@ export * from "./schemas/people";
 export * from "./schemas/votes";
 export * from "./tags";
 export * from "./text";
+export * from "./text-direction";

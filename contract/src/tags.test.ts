@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 
 import { hasTagCharacters, normalizeTag, splitTagsField } from "./tags";
 
@@ -27,4 +27,20 @@ test("a normalised tag is final, and does not depend on how its letters were com
     expect(normalizeTag(typed.normalize("NFD"))).toBe(tag);
   });
   fc.assert(property, { seed: 20_260_110, numRuns: 5000 });
+});
+
+test("a space before # begins another tag", () => {
+  expect(splitTagsField("#tea  #roofs, c# #old town")).toEqual(["tea", "roofs", "c#", "old-town"]);
+});
+
+test("a joiner belongs in a tag only between letters", () => {
+  expect(["برنامه\u200Cنویسی", "क्\u200Dष"].filter((tag) => !hasTagCharacters(tag))).toEqual([]);
+  expect(["\u200Cab", "ab\u200D", "a\u200C\u200Cb", "1\u200C2"].filter(hasTagCharacters)).toEqual([]);
+});
+
+test("a tag far too long is never composed", () => {
+  const normalize = vi.spyOn(String.prototype, "normalize");
+  normalizeTag(`a${"\u0301\u0323".repeat(500)}`);
+  expect(normalize).not.toHaveBeenCalled();
+  normalize.mockRestore();
 });

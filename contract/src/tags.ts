@@ -1,13 +1,19 @@
 import { LIMITS } from "./limits";
 import { countCodePoints } from "./text";
 
+/** No letter is composed of more than four code points, each of at most two units. */
+const LONGEST_DECOMPOSED_TAG = LIMITS.tagMax * 8;
+/** Persian and Indic scripts shape letters with these. */
+const JOINER_BETWEEN_LETTERS = /(?<=[\p{L}\p{M}])[\u200C\u200D](?=[\p{L}\p{M}])/gu;
+
 export function normalizeTag(typed: string): string {
-  return typed
+  const tag = typed
     .trim()
     .replace(/^[#\s]+/, "")
     .replace(/\s+/g, "-")
-    .toLowerCase()
-    .normalize("NFC");
+    .toLowerCase();
+  // `normalize` is quadratic on a run of combining marks, and cannot make such a tag short enough anyway.
+  return tag.length > LONGEST_DECOMPOSED_TAG ? tag : tag.normalize("NFC");
 }
 
 export function normalizeTags(typed: readonly string[]): string[] {
@@ -20,10 +26,10 @@ export function hasTagLength(tag: string): boolean {
 }
 
 export function hasTagCharacters(tag: string): boolean {
-  return !/[^\p{L}\p{M}\p{N}\-_.+#]/u.test(tag) && /[\p{L}\p{N}]/u.test(tag);
+  return !/[^\p{L}\p{M}\p{N}\-_.+#]/u.test(tag.replace(JOINER_BETWEEN_LETTERS, "")) && /[\p{L}\p{N}]/u.test(tag);
 }
 
-/** Reads the editor's tags field, where a trailing or doubled comma means nothing. */
+/** Reads the editor's tags field, where a comma or a spaced `#` begins a tag, and a spare comma means nothing. */
 export function splitTagsField(field: string): string[] {
-  return normalizeTags(field.split(",").filter((part) => part.trim() !== ""));
+  return normalizeTags(field.split(/[,،，]|\s(?=#\S)/).filter((part) => part.trim() !== ""));
 }

@@ -20,3 +20,10 @@ export function cleanTrimmedText(text: string): string {
 export function cleanSingleLine(text: string): string {
   return cleanTrimmedText(text).replace(/\n+/g, " ");
 }
+
+/** Anything but white space, control codes, Unicode's default-ignorables, and the blanks of Braille and of music. */
+const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}\u0001-\u001F\u007F-\u009F\u2800\uFFF9-\uFFFC\u{1D159}]/u;
+
+export function isBlankText(text: string): boolean {
+  return !VISIBLE.test(text);
+}

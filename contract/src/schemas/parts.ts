@@ -1,7 +1,7 @@
 import * as z from "zod";
 
 import type { FieldProblem } from "../field-problems";
-import { countCodePoints } from "../text";
+import { countCodePoints, isBlankText } from "../text";
 
 export const idSchema = z.string();
 export const timeSchema = z.iso.datetime();
@@ -22,7 +22,7 @@ export function userText({ clean, max, empty, tooLong }: TextRules): z.ZodString
   return z
     .string()
     .overwrite(clean)
-    .refine((text) => text.trim() !== "", problem(empty))
+    .refine((text) => !isBlankText(text), problem(empty))
     .refine((text) => countCodePoints(text) <= max, problem(tooLong))
     .refine((text) => !text.includes("\0"), problem("has_nul"))
     .meta({ minLength: 1, maxLength: max });
