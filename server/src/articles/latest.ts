@@ -3,6 +3,18 @@ import { sql } from "kysely";
 import { IS_PUBLISHED } from "../db/conditions";
 import { prepared, type Params } from "../db/prepared";
 
+/**
+ * For an author with an article dated ahead by a wrong clock. Whoever read that one has their marker past today, which
+ * would hide every new article until then.
+ */
+export const pullBackMarkers = prepared((db, param: Params<{ authorId: string; to: number }>) =>
+  db
+    .updateTable("follows")
+    .set({ last_read_at: param("to") })
+    .where("author_id", "=", param("authorId"))
+    .where("last_read_at", ">", param("to")),
+);
+
 /** Home sorts by the time of each author's newest article, so that time is kept on the author's row. */
 export const refreshLatestArticle = prepared((db, param: Params<{ authorId: string }>) => {
   const newest = db
