@@ -11,7 +11,7 @@ import type { Write } from "../writes/transaction";
 import { findNotification } from "./inbox";
 import { MAIL_TEXTS } from "./mail-texts";
 
-const MAIL_LIFE = 4 * DAY;
+export const MAIL_LIFE = 4 * DAY;
 
 export function wantsMentionMail(user: Pick<UserRow, "email_verified" | "email_mentions">): boolean {
   return Boolean(user.email_verified && user.email_mentions);
