@@ -10,7 +10,7 @@ const tests = ["**/*.test.{ts,tsx}", "**/testing/**", "e2e/**"];
 // From the top down: each part imports only from those after it.
 const SERVER_LAYERS = [
   // What assembles and runs, and actions that span features
-  ...["testing", "releases", "stand-in", "cli", "demo", "app", "actions"],
+  ...["testing", "releases", "stand-in", "cli", "demo", "app", "import", "export", "actions"],
   // Features
   ...[
     "moderation",

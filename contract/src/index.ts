@@ -1,4 +1,5 @@
 export * from "./errors";
+export * from "./export";
 export * from "./field-problems";
 export * from "./limits";
 export * from "./link-target";

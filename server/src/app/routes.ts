@@ -3,6 +3,7 @@ import { signInRoutes } from "../accounts/sign-in-routes";
 import { actionRoutes } from "../actions/routes";
 import { articleRoutes } from "../articles/routes";
 import { commentRoutes } from "../comments/routes";
+import { exportRoutes } from "../export/routes";
 import { favoriteRoutes } from "../favorites/routes";
 import { followRoutes } from "../follows/routes";
 import { healthRoutes } from "../http/health";
@@ -27,4 +28,5 @@ export const API_ROUTES = [
   favoriteRoutes,
   moderationRoutes,
   actionRoutes,
+  exportRoutes,
 ];

@@ -5,6 +5,7 @@ import { OperatorError } from "../operator-error";
 import { readSettings, SETTING_MEANINGS, type Settings } from "../settings";
 import { backup } from "./backup";
 import { demo } from "./demo";
+import { importCommand } from "./import";
 import { moderator } from "./moderator";
 import { move } from "./move";
 import { serve } from "./serve";
@@ -12,7 +13,7 @@ import { serve } from "./serve";
 interface Command {
   usage: string;
   purpose: string;
-  run(settings: Settings, words: string[]): Promise<void>;
+  run(settings: Settings, words: string[], flags: string[]): Promise<void>;
 }
 
 const COMMANDS: Record<string, Command> = {
@@ -23,6 +24,11 @@ const COMMANDS: Record<string, Command> = {
   },
   moderator: { usage: "moderator add|remove <username>", purpose: "Grant or take the moderator role", run: moderator },
   demo: { usage: "demo", purpose: "Fill an empty database with sample authors and articles", run: demo },
+  import: {
+    usage: "import <username> <folder or zip> [--dry-run]",
+    purpose: "Publish a blog's markdown files, or an export, as that user",
+    run: importCommand,
+  },
   backup: {
     usage: "backup <dir>",
     purpose: "Copy the database and pictures into a new folder, usable as a DATA_DIR",
@@ -39,7 +45,7 @@ function helpText(): string {
   return [
     "Usage: tenvotes <command>",
     "\nCommands:",
-    ...Object.values(COMMANDS).map(({ usage, purpose }) => `  ${usage.padEnd(33)}${purpose}`),
+    ...Object.values(COMMANDS).map(({ usage, purpose }) => `  ${usage.padEnd(47)}${purpose}`),
     "\nSettings, read from the environment:",
     ...[...SETTING_MEANINGS].map(([name, meaning]) => `  ${name.padEnd(23)}${meaning}`),
   ].join("\n");
@@ -52,8 +58,13 @@ async function run([name = "help", ...words]: string[]): Promise<void> {
   }
   const command = Object.hasOwn(COMMANDS, name) ? COMMANDS[name] : undefined;
   if (!command) throw new OperatorError(`There is no command "${name}"; tenvotes --help lists them.`);
-  if (words.length !== command.usage.split(" ").length - 1) throw new OperatorError(`Usage: tenvotes ${command.usage}`);
-  await command.run(readSettings(process.env), words);
+  const flags = words.filter((word) => word.startsWith("--"));
+  const values = words.filter((word) => !flags.includes(word));
+  const wanted = command.usage.match(/<[^>]+>|\w+\|\w+/g) ?? [];
+  if (values.length !== wanted.length || flags.some((flag) => !command.usage.includes(`[${flag}]`))) {
+    throw new OperatorError(`Usage: tenvotes ${command.usage}`);
+  }
+  await command.run(readSettings(process.env), values, flags);
 }
 
 // The database and its backups hold addresses and password hashes.

@@ -31,6 +31,7 @@ export const PRIMARY_KEYS: { [Name in keyof Tables]: (keyof Tables[Name] & strin
   follows: ["follower_id", "author_id"],
   favorites: ["user_id", "article_id"],
   reports: ["id"],
+  imported_posts: ["article_id"],
 };
 
 /** Keeps a batch of the widest table under SQLite's 32,766 parameters, and one of the longest bodies in memory. */

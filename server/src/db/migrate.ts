@@ -11,6 +11,7 @@ import { authorFeeds } from "./migrations/006-author-feeds";
 import { shownUsers } from "./migrations/007-shown-users";
 import { authorTagSections } from "./migrations/008-author-tag-sections";
 import { pictureHistory } from "./migrations/009-picture-history";
+import { importedPosts } from "./migrations/010-imported-posts";
 import type { Db } from "./tables";
 
 /** Forward only: a released step never changes. Each gives SQL statements, with semicolons between them. */
@@ -24,6 +25,7 @@ const STEPS: Record<string, (words: SchemaWords) => string> = {
   "007-shown-users": shownUsers,
   "008-author-tag-sections": authorTagSections,
   "009-picture-history": pictureHistory,
+  "010-imported-posts": importedPosts,
 };
 
 function migrationOf(script: string): Migration {

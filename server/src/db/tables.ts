@@ -156,6 +156,8 @@ export interface Tables {
   follows: { follower_id: string; author_id: string; last_read_at: number; created_at: number };
   favorites: { user_id: string; article_id: string; id: string };
   reports: ReportRow;
+  /** What an import has published, or is about to. `traits` are the digests by which a later run knows the post. */
+  imported_posts: { article_id: string; user_id: string; created_at: number; traits: string };
 }
 
 export type Db = Kysely<Tables>;
