@@ -6,6 +6,7 @@ import { STAND_IN_BUNDLE } from "./bundle-stand-in.mjs";
 export default class PhoneWithServer extends PhoneEnvironment {
   async setup() {
     await super.setup();
+    this.global.loadYoga = async () => (await import("yoga-layout")).default;
     this.global.startStandIn = async (options) => (await import(STAND_IN_BUNDLE)).startStandIn(options);
   }
 }

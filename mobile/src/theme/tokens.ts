@@ -41,6 +41,18 @@ export const colors = {
 
 export type ColorName = keyof typeof colors;
 
+/** By the highlighter's kinds, on `row`. */
+export const codeColors = {
+  keyword: colors.violet,
+  string: colors.successToast,
+  literal: colors.amber,
+  comment: colors.hint,
+  name: colors.blue,
+  type: "#F0ABFC",
+  inserted: colors.successToast,
+  deleted: colors.errorToast,
+} as const;
+
 /** Darker at the end than the model's, so that white text keeps its contrast. */
 export const welcomeGradient = ["#4D52B5", "#6443BE", "#724BCE"] as const;
 
