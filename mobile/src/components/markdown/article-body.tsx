@@ -1,7 +1,7 @@
 import type { Picture } from "@tenvotes/contract";
 import { memo, useEffect, useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Text, View, type ScrollView } from "react-native";
+import { Text, View } from "react-native";
 import { AstRenderer, tokensToAST } from "react-native-markdown-display";
 
 import { Button } from "@/components/ui/button";
@@ -50,10 +50,8 @@ interface ArticleBodyProps {
   startFolded?: boolean;
   /** Called once the body has its full height, folded or whole. */
   onComplete?: () => void;
-  /** Gives the view that the body scrolls in. Called only when the body is about to move it. */
-  scroller?: () => ScrollView | null | undefined;
   /** The fragment of the address, without its `#`: the heading or footnote to open at. */
-  fragment?: string;
+  openAt?: string;
 }
 
 /** Draws the first screen at once and the rest in short steps, so that a long article never blocks a tap. */

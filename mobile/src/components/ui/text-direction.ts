@@ -11,3 +11,8 @@ export function textStyleFor(direction: Direction): object {
 export function directionProps(text: string): object | undefined {
   return directionOf(text) === "rtl" ? { dir: "rtl", ...textStyleFor("rtl") } : undefined;
 }
+
+/** Goes before a text that may begin with a name or an address, since phones go by the very first letter. */
+export function directionMark(direction: Direction | undefined): string | null {
+  return direction === "rtl" && Platform.OS !== "web" ? "\u200F" : null;
+}
