@@ -1,6 +1,8 @@
 import * as english from "chrono-node/en";
 import * as russian from "chrono-node/ru";
 
+import { HOUR, MINUTE, SECOND } from "../../time";
+
 const YEAR_LAST = /^\d\d?([./-])\d\d?\1\d{2,4}\b/;
 
 /** Respells what is unambiguous, but unknown to the library. */
@@ -11,7 +13,7 @@ function respelled(written: string): string {
     .replace(/^(\d{4})(\d\d)(\d\d)$/, "$1-$2-$3")
     .replace(/ \([^()]*\)$| г\.?(?=,| |$)/g, "")
     .replace(/(:\d\d\.\d{3})\d+/, "$1")
-    .replace(/( \d\d?:[\d:.]+) ?Z$/i, "$1 UTC");
+    .replace(/^(\d{4}-\d\d-\d\d)[ T](\d\d:[\d:.]+) ?(Z|[+-]\d\d(?::?\d\d)?)$/i, "$1T$2$3");
 }
 
 function parsersFor(text: string): english.Chrono[] {
@@ -26,8 +28,11 @@ function readWith(parser: english.Chrono, text: string): number[] {
   if (found?.text !== text || found.end) return [];
   const { start } = found;
   if (!start.isCertain("year") || !start.isCertain("month") || !start.isCertain("day")) return [];
-  const time = start.date();
-  return [start.isCertain("hour") ? time.getTime() : time.setUTCHours(0, 0, 0, 0)];
+  // From the parts, since the library's own `date()` goes through this machine's time zone.
+  const part = (name: english.Component): number => (start.isCertain(name) ? (start.get(name) ?? 0) : 0);
+  const day = new Date(0).setUTCFullYear(part("year"), part("month") - 1, part("day"));
+  const minutes = part("minute") - part("timezoneOffset");
+  return [day + part("hour") * HOUR + minutes * MINUTE + part("second") * SECOND + part("millisecond")];
 }
 
 /** Every time that a written date can mean: none, one, or two for `01/02/2024`. With no zone, it is in UTC. */

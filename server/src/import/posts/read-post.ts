@@ -30,6 +30,7 @@ function isDraft(path: string, frontMatter: FrontMatter): boolean {
 
 function readBlogPost({ source, pageCheck, now }: Reading, { path, modifiedAt }: Entry, text: string): Post {
   const { frontMatter, body: writtenBody } = readFrontMatter(text);
+  if (isDraft(path, frontMatter)) throw new Skip("it is a draft");
   const notes: string[] = [];
   const date = dateOfPost(path, frontMatter, notes);
   const page = pageCheck(path, frontMatter, date !== undefined);
@@ -66,7 +67,6 @@ export async function readPost(reading: Reading, entry: Entry): Promise<Post> {
   if (frontMatter.status === "broken") {
     throw new Skip(`its front matter cannot be read at line ${frontMatter.line}: ${frontMatter.reason}`);
   }
-  if (isDraft(entry.path, frontMatter)) throw new Skip("it is a draft");
 
   const post = isExported(frontMatter)
     ? readExported(entry.path, frontMatter, body)
