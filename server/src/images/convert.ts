@@ -6,7 +6,7 @@ import type { ImageRow } from "../db/tables";
 import { RequestError } from "../request-error";
 import { stripMetadata, trimForDecoding } from "./chunks";
 import { CONVERSION_MEMORY, memoryFor, type Encoding } from "./encodings";
-import { openPicture, refuseAsDamaged } from "./header";
+import { openPicture } from "./header";
 import type { Upload } from "./inspect";
 
 export interface ConvertedPicture {
@@ -30,7 +30,12 @@ function encode(picture: Sharp, format: Encoding["format"], quality: number): Pr
     png: { adaptiveFiltering: true },
     webp: { quality, effort: 2 },
   };
-  return picture.toFormat(format, options[format]).toBuffer().catch(refuseAsDamaged);
+  return picture
+    .toFormat(format, options[format])
+    .toBuffer()
+    .catch(() => {
+      throw new RequestError("unsupported_image");
+    });
 }
 
 function greyCopyOf(picture: Sharp): Sharp {

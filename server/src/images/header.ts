@@ -4,23 +4,20 @@ import type { Metadata, Sharp } from "sharp";
 import type { ImageRow } from "../db/tables";
 import { RequestError } from "../request-error";
 import { trimForDecoding } from "./chunks";
+import { hasTooManyScans, progressiveSamplesPerPixel } from "./jpeg";
 
 type Format = ImageRow["format"];
 
 /** What is known of a picture before any pixel is decoded. Its sides are those of the upright picture. */
 export interface Header extends Pick<Metadata, "width" | "height" | "hasAlpha" | "hasProfile" | "isProgressive"> {
   format: Format;
-  hasMetadata: boolean;
+  metadataBytes: number;
   isUpright: boolean;
   isAnimated: boolean;
-  isSubsampled: boolean;
   channels: number;
+  samplesPerPixel: number;
   bytesPerSample: number;
 }
-
-/** Each scan of a progressive JPEG is a pass over the whole picture. Encoders write about ten. */
-const MOST_SCANS = 300;
-const SCAN_MARKER = Buffer.from([0xff, 0xda]);
 
 /** sharp is loaded by the first upload, which spares every start its time and memory. */
 export async function openPicture(file: Buffer): Promise<Sharp> {
@@ -28,10 +25,6 @@ export async function openPicture(file: Buffer): Promise<Sharp> {
   sharp.concurrency(1);
   sharp.cache(false);
   return sharp(file, { autoOrient: true, limitInputPixels: false }).timeout({ seconds: 60 });
-}
-
-export function refuseAsDamaged(): never {
-  throw new RequestError("unsupported_image");
 }
 
 /** Judged here because sharp would also open SVG, GIF and TIFF. */
@@ -43,22 +36,32 @@ export function formatOf(file: Buffer): Format {
   throw new RequestError("unsupported_image");
 }
 
-function hasTooManyScans(jpeg: Buffer): boolean {
-  let at = 0;
-  for (let scans = 0; scans <= MOST_SCANS && at >= 0; scans++) at = jpeg.indexOf(SCAN_MARKER, at + 1);
-  return at >= 0;
+function refuseIfPastLimits(width: number, height: number): void {
+  if (Math.max(width, height) > LIMITS.pictureSide || width * height > LIMITS.picturePixels) {
+    throw new RequestError("too_large");
+  }
+}
+
+/** The decoders have limits of their own, past which they give an error in place of the size. */
+async function readMetadata(file: Buffer, format: Format): Promise<Metadata> {
+  if (format === "png" && file.length >= 24 && file.toString("latin1", 12, 16) === "IHDR") {
+    refuseIfPastLimits(file.readUInt32BE(16), file.readUInt32BE(20));
+  }
+  const picture = await openPicture(await trimForDecoding(file, format));
+  return picture.metadata().catch((error: Error) => {
+    throw new RequestError(
+      error.message.includes("Maximum supported image dimension") ? "too_large" : "unsupported_image",
+    );
+  });
 }
 
 export async function readHeader(file: Buffer): Promise<Header> {
   const format = formatOf(file);
-  const picture = await openPicture(await trimForDecoding(file, format));
-  const metadata = await picture.metadata().catch(refuseAsDamaged);
+  const metadata = await readMetadata(file, format);
   const { autoOrient, hasAlpha, hasProfile, isProgressive, channels, orientation = 1 } = metadata;
   const { width, height } = autoOrient;
-  if (Math.max(width, height) > LIMITS.pictureSide || width * height > LIMITS.picturePixels) {
-    throw new RequestError("too_large");
-  }
-  if (format === "jpeg" && isProgressive && hasTooManyScans(file)) refuseAsDamaged();
+  refuseIfPastLimits(width, height);
+  if (format === "jpeg" && isProgressive && hasTooManyScans(file)) throw new RequestError("unsupported_image");
   return {
     format,
     width,
@@ -67,10 +70,13 @@ export async function readHeader(file: Buffer): Promise<Header> {
     hasProfile,
     isProgressive,
     channels,
-    hasMetadata: Boolean(metadata.exif ?? metadata.xmp ?? metadata.iptc),
+    metadataBytes: [metadata.exif, metadata.xmp, metadata.iptc, metadata.icc].reduce(
+      (sum, part) => sum + (part?.length ?? 0),
+      0,
+    ),
     isUpright: orientation === 1,
     isAnimated: metadata.delay !== undefined,
-    isSubsampled: metadata.chromaSubsampling === "4:2:0",
+    samplesPerPixel: format === "jpeg" ? progressiveSamplesPerPixel(file, channels) : channels,
     bytesPerSample: metadata.depth === "ushort" ? 2 : 1,
   };
 }
