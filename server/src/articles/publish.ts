@@ -11,7 +11,7 @@ import { joinArticlePeople } from "../people/suggestions";
 import { startPublishCooldown } from "../writes/cooldowns";
 import { idempotentWrite, type Caller } from "../writes/idempotency";
 import type { UserWrite } from "../writes/write-as";
-import { refreshLatestArticle } from "./latest";
+import { pullBackMarkers, refreshLatestArticle } from "./latest";
 import { readArticle } from "./read";
 import { replaceTags } from "./tags";
 
@@ -32,7 +32,7 @@ export async function insertArticle(
   write: UserWrite,
   { title, body, tags, imageIds, createdAt, editedAt = null, id = newId(createdAt) }: ArticleToInsert,
 ): Promise<string> {
-  const { db, user } = write;
+  const { db, user, now } = write;
   const article: ArticleRow = {
     id,
     author_id: user.id,
@@ -51,6 +51,7 @@ export async function insertArticle(
   await replaceTags(db, article, tags);
   await attachPictures(db, article.id, imageIds);
   await joinArticlePeople(write, article.id);
+  if (user.latest_article_at > now) await pullBackMarkers.run(db, { authorId: user.id, to: now - 1 });
   await refreshLatestArticle.run(db, { authorId: user.id });
   return article.id;
 }
