@@ -4,6 +4,7 @@ import { comments } from "./comments";
 import { common } from "./common";
 import { drafts } from "./drafts";
 import { editor } from "./editor";
+import { exporting } from "./export";
 import { feed } from "./feed";
 import { home } from "./home";
 import { mentions } from "./mentions";
@@ -20,6 +21,7 @@ export const ru = {
   common,
   drafts,
   editor,
+  exporting,
   feed,
   home,
   mentions,
