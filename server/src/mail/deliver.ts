@@ -3,26 +3,17 @@ import type { NodemailerError } from "nodemailer";
 
 import type { Context } from "../context";
 import type { OutboxRow } from "../db/tables";
-import { HOUR, SECOND } from "../time";
 import { transact } from "../writes/transaction";
 import type { MailKinds } from "./kinds";
-import { deleteMail, rescheduleMail } from "./outbox";
+import { deleteMail, rescheduleMail, retryPause } from "./outbox";
+import { isRefusedForGood } from "./refusals";
 import type { MailTransport } from "./transports";
-
-const FIRST_RETRY = 2 * SECOND;
-const SLOWEST_RETRY = HOUR;
-const SIGN_IN_REQUIRED = 530;
 
 export interface Delivery {
   context: Context;
   transport: MailTransport;
   kinds: MailKinds;
   log: FastifyBaseLogger;
-}
-
-/** A refused sender or sign-in is the operator's to put right, and the mail waits for that. */
-function isRefusedForGood({ command, responseCode = 0 }: NodemailerError): boolean {
-  return (command === "RCPT TO" || command === "DATA") && responseCode >= 500 && responseCode !== SIGN_IN_REQUIRED;
 }
 
 async function recordFailure({ context, log }: Delivery, mail: OutboxRow, error: NodemailerError): Promise<void> {
@@ -34,8 +25,8 @@ async function recordFailure({ context, log }: Delivery, mail: OutboxRow, error:
     await deleteMail.run(context.db, { id: mail.id });
     return;
   }
-  const dueAt = context.clock.now() + Math.min(FIRST_RETRY * 2 ** mail.failures, SLOWEST_RETRY);
-  await rescheduleMail.run(context.db, { id: mail.id, due_at: dueAt, failures: mail.failures + 1 });
+  const failures = mail.failures + 1;
+  await rescheduleMail.run(context.db, { id: mail.id, due_at: context.clock.now() + retryPause(failures), failures });
 }
 
 function recordAcceptance({ context, kinds }: Delivery, mail: OutboxRow): Promise<void> {

@@ -113,6 +113,16 @@ test("a recipient refused for good is given up, without the address reaching the
   expect(logs.join()).not.toContain(ANNA_INBOX);
 });
 
+test("a refusal to relay is the operator's to put right, so the mail waits", async () => {
+  const { smtp, mention, pass } = await openWithMailServer();
+  smtp.recipientReplies.set(ANNA_INBOX, "554 5.7.1 Relay access denied");
+  await mention();
+  await pass(HOUR);
+  smtp.recipientReplies.clear();
+  await pass(HOUR);
+  expect([smtp.recipientsTried.length, smtp.received.length]).toEqual([3, 1]);
+});
+
 test("a refused sender is the operator's fault, so the mail waits", async () => {
   const { smtp, mention, pass } = await openWithMailServer();
   smtp.senderReply = 550;

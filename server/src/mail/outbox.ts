@@ -4,9 +4,18 @@ import { deleteRows, lockedInOrder } from "../db/batches";
 import { newId } from "../db/ids";
 import { prepared, preparedInsert, type Params } from "../db/prepared";
 import type { Db, OutboxRow } from "../db/tables";
+import { HOUR, SECOND } from "../time";
 import type { Write } from "../writes/transaction";
 
 export const MAIL_TOPIC = "mail";
+
+/** A claim is renewed while its mail is being sent. If the process dies, the mail is due again after this long. */
+export const CLAIM_LIFE = 15 * SECOND;
+export const SLOWEST_RETRY = HOUR;
+
+export function retryPause(failures: number): number {
+  return Math.min(2 ** failures * SECOND, SLOWEST_RETRY);
+}
 
 /** Someone is waiting for a link, so links go first. */
 const PRIORITIES: Record<OutboxRow["kind"], number> = { link: 0, verify: 1, mention: 2 };

@@ -5,12 +5,10 @@ import pLimit from "p-limit";
 import type { OutboxRow } from "../db/tables";
 import { SECOND } from "../time";
 import { deliver, type Delivery } from "./deliver";
-import { claimMail, MAIL_TOPIC, recipientOf, renewClaim } from "./outbox";
+import { CLAIM_LIFE, claimMail, MAIL_TOPIC, recipientOf, renewClaim } from "./outbox";
 
 /** Several at once but one a recipient, so that a slow address holds up nobody else. */
 const SENT_AT_ONCE = 4;
-/** A claim is renewed while its mail is being sent. If the process dies, the mail is due again after this long. */
-const CLAIM_LIFE = 15 * SECOND;
 const STOP_WAIT = 2 * SECOND;
 
 export interface MailSender {

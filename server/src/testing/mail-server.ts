@@ -1,23 +1,27 @@
 import type { AddressInfo } from "node:net";
 
 import { simpleParser, type ParsedMail } from "mailparser";
-import { SMTPServer } from "smtp-server";
+import { SMTPServer, type SMTPServerOptions } from "smtp-server";
 import { onTestFinished } from "vitest";
 
-function replyWith(responseCode: number | undefined, about: string) {
-  return responseCode ? Object.assign(new Error(`Not for ${about}`), { responseCode }) : undefined;
+/** A code, or a whole line like "554 5.7.1 Relay access denied". */
+type Reply = number | string | undefined;
+
+function replyWith(reply: Reply, about: string) {
+  const line = typeof reply === "number" ? `${reply} Not for ${about}` : reply;
+  return line ? Object.assign(new Error(line.slice(4)), { responseCode: parseInt(line) }) : undefined;
 }
 
 /** A real SMTP server on loopback that can go away, refuse and stall. */
-export async function startMailServer() {
+export async function startMailServer(options: SMTPServerOptions = {}) {
   const state = {
     received: [] as ParsedMail[],
     /** Every message that was transmitted, accepted or not. */
     offered: [] as ParsedMail[],
     recipientsTried: [] as string[],
-    recipientReplies: new Map<string, number>(),
-    senderReply: undefined as number | undefined,
-    messageReply: undefined as number | undefined,
+    recipientReplies: new Map<string, Reply>(),
+    senderReply: undefined as Reply,
+    messageReply: undefined as Reply,
     stalled: new Map<string, Promise<void>>(),
   };
   let server: SMTPServer;
@@ -41,6 +45,7 @@ export async function startMailServer() {
         if (!state.messageReply) state.received.push(mail);
         done(replyWith(state.messageReply, "now"));
       },
+      ...options,
     });
     await new Promise<void>((resolve) => server.listen(port, "127.0.0.1", resolve));
     port = (server.server.address() as AddressInfo).port;
