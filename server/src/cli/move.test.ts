@@ -1,9 +1,12 @@
+import { readdir, rm } from "node:fs/promises";
+import { join } from "node:path";
+
 import { expect, test } from "vitest";
 
 import { countRows } from "../db/copy";
 import { readSettings } from "../settings";
 import { clientOf } from "../testing/client";
-import { openCommunity } from "../testing/community";
+import { openCommunity, openWithArticle } from "../testing/community";
 import { expectKept, startLoad } from "../testing/load";
 import { runProgram, startServer } from "../testing/program";
 import { ownDatabase, POSTGRES_URL, scratchFolder } from "../testing/storage";
@@ -26,11 +29,41 @@ test.runIf(POSTGRES_URL)("a community moves to PostgreSQL once its server has st
     code: 0,
     output: expect.stringMatching(new RegExp(` votes +${counts.votes}\n.*The row counts match`, "s")),
   });
-  await expect(moveAgain()).rejects.toThrow("already holds a community");
+  await expect(moveAgain()).rejects.toThrow("was moved to PostgreSQL");
 
   const { app, guest, db } = await openCommunity({ env: onPostgres });
   expect(await countRows(db)).toEqual(counts);
   await expectKept({ guest, as: ({ token }) => clientOf(app, token) }, load.receipts);
+});
+
+test.runIf(POSTGRES_URL)("after a move no command uses SQLite in its folder, and a backup still restores", async () => {
+  const onSqlite = { DATA_DIR: await scratchFolder() };
+  const { DATABASE_URL } = await ownDatabase();
+  const before = await openWithArticle({ env: onSqlite });
+  await before.close();
+  expect(await runProgram(["move", DATABASE_URL], onSqlite)).toMatchObject({ code: 0 });
+
+  const restored = { DATA_DIR: await scratchFolder() };
+  const commands = [
+    ["backup", restored.DATA_DIR],
+    ["serve"],
+    ["moderator", "add", "anna"],
+    ["demo"],
+    ["move", DATABASE_URL],
+  ];
+  const output = expect.stringMatching(/^[^\n]*moved to PostgreSQL[^\n]*DATABASE_URL[^\n]*back to SQLite[^\n]*\.\n$/);
+  async function expectRefusals() {
+    for (const words of commands) expect(await runProgram(words, onSqlite), words[0]).toEqual({ code: 1, output });
+  }
+  await expectRefusals();
+  await rm(join(onSqlite.DATA_DIR, "tenvotes.sqlite"));
+  await expectRefusals();
+  expect((await readdir(onSqlite.DATA_DIR)).sort()).toEqual(["media", "moved-to-postgresql"]);
+
+  expect(await runProgram(["backup", restored.DATA_DIR], { ...onSqlite, DATABASE_URL })).toMatchObject({ code: 0 });
+  await expect(move(readSettings(restored), [DATABASE_URL])).rejects.toThrow("already holds a community");
+  const { guest } = await openCommunity({ env: restored });
+  expect(await guest.readAll("/articles")).toMatchObject([{ id: before.article.id }]);
 });
 
 test("a move needs a PostgreSQL URL and an SQLite database", async () => {

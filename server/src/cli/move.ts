@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 
-import { existingSqliteFile } from "../data-dir";
+import { existingSqliteFile, markAsMoved } from "../data-dir";
 import { copyRows, type RowCounts } from "../db/copy";
 import { migrate } from "../db/migrate";
 import { openPostgres } from "../db/postgres";
@@ -39,7 +39,10 @@ export async function move(settings: Settings, [url = ""]: string[]): Promise<vo
     closingAfter(openSqlite(existingSqliteFile(settings)), async (source) => {
       await shutOthersOut(source.db);
       await migrate(source);
-      return copyToPostgres(source.db, url);
+      const copied = await copyToPostgres(source.db, url);
+      // Still under the lock, so that no server starts on the stale file in between.
+      await markAsMoved(settings);
+      return copied;
     }),
   );
   for (const [table, count] of Object.entries(counts))

@@ -1,4 +1,4 @@
-import { sqliteFile } from "../data-dir";
+import { refuseIfMoved, sqliteFile } from "../data-dir";
 import { OperatorError, reasonOf } from "../operator-error";
 import type { Settings } from "../settings";
 import type { Engine } from "./engine";
@@ -16,6 +16,7 @@ async function connect(url: string | undefined, file: string): Promise<Engine> {
 
 /** Opens PostgreSQL if the settings name it, otherwise SQLite in `file`, and brings its tables up to date. */
 export async function openDatabase(settings: Settings, file = sqliteFile(settings)): Promise<Engine> {
+  if (!settings.databaseUrl) refuseIfMoved(settings);
   const engine = await connect(settings.databaseUrl, file);
   try {
     await migrate(engine);
