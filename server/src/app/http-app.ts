@@ -16,6 +16,7 @@ import { boundUnreadAnswers } from "../http/unread-answers";
 import { serveWeb } from "../http/web";
 import { mediaRoutes } from "../images/media-routes";
 import { MINUTE } from "../time";
+import type { WatchedClock } from "./clock-watch";
 import { API_ROUTES } from "./routes";
 
 // Given at the outset, because Fastify otherwise loads Ajv and its own serialiser. Its types know only those.
@@ -31,7 +32,7 @@ export interface AppOptions {
 
 /** The whole HTTP side, not yet listening. */
 export function buildApp(
-  context: Context,
+  context: Context & { clock: WatchedClock },
   { webRoot, log = process.stderr, checkAnswer }: AppOptions = {},
 ): FastifyInstance {
   const { trustedProxies } = context.settings;
@@ -52,6 +53,12 @@ export function buildApp(
 
   app.setErrorHandler(answerError);
   if (checkAnswer) app.addHook("preSerialization", checkAnswer);
+  // No call is judged by times that a clock which ran ahead has left.
+  app.addHook("onRequest", (_request, _reply, done) => {
+    const correction = context.clock.correction();
+    if (correction) void correction.then(() => done());
+    else done();
+  });
   shareFairly(app);
   boundUnreadAnswers(app);
   readInput(app);

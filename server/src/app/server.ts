@@ -9,6 +9,8 @@ import type { MailTransport } from "../mail/transports";
 import { mentionMail } from "../mentions/mail";
 import type { Settings } from "../settings";
 import { HOUR, SECOND, type Clock } from "../time";
+import { watchClock, type WatchedClock } from "./clock-watch";
+import { pullBackFutureTimes } from "./future-times";
 import { buildApp, type AppOptions } from "./http-app";
 import { prune } from "./prune";
 
@@ -27,7 +29,7 @@ export interface ServerParts extends AppOptions {
 
 export interface Server {
   app: FastifyInstance;
-  context: Context;
+  context: Context & { clock: WatchedClock };
   mailSender: MailSender;
   stop(): Promise<void>;
 }
@@ -44,15 +46,22 @@ async function closeHttp(app: FastifyInstance): Promise<void> {
 /** Opens the storage and starts the background work. The caller makes the app listen. */
 export async function assembleServer({
   settings,
-  clock,
+  clock: source,
   transport,
   sqliteFile,
   ...options
 }: ServerParts): Promise<Server> {
   await prepareDataDir(settings);
   const engine = await openDatabase(settings, sqliteFile);
+  const clock: WatchedClock = watchClock(
+    source,
+    () => pullBackFutureTimes(context),
+    (error) => app.log.error({ err: error }, "Times in the future could not be corrected"),
+  );
   const context = { ...engine, clock, settings };
   const app = buildApp(context, options);
+  // The clock may have been put right while the server was stopped.
+  await clock.startCorrection();
   const mailSender = startMailSender({ context, transport, kinds: MAIL_KINDS, log: app.log });
 
   function pruneNow(): Promise<void> {
@@ -68,6 +77,7 @@ export async function assembleServer({
     async stop() {
       clearInterval(pruning);
       await Promise.all([closeHttp(app), mailSender.stop()]);
+      await clock.correction();
       await engine.close();
     },
   };

@@ -1,5 +1,8 @@
+import { setImmediate } from "node:timers/promises";
+
 import type { Context } from "../context";
 import { prepared, type Params } from "../db/prepared";
+import type { Db } from "../db/tables";
 import { rateLimited } from "../request-error";
 import { digest } from "../secrets";
 import { SECOND } from "../time";
@@ -72,4 +75,16 @@ export async function passThrottle(
   return async () => {
     await saveThrottle.run(db, { key, times: JSON.stringify([...times, now]), expiresAt: now + throttle.window });
   };
+}
+
+/** Counts events that lie in the future as happening now. A row ends one window after its last event. */
+export async function pullBackThrottles(db: Db, now: number): Promise<void> {
+  for (const row of await db.selectFrom("throttles").selectAll().where("expires_at", ">", now).execute()) {
+    const times = timesOf(row);
+    const lead = Math.max(...times) - now;
+    if (lead <= 0) continue;
+    const pulledBack = JSON.stringify(times.map((time) => Math.min(time, now)));
+    await saveThrottle.run(db, { key: row.key, times: pulledBack, expiresAt: row.expires_at - lead });
+    await setImmediate();
+  }
 }
