@@ -26,6 +26,7 @@ function personalRows(user: UserRow, { tokenHash }: Viewer): [keyof Tables, Cond
     ["mutes", isOwn.or("muted_id", "=", user.id)],
     ["favorites", isOwn],
     ["idempotency_keys", isOwn],
+    ["imported_posts", isOwn],
     // The mail about a mention goes with its notification.
     ["outbox", eb.and([isMailed, eb("notification_id", "is", null)])],
   ];

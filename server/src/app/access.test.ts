@@ -37,6 +37,7 @@ const CALLS: Record<string, { expected: string[]; on?: string; query?: string; b
   "GET /unsubscribe": { expected: anyone("302"), query: "?token=none" },
   "GET /accounts/{id}/status": { expected: anyone("200"), on: "user" },
   "GET /me": { expected: users("200") },
+  "GET /me/export": { expected: users("200") },
   "PATCH /me": { expected: users("200"), body: () => ({ language: "ru" }) },
   "GET /users": { expected: users("200") },
   "GET /users/{username}": { expected: guests("200"), on: "username" },
