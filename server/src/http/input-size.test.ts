@@ -19,7 +19,7 @@ test("an oversized field is refused before any work on it, in the field's own wo
     [await publish({ title: MARKS }), "title", "title_long"],
     [await publish({ body: MARKS }), "body", "body_long"],
     [await publish({ tags: [MARKS] }), "tags", "too_long"],
-    [await publish({ tags: Array(5000).fill("") }), "tags", "too_long"],
+    [await publish({ tags: Array(1500).fill("") }), "tags", "too_long"],
     [await guest.get(`/articles?tag=${MARKS.slice(0, 2000)}`), "tag", "tag_length"],
     [await guest.get(`/articles?cursor=${"a".repeat(2000)}`), "cursor", "too_long"],
   ] as const;
@@ -33,8 +33,8 @@ test("a refusal is short, whatever the shape of the body", async () => {
   const { boris } = await openWithArticle();
   const withKeys = (count) => Object.fromEntries(Array.from({ length: count }, (_, index) => [`k${index}`, 1]));
   const nested = (depth) => `{"title":"T","body":"B","tags":${"[".repeat(depth)}${"]".repeat(depth)}}`;
-  const shapes = [withKeys(5000), withKeys(80_000), { ["k".repeat(900_000)]: 1 }].map((body) => JSON.stringify(body));
-  for (const body of [...shapes, nested(9000), nested(400_000), Buffer.from('{"title":"\xff","body":"B"}', "latin1")]) {
+  const shapes = [withKeys(1500), withKeys(80_000), { ["k".repeat(900_000)]: 1 }].map((body) => JSON.stringify(body));
+  for (const body of [...shapes, nested(1500), nested(400_000), Buffer.from('{"title":"\xff","body":"B"}', "latin1")]) {
     const answer = await boris.post("/articles", body, JSON_TYPE);
     expect([await outcome(answer), answer.bytes.length < 1000]).toEqual(["400 invalid", true]);
   }

@@ -5,7 +5,7 @@ const PLAIN_FIELD_SIZE = 1024;
 /** What an item of an array or object counts beside its text, which bounds their number and depth. */
 const ITEM_SIZE = 8;
 /** A megabyte of tiny values takes many times longer to parse than a megabyte of text. */
-const MOST_JSON_VALUES = 10_000;
+const MOST_JSON_VALUES = 2000;
 
 const [QUOTE, BACKSLASH, COMMA, BRACKET, BRACE] = Buffer.from('"\\,[{');
 
