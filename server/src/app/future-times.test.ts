@@ -99,14 +99,14 @@ describe.each(["while it runs", "by a restart"])("a clock that ran a month ahead
 
   test("hides no new article from a follower, even one who reads an article dated ahead", async () => {
     const { anna, boris, vera, correct } = await openAhead();
-    await Promise.all([anna, boris].map(({ id }) => vera.put(`/follows/${id}`)));
+    await Promise.all([boris, vera].map(({ id }) => anna.put(`/follows/${id}`)));
     const datedAhead = await boris.publish();
     const { as, clock } = await correct();
-    await as(vera).post(`/articles/${datedAhead.id}/read`);
+    await as(anna).post(`/articles/${datedAhead.id}/read`);
     clock.advance(HOUR);
     const published = [];
-    for (const author of [boris, anna]) published.push(await as(author).post("/articles", { title: "T", body: "B" }));
-    expect(await as(vera).readAll("/home/follows")).toMatchObject(
+    for (const author of [boris, vera]) published.push(await as(author).post("/articles", { title: "T", body: "B" }));
+    expect(await as(anna).readAll("/home/follows")).toMatchObject(
       published.map(({ body }) => ({ firstUnreadId: body.id })),
     );
   });

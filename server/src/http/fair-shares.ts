@@ -58,8 +58,12 @@ export function shareFairly(app: FastifyInstance): void {
   ): void {
     if (request.routeOptions.schema?.consumes) return done();
     turns.take({ caller: request.viewer?.id ?? clientOf(request), kind, atOnce }, (end) => {
-      (request.endTurns ??= []).push(end);
+      // A call whose client has left may never be answered.
       reply.raw.on("close", end);
+      (request.endTurns ??= []).push(() => {
+        reply.raw.off("close", end);
+        end();
+      });
       const hasLeft = request.raw.readableAborted || request.socket.destroyed;
       done(hasLeft ? new RequestError("unavailable") : undefined);
     });
