@@ -3,11 +3,14 @@ import { Platform, StyleSheet, type ViewStyle } from "react-native";
 import { fonts } from "@/theme/fonts";
 import { colors, radii } from "@/theme/tokens";
 
+/** The sizes that layouts are worked out from. */
+export const METRICS = { line: 28, cellFont: 15, cellPadding: 12, taskBox: 20 };
+
 export const articleStyles = StyleSheet.create({
   blocks: { gap: 16, ...Platform.select({ web: { containIntrinsicHeight: "auto 0px" } }) },
   // A browser otherwise lays out the whole text again for each comment that scrolls into view under it.
   skippedOffScreen: Platform.select({ web: { contentVisibility: "auto" } as ViewStyle, default: {} }),
-  text: { fontFamily: fonts.regular, fontSize: 17, lineHeight: 28, color: colors.text },
+  text: { fontFamily: fonts.regular, fontSize: 17, lineHeight: METRICS.line, color: colors.text },
   heading: { fontFamily: fonts.bold, color: colors.heading, marginTop: 12 },
   heading1: { fontSize: 25, lineHeight: 32 },
   heading2: { fontSize: 22, lineHeight: 29 },
@@ -17,11 +20,26 @@ export const articleStyles = StyleSheet.create({
   boldItalic: { fontFamily: fonts.boldItalic, color: colors.heading },
   struck: { textDecorationLine: "line-through" },
   link: { color: colors.violet, textDecorationLine: "underline" },
+  // A browser lets the padding take taps without moving the lines.
+  footnoteLink: {
+    fontSize: 14,
+    color: colors.violet,
+    ...Platform.select({ web: { paddingVertical: 13, paddingHorizontal: 3, lineHeight: 14 } }),
+  },
   inlineCode: { fontFamily: fonts.code, fontSize: 15, color: colors.amber, backgroundColor: colors.card },
-  quote: { gap: 12, paddingLeft: 14, borderLeftWidth: 3, borderColor: colors.brand },
+  quote: { gap: 12, paddingStart: 14, borderStartWidth: 3, borderColor: colors.brand },
   list: { gap: 8 },
   item: { flexDirection: "row", gap: 6 },
   marker: { minWidth: 16, color: colors.violet },
+  taskBox: {
+    width: METRICS.taskBox,
+    height: METRICS.taskBox,
+    marginEnd: 2,
+    borderWidth: 2,
+    borderRadius: 6,
+    borderColor: colors.fieldBorder,
+  },
+  doneBox: { borderColor: colors.brand, backgroundColor: colors.brand },
   itemContent: { flex: 1, gap: 8 },
   rule: { height: 1, marginVertical: 8, backgroundColor: colors.cardRule },
   sideways: {
@@ -42,6 +60,6 @@ export const articleStyles = StyleSheet.create({
   table: { flexGrow: 1 },
   tableRow: { flexDirection: "row", borderTopWidth: 1, borderColor: colors.border },
   headRow: { flexDirection: "row", backgroundColor: colors.violetTint },
-  cell: { flexGrow: 1, paddingHorizontal: 12, paddingVertical: 8 },
-  cellText: { fontSize: 15, lineHeight: 22 },
+  cell: { flexGrow: 1, paddingHorizontal: METRICS.cellPadding, paddingVertical: 8 },
+  cellText: { fontSize: METRICS.cellFont, lineHeight: 22 },
 });

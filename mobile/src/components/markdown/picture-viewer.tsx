@@ -7,9 +7,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/ui/button";
 import { Box, Row } from "@/components/ui/layout";
 import { Scroll } from "@/components/ui/native";
-import { Notice } from "@/components/ui/notice";
 import { RemoteImage } from "@/components/ui/remote-image";
 import { serverUrl } from "@/config/server-address";
+
+import { PictureFailure } from "./picture-failure";
 
 const ZOOM = 3;
 
@@ -26,13 +27,15 @@ export function PictureViewer({ picture, name, onClose }: PictureViewerProps): R
   const screen = useWindowDimensions();
   const [zoomed, setZoomed] = useState(false);
   const [failed, setFailed] = useState(false);
-  const scale = Math.min(screen.width / picture.width, screen.height / picture.height) * (zoomed ? ZOOM : 1);
+  const whole = Math.min(screen.width / picture.width, screen.height / picture.height);
+  // A very tall picture is a sliver when whole, so zooming gives it at least the screen's width.
+  const scale = zoomed ? Math.max(whole * ZOOM, screen.width / picture.width) : whole;
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label={name} onRequestClose={onClose}>
       <Scroll maximumZoomScale={ZOOM} backgroundColor="$tabBar" content={{ flexGrow: 1 }}>
         <Scroll horizontal tabIndex={0} content={{ flexGrow: 1, alignItems: "center", justifyContent: "center" }}>
           {failed ? (
-            <Notice text={t("article.pictureFailed")} />
+            <PictureFailure onRetry={() => setFailed(false)} />
           ) : (
             <Box width={picture.width * scale} height={picture.height * scale}>
               <RemoteImage
