@@ -1,35 +1,25 @@
 import { cleanText } from "../text";
-import { endsSentence, startsWithCapital, widthOf } from "./lines/line-shape";
-import { NARROWEST } from "./lines/wrapping";
+import { endsSentence, INDENT, NARROWEST, startsWithCapital, widthOf } from "./lines/line-shape";
+import { mayBeginWithHeading, mayHaveMarkup } from "./signs";
 
-const SIGNS = [
-  // Front matter, or a heading that may be the title.
-  /^\s*(?:---|\+\+\+|#{1,6}\s|\[?!\[|\[.*\]:|.+(?:\n.+)*\n {0,3}[=-]+[ \t]*(?:\n|$))/,
-  // HTML and components. A bare `<T>` is neither.
-  /<\/[a-z]|\/>|<!|<(?:[bh]r|wbr|p|li|t[dhr])\b|<[a-z][^<>]*=|^[ \t>*+\-\d.)]*<[a-z]/im,
-  // Template tags, attributes, Zola's links.
-  /\{[{%:/]|\{ ?(?:[.#]|[\w-]+=)|[( "]@\//,
-  // Imports, admonitions, tables of contents.
-  /^(?:import |[ \t]*(?::::|!!! |\?\?\?\+? |>[ \t]*\[!)|\[\[?_?toc)/im,
-  // A paragraph with an indent.
-  /^(?:[ \u00A0]{2}|[\t\u2003\u3000])[^\n\p{L}]{0,40}[\p{Lu}\p{Lo}]/mu,
-];
+const FRONT_MATTER = /^\s*(?:---|\+\+\+)/;
+const LIST_ITEM = /^(?:[-*+]|\d+\.) /;
 
 /** False when `tidy` is sure to change nothing. It loads no parser, so an editor can ask at every pause. */
 export function mayNeedTidying(body: string): boolean {
   const text = cleanText(body);
-  return SIGNS.some((sign) => sign.test(text)) || hasLongLineThatRunsOn(text.split("\n"));
+  if (FRONT_MATTER.test(text) || mayBeginWithHeading(text) || mayHaveMarkup(text)) return true;
+  const lines = text.split("\n");
+  return lines.some(
+    (line, number) => isIndented(line) || runsOn(line, lines[number + 1]?.replace(/^[\s>]+/, "") ?? ""),
+  );
 }
 
-function hasLongLineThatRunsOn(lines: string[]): boolean {
-  return lines.some((line, number) => {
-    const next = lines[number + 1]?.replace(/^[\s>]+/, "") ?? "";
-    return (
-      next !== "" &&
-      widthOf(line) >= NARROWEST &&
-      !/^(?:[-*+]|\d+\.) /.test(next) &&
-      !endsSentence(line.trimEnd()) &&
-      !startsWithCapital(next)
-    );
-  });
+function isIndented(line: string): boolean {
+  return INDENT.test(line) && !LIST_ITEM.test(line.trimStart());
+}
+
+function runsOn(line: string, next: string): boolean {
+  if (next === "" || LIST_ITEM.test(next) || widthOf(line) < NARROWEST) return false;
+  return !endsSentence(line.trimEnd()) && !startsWithCapital(next);
 }

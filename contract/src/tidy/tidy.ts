@@ -26,24 +26,30 @@ const MOST_ROUNDS = 4;
 export function tidy(input: TidyInput): TidyResult {
   const report = new Report();
   const { frontMatter, body } = readFrontMatter(input.body);
-  const tags = addTags(input.tags, writtenTags(frontMatter), report);
+  let draft = tidyOnce({ ...input, body }, frontMatter, report);
+  for (let round = 1, changes = 0; round < MOST_ROUNDS && report.total() > changes; round++) {
+    changes = report.total();
+    const rest = readFrontMatter(draft.body);
+    draft = tidyOnce({ ...draft, body: rest.body }, rest.frontMatter, report);
+  }
+  return { ...draft, changes: report.changes(), problems: report.problems(), frontMatter };
+}
+
+function tidyOnce(input: TidyInput, frontMatter: FrontMatter, report: Report): Pick<TidyResult, keyof TidyInput> {
   const generated = frontMatter.status !== "none";
   // Broken front matter is set aside as it is, for the writer to mend.
   const kept = frontMatter.status === "broken" ? frontMatter.source : "";
-  let text = { title: input.title, body: body.slice(kept.length) };
-
+  let body = input.body.slice(kept.length);
   if (frontMatter.status === "broken") report.problem("broken_front_matter", `${frontMatter.line}`);
   if (frontMatter.status === "read") {
     report.change("front_matter");
-    text.body = text.body.replace(/^(?:[ \t]*\n)+/, "");
+    body = body.replace(/^(?:[ \t]*\n)+/, "");
   }
-  for (let round = 0, last; round < MOST_ROUNDS && text.body !== last; round++) {
-    last = text.body;
-    text.body = convertMarkup(text.body, { report, frontMatter, generated });
-    text.body = convertBookIndents(text.body, report);
-    text.body = unwrapLines(text.body, generated, report);
-    if (round === 0) text = takeWrittenTitle(text, fieldValues(frontMatter, "title")[0] ?? "", report);
-    if (!kept) text = takeTitleHeading(text, report);
-  }
-  return { ...text, body: kept + text.body, tags, changes: report.changes(), problems: report.problems(), frontMatter };
+  body = convertMarkup(body, { report, frontMatter, generated });
+  body = convertBookIndents(body, report);
+  body = unwrapLines(body, generated, report);
+
+  const titled = takeWrittenTitle({ title: input.title, body }, fieldValues(frontMatter, "title")[0] ?? "", report);
+  const text = kept ? { title: input.title, body: kept + body } : takeTitleHeading(titled, report);
+  return { ...text, tags: addTags(input.tags, writtenTags(frontMatter), report) };
 }

@@ -4,6 +4,7 @@ import { cleanSingleLine, countCodePoints } from "../text";
 import { type Block, parseBlocks } from "./blocks";
 import { applyEdits, type Edit } from "./edits";
 import type { Report } from "./report";
+import { mayBeginWithHeading } from "./signs";
 
 type Titled = { title: string; body: string };
 
@@ -23,7 +24,9 @@ function plainText(markdown: string): string {
 
 /** The front matter's title fills an empty field. One that differs from the typed title stays, as a heading. */
 export function takeWrittenTitle({ title, body }: Titled, written: string, report: Report): Titled {
-  const clean = cleanSingleLine(written);
+  // Generators put a title into the page as HTML.
+  const bare = written.replace(/<(em|i|b|strong|code|span)>([^<]*)<\/\1>/gi, "$2");
+  const clean = cleanSingleLine(bare.replace(/&#?\w+;/g, articleParser.utils.unescapeAll));
   if (clean === "" || comparable(clean) === comparable(title)) return { title, body };
   if (title.trim() === "") {
     report.change("title");
@@ -35,6 +38,7 @@ export function takeWrittenTitle({ title, body }: Titled, written: string, repor
 
 /** Takes out a first heading that repeats the title, or stands for a missing one. Only pictures may come before it. */
 export function takeTitleHeading({ title, body }: Titled, report: Report): Titled {
+  if (!mayBeginWithHeading(body)) return { title, body };
   const { blocks } = parseBlocks(body);
   const edits: Edit[] = [];
   for (const block of blocks) {
@@ -54,7 +58,7 @@ export function takeTitleHeading({ title, body }: Titled, report: Report): Title
 }
 
 /** A lower heading with others of its rank only opens the first section. */
-function standsForTitle(heading: Block, text: string, blocks: Block[]): boolean {
+function standsForTitle(heading: Block, text: string, blocks: readonly Block[]): boolean {
   if (text === "" || countCodePoints(text) > LIMITS.title || blocks.length === 1) return false;
   const rivals = blocks.filter((block) => block.type === "heading" && block.tag <= heading.tag);
   return heading.tag === "h1" || rivals.length === 1;

@@ -1,10 +1,16 @@
-import { endsSentence, endsWithPunctuation, firstWordWidth, startsWithCapital, UNSPACED } from "./line-shape";
+import {
+  endsSentence,
+  endsWithPunctuation,
+  firstWordWidth,
+  NARROWEST,
+  startsWithCapital,
+  UNSPACED,
+} from "./line-shape";
 
 /** `text` is without the marks of a list or quote and the spaces around it; `width` counts those marks. */
 export type Line = { text: string; width: number; explicitBreak: boolean };
 
-/** Editors wrap between these widths. Most verse is narrower, and a paragraph typed on a phone is wider. */
-export const NARROWEST = 38;
+/** Editors mostly wrap between these widths. Most verse is narrower, and a paragraph typed on a phone is wider. */
 const USUAL = 60;
 const WIDEST = 125;
 
@@ -44,6 +50,7 @@ function share<T>(items: T[], test: (item: T) => boolean): number {
 
 /** The width at which a paragraph was wrapped, if its shape leaves no doubt that it was. */
 export function wrappedWidth(lines: Line[]): number | undefined {
+  if (lines.every((line) => line.width < NARROWEST)) return undefined;
   const breaks = breaksOf(lines).filter((found) => !isMeant(found));
   // A long address overflows any width.
   const measured = breaks.map(({ line }) => line).filter(({ text }) => !text.includes("://") || text.length < USUAL);
@@ -70,7 +77,8 @@ export function wrappedWidth(lines: Line[]): number | undefined {
 /** Short lines, or lines that all begin with a capital although their sentences run on. */
 function isVerse(lines: Line[], breaks: Break[], generated: boolean): boolean {
   const runOn = breaks.some(({ line }) => !endsSentence(line.text) && !line.text.endsWith(":"));
-  const short = lines.every((line) => line.width < (runOn || !generated ? USUAL - 5 : NARROWEST));
+  const sentences = generated && lines.every((line) => endsSentence(line.text) || line.text.endsWith(":"));
+  const short = !sentences && lines.every((line) => line.width < USUAL - 5);
   const capitals = lines.every((line) => startsWithCapital(line.text) && line.width < WIDEST);
   return short || (runOn && capitals && lines.length > 2);
 }
@@ -80,18 +88,26 @@ function isVerse(lines: Line[], breaks: Break[], generated: boolean): boolean {
  * is wrapped. A generator would have joined every line, so in its files only verse and the like keep theirs.
  */
 export function findSoftBreaks(lines: Line[], usualWidth: number | undefined, generated: boolean): boolean[] {
-  const breaks = breaksOf(lines);
   const own = wrappedWidth(lines);
   const width = own ?? usualWidth;
-  if (!own && isVerse(lines, breaks, generated)) return [];
+  if (width === undefined && !generated) return [];
+  const breaks = breaksOf(lines);
+  const fillsUsualWidth =
+    usualWidth && usualWidth >= USUAL && breaks.every((found) => isFull(found, usualWidth * 0.95));
+  const verse = !own && !fillsUsualWidth && isVerse(lines, breaks, generated);
   return breaks.map((found) => {
     const { line, next } = found;
-    if (isMeant(found)) return false;
+
+    if (splitsLink(found) && !line.explicitBreak) return true;
+    if (verse || isMeant(found)) return false;
     if (generated) return line.width >= NARROWEST ? !isListed(found) : endsSentence(line.text) || isMidSentence(found);
-    if (width === undefined) return false;
     if (line.width > WIDEST && !line.text.includes("://")) return false;
-    return isFull(found, width * 0.85) || (isMidSentence(found) && !/^\[|^https?:/.test(next.text));
+    return isFull(found, (width ?? WIDEST) * 0.85) || (isMidSentence(found) && !/^\[|^https?:/.test(next.text));
   });
+}
+
+function splitsLink({ line, next }: Break): boolean {
+  return line.text.lastIndexOf("[") > line.text.lastIndexOf("]") && /^[^[\]]*\][([]/.test(next.text);
 }
 
 /** One link a line. */

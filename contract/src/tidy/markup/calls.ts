@@ -1,3 +1,4 @@
+import { fieldValues } from "../fields";
 import type { Arguments } from "./call-arguments";
 import { type Context, reportMarkup } from "./context";
 import { embedAddress } from "./embeds";
@@ -41,7 +42,9 @@ export function convertCall(call: Call, context: Context): Replacement {
   }
 
   const address =
-    values.find((value) => ADDRESS.test(value)) ?? embedAddress(name, [...given(IDS), ...values]) ?? given(SOURCES)[0];
+    values.find((value) => ADDRESS.test(value)) ??
+    embedAddress(name, [...given(IDS), ...positional]) ??
+    given(SOURCES)[0];
   if (address && wraps && (!call.startsLine || /^(?:a|.*link|cta|button)$/.test(name))) {
     return { opening: `<a href="${escapeAttribute(address)}">`, closing: "</a>" };
   }
@@ -54,15 +57,20 @@ export function convertCall(call: Call, context: Context): Replacement {
 
   if (wraps) {
     const label = words || (name === "details" ? positional.join(" ") : "");
-    const credit = given(["author", "cite", "source"]).join(", ");
+    const unnamed = name.includes("quote") && !words ? positional.join(" ") : "";
+    const credit = given(["author", "cite", "source"]).join(", ") || unnamed;
     if (!call.startsLine) return { opening, closing: `${closing}${label && ` (${label})`}` };
     return {
       opening: opening + (label && `<summary>${label}</summary>`),
       closing: (credit && `<p>— ${credit}</p>`) + closing,
     };
   }
-  if (words === "") reportMarkup(context, "dropped_markup", call.source);
-  return { opening: words || REMOVED, closing };
+  // Within a sentence, what it is given is what it shows: `{{< kbd Ctrl >}}`.
+  const shown =
+    name === "param" ? fieldValues(context.frontMatter, positional[0] ?? "") : call.startsLine ? [] : positional;
+  const text = words || shown.join(" ");
+  if (text === "") reportMarkup(context, "dropped_markup", call.source);
+  return { opening: text || REMOVED, closing };
 }
 
 function wrapper(name: string, startsLine: boolean): [string, string] {

@@ -1,6 +1,8 @@
-import type { Context } from "./context";
+import { mayHaveMarkup } from "../signs";
+import { type Context, reportMarkup } from "./context";
 import { dedentElements } from "./dedent";
 import { convertExtensions } from "./extensions";
+import { redirectHeadingLinks } from "./heading-links";
 import { convertHtml } from "./html";
 import { layOut } from "./lay-out";
 import { Mask, RESERVED, TABLE_ROW } from "./mask";
@@ -15,6 +17,7 @@ const STEPS = [
   protectCode,
   convertRawSections,
   fillInValues,
+  redirectHeadingLinks,
   convertTemplateTags,
   removeImports,
   convertComponents,
@@ -22,13 +25,17 @@ const STEPS = [
   convertHtml,
 ];
 
+/** What is never prose: markup that was not closed, and unknown tags with values. */
+const UNCONVERTED = /(?:<!--|\{%|\{\{[<%]|<[a-z][\w.-]* [\w-]+=["'{])[^\n\uFDD0-\uFDD7]{0,60}/gi;
+
 /** Converts HTML, template tags and MDX to plain markdown. */
 export function convertMarkup(body: string, source: Pick<Context, "report" | "frontMatter" | "generated">): string {
-  if (RESERVED.test(body)) return body;
+  if (!mayHaveMarkup(body) || RESERVED.test(body)) return body;
   const mask = new Mask();
   const context = { ...source, mask, imports: new Map<string, string>() };
   const before = source.report.total();
   const converted = STEPS.reduce((text, step) => step(text, context), dedentElements(body));
+  for (const [left] of converted.matchAll(UNCONVERTED)) reportMarkup(context, "kept_markup", left);
   if (source.report.total() === before) return body;
   return mask.restore(layOut(converted, mask)).replaceAll(TABLE_ROW, "");
 }

@@ -17,7 +17,7 @@ export const INDENTED_ADMONITION =
 export function dedentElements(body: string): string {
   const openings = findOpenings(body);
   if (openings.size === 0) return body;
-  const code = parseBlocks(body).blocks.filter(isCode);
+  const code = parseBlocks(body).blocks.filter((block) => isCode(block) || block.type === "unparsed");
   const lines = body.split("\n");
   const levels: Level[] = [];
   let [end, nextCode] = [-1, 0];

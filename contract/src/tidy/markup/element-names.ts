@@ -6,13 +6,13 @@ function names(list: string): ReadonlySet<string> {
 export const BLOCK_ELEMENTS = names(
   "address article aside blockquote body caption center dd details div dl dt fieldset figcaption figure footer form " +
     "h1 h2 h3 h4 h5 h6 head header hgroup hr html legend li main nav noscript ol p section summary " +
-    "table tbody td tfoot th thead tr ul",
+    "table tbody td tfoot th thead title tr ul",
 );
 
 const INLINE_ELEMENTS = names(
   "a abbr acronym area audio b bdi bdo big br button canvas cite col colgroup data del dfn em embed font i iframe img " +
     "input ins kbd label link map mark meta meter nobr o:p object option output param picture progress q rp rt ruby " +
-    "s samp select small source span strike strong sub sup textarea time title track tt u var video wbr",
+    "s samp select small source span strike strong sub sup textarea time track tt u var video wbr",
 );
 
 /** Elements that the next of their kind, or the end of their parent, closes. */

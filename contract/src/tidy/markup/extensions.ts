@@ -12,12 +12,14 @@ const LITTER = [
   // kramdown's attributes and options.
   /\{:(?::?\/?[a-z]{3}| ?[.#][a-z]| [a-z-]+=)[^{}\n]*\}|\{:\/\}/gi,
   // Attributes of a heading, or of a link or picture, or on a line of their own.
-  new RegExp(`${ATTRIBUTE_LIST}(?=[ \\t]*$)(?<=^#{1,6} .{1,300})`, "gmu"),
-  new RegExp(`(?<=\\))${ATTRIBUTE_LIST}|^(?=\\{ ?[.#])${ATTRIBUTE_LIST}$`, "gmu"),
+  new RegExp(`${ATTRIBUTE_LIST}(?=[ \\t]*$)(?<=#{1,6} .{1,300})`, "gmu"),
+  new RegExp(`${ATTRIBUTE_LIST}(?<=\\)\\{[^{]*)`, "gu"),
+  new RegExp(`^(?=\\{ ?[.#])${ATTRIBUTE_LIST}$`, "gmu"),
   /<!doctype html[^<>]*>/gi,
 ];
 
-const FENCED_ADMONITION = /^([ \t]*):{3,}(?: ?\{?\.?([a-z]+)\}?(?:\[(.*)\]| (.*))?)?[ \t]*$/gim;
+const FENCED_ADMONITION = /^([ \t>*+-]*):{3,}(?: ?\{?\.?([a-z]+)\}?(?:\[(.*)\]| (.*))?)?[ \t]*$/gim;
+const DEEPEST_ADMONITION = 8;
 const ALERT = /^([ \t]*>[ \t]*)\[!([a-z]+)\][+-]?(.*)/gim;
 
 /** Converts what other kinds of markdown add: attributes, tables of contents and admonitions. */
@@ -32,7 +34,7 @@ export function convertExtensions(text: string, { report }: Context): string {
       converted(`${indent}<summary>${label(kind, title)}</summary>`),
     )
     .replace(FENCED_ADMONITION, (source, indent: string, kind?: string, inBrackets?: string, after?: string) => {
-      if (!kind && open === 0) return source;
+      if (kind ? open >= DEEPEST_ADMONITION : open === 0) return source;
       open += kind ? 1 : -1;
       if (!kind) return `${indent}</blockquote>`;
       return converted(`${indent}<blockquote><summary>${label(kind, inBrackets ?? after)}</summary>`);

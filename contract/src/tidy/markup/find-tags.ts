@@ -1,4 +1,5 @@
 import type { Range } from "../blocks";
+import { rememberLast } from "../remember-last";
 
 export type Tag = Range & {
   /** As it was written, since a capital tells a component from an element. */
@@ -18,7 +19,7 @@ const ATTRIBUTE = `(?:\\s+|(?<=["'])[,;"]?\\s*)[\\w:@][\\w:.-]*(?![\\w:.-])(?:\\
 const TAG = new RegExp(`<(/?)([a-z][a-z\\d.-]*(?::[a-z]+)?)((?:${ATTRIBUTE}){0,30})(?:(?<=["'])[,;"])?\\s*(/?)>`, "gi");
 
 /** Everything that is shaped like a tag. Prose has such things too: `Vec<T>`, `<your name>`. */
-export function findTags(text: string): Tag[] {
+export const findTags = rememberLast((text): readonly Tag[] => {
   const open = new Map<string, Tag[]>();
   return [...text.matchAll(TAG)].map(({ 0: source, 1: slash, 2: name = "", 3: attributes = "", index: start }) => {
     const selfClosing = source.endsWith("/>");
@@ -38,4 +39,4 @@ export function findTags(text: string): Tag[] {
     else if (!tag.closing && !selfClosing) waiting.push(tag);
     return tag;
   });
-}
+});

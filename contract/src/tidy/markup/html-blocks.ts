@@ -9,9 +9,13 @@ const MOST_COLUMNS = 30;
 
 /** An element's content as lines of their own, out of the list or quote that the element lies in. */
 function content(nodes: HtmlNode[], { prefix }: HtmlElement, render: Render, mask: Mask): string {
-  const text = render(nodes).replace(/\n([ \t>]+)/g, (line, marks: string) =>
-    marks.startsWith(prefix) || marks.trim() === prefix.trim() ? `\n${marks.slice(prefix.length)}` : line,
-  );
+  const rendered = render(nodes);
+  const text =
+    prefix === ""
+      ? rendered
+      : rendered.replace(/\n([ \t>]+)/g, (line, marks: string) =>
+          marks.startsWith(prefix) || marks.trim() === prefix.trim() ? `\n${marks.slice(prefix.length)}` : line,
+        );
   return layOut(text, mask).trim();
 }
 
@@ -21,7 +25,7 @@ function isElement(node: HtmlNode, names: RegExp): node is HtmlElement {
 
 export function quote(element: HtmlElement, render: Render, mask: Mask): string {
   const text = content(element.children, element, render, mask);
-  return mask.block(text && text.replace(/^(?=(.?))/gm, (_, first: string) => (first ? "> " : ">")));
+  return mask.block(text && `> ${text.replace(/\n/g, "\n> ").replace(/\n> (?=\n)/g, "\n>")}`);
 }
 
 export function list(element: HtmlElement, render: Render, mask: Mask): string {

@@ -3,22 +3,29 @@ import { type Context, reportMarkup } from "./context";
 import { pageOfFrame } from "./embeds";
 import type { HtmlElement } from "./html-tree";
 import { oneLine } from "./lay-out";
+import { LINE_PREFIX } from "./line-start";
 import { CODE_LINE, type Mask, PARAGRAPH_BREAK, REMOVED } from "./mask";
 
 const WORD = /[\p{L}\p{N}]/u;
-/** A line's text, without the marks of its list or quote and the spaces around it. */
-const LINE_TEXT = /(?![-*+] |\d+\. |#+ )[^\s>\uFDD0-\uFDD3](?:[^\n\uFDD1-\uFDD3]*[^\s\uFDD0-\uFDD3])?/g;
+/** What lies between breaks, without the spaces around it. */
+const PHRASE = /[^\s\uFDD0-\uFDD3](?:[^\uFDD1-\uFDD3]*[^\s\uFDD0-\uFDD3])?/g;
 
 /** Marks each line by itself, since emphasis can neither start at a space nor cross a paragraph. */
 export function emphasize(text: string, mark: string, { before, after }: { before: string; after: string }): string {
-  return text.replace(LINE_TEXT, (line) => {
-    if (/^[\uFDD4\uFDD6]/.test(line) || (line.startsWith(mark) && line.endsWith(mark) && mark !== "*")) return line;
-    // Nor can it start or end between a letter and punctuation.
-    const head = WORD.test(before) ? (/^[.,:;!?"'«“(—-]*/.exec(line)?.[0] ?? "") : "";
-    const tail = WORD.test(after) ? (/[.,:;!?"'»”：。，—-]{0,5}$/.exec(line.slice(head.length))?.[0] ?? "") : "";
-    const middle = line.slice(head.length, line.length - tail.length).trim();
-    return middle === "" ? line : head + mark + middle + mark + tail;
+  // Nor can it start or end between a letter and punctuation.
+  const [afterWord, beforeWord] = [WORD.test(before), WORD.test(after)];
+  function marked(phrase: string): string {
+    if (/^[\uFDD4\uFDD6]/.test(phrase)) return phrase;
+    const head = afterWord ? (/^[.,:;!?"'«“(—-]* ?/.exec(phrase)?.[0] ?? "") : "";
+    const tail = beforeWord ? (/ ?[.,:;!?"'»”：。，—-]{0,5}$/.exec(phrase.slice(head.length))?.[0] ?? "") : "";
+    const middle = phrase.slice(head.length, phrase.length - tail.length);
+    return middle === "" ? phrase : head + mark + middle + mark + tail;
+  }
+  const lines = text.split("\n").map((line, number) => {
+    const prefix = number === 0 ? "" : (LINE_PREFIX.exec(line)?.[0] ?? "");
+    return prefix + line.slice(prefix.length).replace(PHRASE, marked);
   });
+  return REMOVED + lines.join("\n");
 }
 
 function address(written: string | undefined): string {
@@ -37,15 +44,14 @@ function plainLabel(text: string | undefined, mask: Mask): string {
 
 export function link({ attributes }: HtmlElement, text: string, mask: Mask): string {
   const href = address(attributes.href);
-  if (href === "" || text.includes(CODE_LINE) || mask.openBlocks(text).includes(CODE_LINE))
-    return REMOVED + text + REMOVED;
+  if (href === "" || mask.openBlocks(text).includes(CODE_LINE)) return REMOVED + text + REMOVED;
   const label = oneLine(text.replace(/\n[ \t>]*/g, " "), mask);
   // An empty link to a heading is the anchor that sites put beside it.
   if (label === "") return href.startsWith("#") ? REMOVED : bareLink(href);
   const balanced = label.split("[").length === label.split("]").length;
   const markdown = `[${balanced ? label : label.replace(/(?<!\\)[[\]]/g, "\\$&")}](${destination(href)})`;
   const edge = (character: string): string =>
-    /\s/.test(character) ? " " : character === PARAGRAPH_BREAK ? character : "";
+    /\s/.test(character) ? `${REMOVED} ` : character === PARAGRAPH_BREAK ? character : "";
   return edge(text.charAt(0)) + markdown + edge(text.slice(-1));
 }
 

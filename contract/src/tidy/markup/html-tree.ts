@@ -33,7 +33,8 @@ export function parseHtml(text: string, { report }: Context): HtmlNode[] {
   const parser = new Parser(
     {
       onopentag(name, attributes) {
-        const prefix = continuation(prefixBefore(text, start) ?? open.at(-1)?.prefix ?? "");
+        const own = BLOCK_ELEMENTS.has(name) ? prefixBefore(text, start) : undefined;
+        const prefix = own === undefined ? (open.at(-1)?.prefix ?? "") : continuation(own);
         const element = { name, attributes, children: [], prefix, before: text.charAt(start - 1), after: "" };
         report.change(/^(?:iframe|embed|video|audio)$/.test(name) ? "embeds" : "html");
         add(element);
@@ -76,7 +77,7 @@ function isMarkup(
   if (paired || selfClosing || attributes.includes("=") || /^(?:br|hr|wbr)$/.test(lowerCase)) return true;
   const followsMarkup = (lastEnd > 0 && start === lastEnd) || prefixBefore(text, start) !== undefined;
   const endsLine = /^[ \t]*(?:\n|$)/.test(text.slice(end, end + 10));
-  if (closing) return followsMarkup || (endsLine && text[start - 1] !== " ");
+  if (closing) return followsMarkup || text[end] === "<" || (endsLine && text[start - 1] !== " ");
   if (attributes !== "" || !BLOCK_ELEMENTS.has(lowerCase)) return false;
   return (followsMarkup && endsLine) || (text[end] !== " " && (followsMarkup || /^(?:p|li|t[dhr])$/.test(name)));
 }

@@ -12,7 +12,7 @@ export const CODE_LINE = "\uFDD4";
 
 export const RESERVED = /[\uFDD0-\uFDD7]/;
 const HIDDEN = /[\uFDD4\uFDD5](\d+)\uFDD7/g;
-export const BLOCK = /\uFDD6(\d+)\uFDD7/g;
+const BLOCK = /\uFDD6(\d+)\uFDD7/g;
 
 /** Keeps code, and markdown that is finished, out of the way of the later steps. */
 export class Mask {
@@ -46,11 +46,19 @@ export class Mask {
   }
 
   openBlocks(text: string): string {
+    if (!text.includes("\uFDD6")) return text;
     return text.replace(BLOCK, (_, index) => this.texts[Number(index)] ?? "");
   }
 
   restore(text: string): string {
-    return text.replace(HIDDEN, (_, index) => this.texts[Number(index)] ?? "");
+    let spanEnd = -1;
+    return text.replace(HIDDEN, (placeholder, index, at: number) => {
+      const hidden = this.texts[Number(index)] ?? "";
+      // Two code spans that touch would be read as one.
+      const gap = at === spanEnd && hidden.startsWith("`") ? " " : "";
+      if (hidden.endsWith("`")) spanEnd = at + placeholder.length;
+      return gap + hidden;
+    });
   }
 
   private keep(mark: string, text: string): string {

@@ -42,11 +42,12 @@ function evaluate(expression: string, source: string, context: Context): string 
   // A field that is filled in many times must not make the text grow past all measure.
   if (value !== undefined && context.generated && value.length <= source.length * 20) return value;
 
-  if (/^(?:site|page|config)\.\w/.test(head) && context.generated) {
+  if (context.generated && (filters.length > 0 || /^(?:site|page|config)\.\w/.test(head))) {
     reportMarkup(context, "dropped_markup", source);
     return REMOVED;
   }
-  if (context.generated && !/^[\w.:]+\(/.test(head)) reportMarkup(context, "kept_markup", source);
+  if (context.generated ? !/^[\w.:]+\(/.test(head) : /^(?:site|page)\./.test(head))
+    reportMarkup(context, "kept_markup", source);
   return undefined;
 }
 

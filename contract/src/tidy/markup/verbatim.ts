@@ -26,6 +26,7 @@ function liquid(names: string, convert: Rule["convert"]): Rule {
 const RULES: Rule[] = [
   { opening: /<!--/g, closing: /-->/g, convert: hidden },
   { opening: /\{\/\*/g, closing: /\*\/\}/g, convert: hidden },
+  { opening: /^\{#-?\s/gm, closing: /#\}/g, convert: hidden },
   liquid("comment", hidden),
   element("style", hidden),
   element("script", script),
@@ -118,14 +119,13 @@ function escapedShortcode({ opening, inner }: Found, { mask, report }: Context):
   return mask.codeSpan(start + inner + ({ "{{<": ">}}", "{{%": "%}}", "{%": "%}" }[start] ?? "}}"));
 }
 
-/** Without the line ends next to the tags, and without the marks of a list or quote that all lines lie in. */
+/** Without the empty lines next to the tags, and without the marks of a list or quote that all lines lie in. */
 function codeLines(code: string, indent: string): string {
   const [first = "", ...rest] = code.split("\n");
   const inside = rest.every((line) => line.startsWith(indent) || line.trim() === indent.trim());
   const lines = [first, ...(inside ? rest.map((line) => line.slice(indent.length)) : rest)];
-  if (lines[0]?.trim() === "") lines.shift();
-  if (lines.at(-1)?.trim() === "") lines.pop();
-  return lines.join("\n");
+  const filled = lines.map((line) => line.trim() !== "");
+  return lines.slice(Math.max(0, filled.indexOf(true)), filled.lastIndexOf(true) + 1).join("\n");
 }
 
 /** Only the tags that highlighters write are taken out: `Vec<T>` and `#include <stdio.h>` are code. */
