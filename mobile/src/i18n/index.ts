@@ -17,7 +17,8 @@ declare module "i18next" {
   }
 }
 
-const KEY = "tenvotes.language";
+const CHOSEN_KEY = "tenvotes.language";
+const ACCOUNT_KEY = "tenvotes.account-language";
 
 function firstKnown(codes: (string | null)[]): Language {
   return codes.find((code): code is Language => LANGUAGES.some((known) => known === code)) ?? "en";
@@ -35,13 +36,21 @@ export function currentLanguage(): Language {
   return firstKnown([i18n.language]);
 }
 
-/** The language chosen on this device, or else the device's own. */
+/** The language chosen on this device, or else that of its last account, or else the device's own. */
 export async function restoreLanguage(): Promise<void> {
   const deviceCodes = getLocales().map((locale) => locale.languageCode);
-  await i18n.changeLanguage(firstKnown([await AsyncStorage.getItem(KEY), ...deviceCodes]));
+  const stored = await Promise.all([CHOSEN_KEY, ACCOUNT_KEY].map((key) => AsyncStorage.getItem(key)));
+  await i18n.changeLanguage(firstKnown([...stored, ...deviceCodes]));
 }
 
 export async function chooseLanguage(language: Language): Promise<void> {
   await i18n.changeLanguage(language);
-  await writeMakingRoom(KEY, language);
+  await writeMakingRoom(CHOSEN_KEY, language);
+}
+
+/** At sign-in. A language that was chosen on this device wins. */
+export async function adoptAccountLanguage(language: Language): Promise<void> {
+  if (await AsyncStorage.getItem(CHOSEN_KEY)) return;
+  await i18n.changeLanguage(language);
+  await writeMakingRoom(ACCOUNT_KEY, language);
 }

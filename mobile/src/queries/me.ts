@@ -4,10 +4,11 @@ import type { Me } from "@tenvotes/contract";
 import { accountCalls } from "@/services/accounts";
 import { useSession } from "@/storage/session-store";
 
-/** Me, with the cooldowns as moments on the device's clock, so that they keep running in the cache. */
-export interface Viewer extends Omit<Me, "publishWaitSeconds" | "commentWaitSeconds"> {
+/** Me, with its durations as moments on the device's clock, so that they keep running in the cache. */
+export interface Viewer extends Omit<Me, "publishWaitSeconds" | "commentWaitSeconds" | "passwordResetSeconds"> {
   mayPublishAt: number;
   mayCommentAt: number;
+  mayResetPasswordUntil: number;
 }
 
 export const meKey = ["me"];
@@ -18,8 +19,13 @@ export function afterSeconds(seconds: number): number {
   return seconds > 0 ? Date.now() + seconds * 1000 : 0;
 }
 
-function toViewer({ publishWaitSeconds, commentWaitSeconds, ...me }: Me): Viewer {
-  return { ...me, mayPublishAt: afterSeconds(publishWaitSeconds), mayCommentAt: afterSeconds(commentWaitSeconds) };
+function toViewer({ publishWaitSeconds, commentWaitSeconds, passwordResetSeconds, ...me }: Me): Viewer {
+  return {
+    ...me,
+    mayPublishAt: afterSeconds(publishWaitSeconds),
+    mayCommentAt: afterSeconds(commentWaitSeconds),
+    mayResetPasswordUntil: afterSeconds(passwordResetSeconds),
+  };
 }
 
 export function storeMe(client: QueryClient, me: Me): void {

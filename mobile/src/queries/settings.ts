@@ -1,5 +1,6 @@
 import type { Language, Me, PasswordChange, SettingsChange } from "@tenvotes/contract";
 
+import { failedWith } from "@/api/call-failure";
 import { chooseLanguage } from "@/i18n";
 import { accountCalls } from "@/services/accounts";
 import { currentSession } from "@/storage/session-store";
@@ -29,8 +30,16 @@ export function useChangeLanguage(): Write<Language> {
 
 export function useChangePassword(): Action<PasswordChange> {
   return useAction(async (client, change) => {
-    await accountCalls.changePassword(change);
-    editMe(client, { hasPassword: true });
+    try {
+      await accountCalls.changePassword(change);
+      editMe(client, { hasPassword: true });
+    } catch (error) {
+      // The server's clock decides, and the field that it names must be on the screen.
+      if (failedWith(error, "forbidden")) {
+        editMe(client, { mayResetPasswordUntil: 0, hasPassword: !error.details.fields?.password });
+      }
+      throw error;
+    }
   });
 }
 

@@ -1,5 +1,7 @@
 import type {
+  AccountStatus,
   Credentials,
+  LinkPreview,
   LinkRedemption,
   Me,
   PasswordChange,
@@ -9,7 +11,7 @@ import type {
   SignUp,
 } from "@tenvotes/contract";
 
-import { call } from "@/api/http";
+import { call, path } from "@/api/http";
 
 export const accountCalls = {
   signUp(data: SignUp): Promise<SignedIn> {
@@ -20,6 +22,9 @@ export const accountCalls = {
   },
   mailLink(email: string): Promise<void> {
     return call("POST", "/auth/link", { data: { email } });
+  },
+  previewLink(token: string): Promise<LinkPreview> {
+    return call("POST", "/auth/link/preview", { data: { token } });
   },
   redeemLink(data: LinkRedemption): Promise<RedeemedLink> {
     return call("POST", "/auth/link/redeem", { data });
@@ -41,6 +46,9 @@ export const accountCalls = {
   },
   unsubscribe(token: string): Promise<void> {
     return call("POST", "/unsubscribe", { params: { token } });
+  },
+  status(userId: string): Promise<AccountStatus> {
+    return call("GET", path`/accounts/${userId}/status`);
   },
   delete(): Promise<void> {
     return call("DELETE", "/me");

@@ -4,8 +4,8 @@ import { router } from "expo-router";
 import { act } from "react";
 
 import { accountCache } from "@/queries/account-cache";
+import { linkFor, signInAs } from "@/testing/accounts";
 import { community, fill, openApp, press, see } from "@/testing/app";
-import { PASSWORD } from "@/testing/community";
 
 let anna, boris;
 
@@ -17,12 +17,6 @@ beforeEach(async () => {
 async function onDevice() {
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   return JSON.stringify([stored, accountCache.get().client.getQueriesData({})]);
-}
-
-async function signInAs(member) {
-  await fill("Email", member.address);
-  await fill("Password", PASSWORD);
-  await press("Sign in");
 }
 
 test("a settings change that is answered after Sign out leaves nothing of that account", async () => {
@@ -86,8 +80,7 @@ test("after Sign out, the screens underneath show nothing that the account saw",
 });
 
 test("a link of another account, redeemed while signed in, still offers a new password", async () => {
-  await boris.post("/auth/link", { email: boris.address });
-  await openApp(/\/link\?token=[\w-]+/.exec((await community.mail.sent()).at(-1).text)[0], anna);
+  await openApp(await linkFor(boris), anna);
   await press("Sign in");
   await see(/the earlier password/);
   expect(await onDevice()).not.toContain(anna.address);

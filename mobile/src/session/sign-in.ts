@@ -1,36 +1,45 @@
-import { useMutation } from "@tanstack/react-query";
-import type { Credentials, LinkRedemption, RedeemedLink, SignUp } from "@tenvotes/contract";
+import type { Credentials, SignedIn, SignUp } from "@tenvotes/contract";
 
 import { currentLanguage } from "@/i18n";
-import { useWrite, type Write } from "@/queries/actions";
+import { accountCache } from "@/queries/account-cache";
+import { toastError } from "@/queries/actions";
+import { editMe } from "@/queries/me";
 import { accountCalls } from "@/services/accounts";
-import { rememberLinkDestination } from "@/storage/link-destination";
+import { articleCalls } from "@/services/articles";
+import { peopleCalls } from "@/services/people";
+import { forgetSignInIntent, readLinkRequest, signInIntent, type SignInIntent } from "@/storage/sign-in-intent";
 
 import { beginSession } from "./switch-session";
 
+async function applyIntent(intent: SignInIntent, userId: string): Promise<void> {
+  const { client } = accountCache.get();
+  if ("favorite" in intent) await articleCalls.setFavorite(intent.favorite, true);
+  else if (intent.follow !== userId) await peopleCalls.setFollow(intent.follow, true);
+  // The account's first answers may have left the server before this.
+  void client.invalidateQueries();
+}
+
+/** Mail is written in the account's language, so it follows the one that won on the device. */
+async function sendLanguage(): Promise<void> {
+  const { client } = accountCache.get();
+  const { language } = await accountCalls.changeSettings({ language: currentLanguage() });
+  editMe(client, { language });
+}
+
+/** Gives the address that the guest was on the way to when they asked for a link. */
+export async function enterAccount(signedIn: SignedIn): Promise<string | undefined> {
+  const { next, intent = signInIntent.get() } = await readLinkRequest(signedIn.user.signInEmail);
+  forgetSignInIntent();
+  await beginSession(signedIn);
+  if (intent) applyIntent(intent, signedIn.user.id).catch(toastError);
+  if (signedIn.user.language !== currentLanguage()) sendLanguage().catch(() => undefined);
+  return next;
+}
+
 export async function signIn(credentials: Credentials): Promise<void> {
-  await beginSession(await accountCalls.signIn(credentials));
+  await enterAccount(await accountCalls.signIn(credentials));
 }
 
 export async function signUp(account: SignUp): Promise<void> {
-  await beginSession(await accountCalls.signUp({ ...account, language: currentLanguage() }));
-}
-
-/** `next` is where the link leads once it is redeemed. */
-export function useMailLink(next: string | undefined): Write<string> {
-  return useWrite(async (_client, email) => {
-    await accountCalls.mailLink(email);
-    rememberLinkDestination(next);
-  });
-}
-
-export async function redeemLink(redemption: LinkRedemption): Promise<RedeemedLink> {
-  const redeemed = await accountCalls.redeemLink(redemption);
-  await beginSession(redeemed);
-  return redeemed;
-}
-
-/** `onRedeemed` runs even though a change of account has mounted the screen anew. */
-export function useRedeemLink(onRedeemed: (redeemed: RedeemedLink) => void): Write<LinkRedemption, RedeemedLink> {
-  return useMutation({ mutationFn: redeemLink, onSuccess: onRedeemed });
+  await enterAccount(await accountCalls.signUp({ ...account, language: currentLanguage() }));
 }

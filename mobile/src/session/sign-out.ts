@@ -1,7 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
-
-import { eraseDraftsOf } from "@/drafts";
-import type { Write } from "@/queries/actions";
 import { accountCalls } from "@/services/accounts";
 import type { Session } from "@/storage/session-store";
 
@@ -11,15 +7,4 @@ import { endSession } from "./switch-session";
 export async function signOut(session: Session): Promise<void> {
   await endSession(session);
   accountCalls.signOut(session.token).catch(() => undefined);
-}
-
-async function deleteAccount(session: Session): Promise<void> {
-  await accountCalls.delete();
-  await endSession(session);
-  await eraseDraftsOf(session.userId);
-}
-
-/** `onDeleted` runs even though the end of the session has mounted the screen anew. */
-export function useDeleteAccount(onDeleted: () => void): Write<Session> {
-  return useMutation({ mutationFn: deleteAccount, onSuccess: onDeleted });
 }

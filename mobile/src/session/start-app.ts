@@ -4,21 +4,20 @@ import { AppState } from "react-native";
 
 import { sessionRefusal } from "@/api/http";
 import { API_URL } from "@/config/server-address";
-import { i18n, restoreLanguage } from "@/i18n";
+import { restoreLanguage } from "@/i18n";
 import { accountCache } from "@/queries/account-cache";
 import { editMe } from "@/queries/me";
 import { currentSession, watchStoredSession } from "@/storage/session-store";
 import { loadFonts } from "@/theme/font-files";
-import { showToast } from "@/utils/toasts";
 
+import { checkAskedDeletions, explainEndedSession } from "./delete-account";
 import { endSession, rereadSession, restoreSession } from "./switch-session";
 
 async function handleRefusal(): Promise<void> {
   const refusal = sessionRefusal.get();
   const session = currentSession.get();
   if (refusal?.code === "banned") editMe(accountCache.get().client, { bannedUntil: refusal.details.bannedUntil });
-  if (refusal?.code === "unauthenticated" && session && (await endSession(session)))
-    showToast({ tone: "warning", text: i18n.t("account.sessionEnded") });
+  if (refusal?.code === "unauthenticated" && session && (await endSession(session))) await explainEndedSession(session);
 }
 
 /** Follows the connection, the app's state, other tabs and the server's refusals, until the returned function is called. */
@@ -35,6 +34,8 @@ export function subscribeToEvents(): () => void {
     NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
       onlineManager.setOnline(isConnected !== false && isInternetReachable !== false),
     ),
+    onlineManager.subscribe((isOnline) => isOnline && void checkAskedDeletions()),
+    focusManager.subscribe((isFocused) => isFocused && void checkAskedDeletions()),
     sessionRefusal.subscribe(() => void handleRefusal()),
     watchStoredSession(() => void rereadSession()),
   ];
@@ -44,4 +45,5 @@ export function subscribeToEvents(): () => void {
 /** Whatever cannot be restored has a default: a guest, English, the system's font. */
 export async function restoreApp(): Promise<void> {
   await Promise.allSettled([restoreSession(), restoreLanguage(), loadFonts()]);
+  void checkAskedDeletions();
 }

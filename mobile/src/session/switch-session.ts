@@ -2,13 +2,14 @@ import type { SignedIn } from "@tenvotes/contract";
 import pLimit from "p-limit";
 
 import { saveOpenDrafts } from "@/drafts";
-import { chooseLanguage } from "@/i18n";
+import { adoptAccountLanguage, i18n } from "@/i18n";
 import { accountCache, createAccountCache } from "@/queries/account-cache";
 import { storeMe } from "@/queries/me";
 import { offlinePart } from "@/queries/offline";
 import { currentSession, readStoredSession, storeSession, type Session } from "@/storage/session-store";
+import { forgetSignInIntent } from "@/storage/sign-in-intent";
 import { storeQueries } from "@/storage/stored-queries";
-import { toasts } from "@/utils/toasts";
+import { showToast, toasts } from "@/utils/toasts";
 
 /** Sign-ins, sign-outs, 401s and other tabs all change the session, and must not interleave. */
 const oneAtATime = pLimit(1);
@@ -36,6 +37,13 @@ async function switchTo(session: Session | null): Promise<void> {
   await activate(session, before === null);
 }
 
+/** A keychain that fails stops nobody from signing in or out, but the next start may not know of it. */
+async function persistSession(session: Session | null): Promise<void> {
+  await storeSession(session).catch(() =>
+    showToast({ tone: "warning", text: i18n.t(session ? "account.signInNotStored" : "account.signOutNotStored") }),
+  );
+}
+
 /** At the app's start. A session that cannot be read leaves a guest. */
 export function restoreSession(): Promise<void> {
   return oneAtATime(async () => activate(await readStoredSession().catch(() => null), false));
@@ -51,8 +59,8 @@ export function beginSession({ token, user }: SignedIn): Promise<void> {
   return oneAtATime(async () => {
     await switchTo(session);
     storeMe(accountCache.get().client, user);
-    await storeSession(session);
-    await chooseLanguage(user.language);
+    await adoptAccountLanguage(user.language).catch(() => undefined);
+    await persistSession(session);
   });
 }
 
@@ -60,8 +68,9 @@ export function beginSession({ token, user }: SignedIn): Promise<void> {
 export function endSession(session: Session): Promise<boolean> {
   return oneAtATime(async () => {
     if (currentSession.get()?.token !== session.token) return false;
+    forgetSignInIntent();
     await switchTo(null);
-    await storeSession(null);
+    await persistSession(null);
     return true;
   });
 }

@@ -1,11 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { closeApp, community, fill, openApp, press, see, seeNo } from "@/testing/app";
+import { lastMailedPath } from "@/testing/accounts";
+import { community, fill, openApp, press, see, seeNo } from "@/testing/app";
 import { PASSWORD } from "@/testing/community";
-
-async function lastMailedPath() {
-  return /\/\w+\?token=[\w-]+/.exec((await community.mail.sent()).at(-1).text)[0];
-}
 
 test("a guest lands on Sections", async () => {
   await openApp("/");
@@ -49,34 +46,6 @@ test("a guest who tries to vote signs in and comes back to the article", async (
   await press("Sign in");
   await see("10 votes left today");
   await see("On tea");
-});
-
-test("a mailed link signs up a new address, at the press of a button", async () => {
-  await openApp("/sign-in");
-  await fill("Email", "vera@example.org");
-  await press("Email me a link instead");
-  await see(/on its way to vera@example.org/);
-  closeApp();
-
-  await openApp(await lastMailedPath());
-  await press("Sign in");
-  await fill("Username", "vera");
-  await press("Create account");
-  await see("Meet your monster");
-});
-
-test("the first link of a password account says what was dropped, and offers a new password", async () => {
-  const anna = await community.join("anna");
-  await anna.post("/auth/link", { email: anna.address });
-  await openApp(await lastMailedPath());
-  await press("Sign in");
-  await see(/the earlier password/);
-  await fill("New password", "another long password");
-  await press("Save password");
-  await see("Follow authors to see them here");
-  expect((await anna.post("/auth/login", { email: anna.address, password: "another long password" })).user.id).toBe(
-    anna.id,
-  );
 });
 
 test("the verification page acts only at its button", async () => {

@@ -1,90 +1,93 @@
-import { usernameSchema, type RedeemedLink } from "@tenvotes/contract";
 import { openURL } from "expo-linking";
 import { router, useLocalSearchParams } from "expo-router";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
-import * as z from "zod";
 
 import { failedWith } from "@/api/call-failure";
-import { RulesButton } from "@/components/moderation/rules-screen";
-import { continueTo } from "@/components/navigation/sign-in-route";
 import { Button } from "@/components/ui/button";
-import { FailureNotice } from "@/components/ui/states";
-import { useServerForm } from "@/components/ui/use-server-form";
-import { redeemLink, useRedeemLink } from "@/session/sign-in";
-import { takeLinkDestination } from "@/storage/link-destination";
+import { Notice } from "@/components/ui/notice";
+import { FailureNotice, Loading } from "@/components/ui/states";
+import { TapGuard } from "@/components/ui/tap-guard";
+import { useLinkPreview, useRedeemLink, type OpenedLink } from "@/session/link-sign-in";
 import { useSession } from "@/storage/session-store";
 
-import { PasswordForm } from "./password-form";
-import { UsernameField } from "./username-field";
+import { PasswordOffer } from "./password-offer";
+import { PickName } from "./pick-name";
 import { WelcomeFrame } from "./welcome-frame";
 
-const nameSchema = z.object({ username: usernameSchema });
+interface LinkButtonsProps {
+  token: string;
+  link: OpenedLink;
+  busy: boolean;
+  onSignIn: () => void;
+}
 
-function PickName({ token }: { token: string }): ReactElement {
+function LinkButtons({ token, link, busy, onSignIn }: LinkButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const { form, submit, busy, failure } = useServerForm(nameSchema, { username: "" }, async ({ username }) => {
-    await redeemLink({ token, username });
-    router.replace({ pathname: "/welcome", params: { next: (await takeLinkDestination()) ?? "/" } });
-  });
+  const path = `link?token=${encodeURIComponent(token)}`;
+  const signIn = <Button look="main" label={t("account.signIn")} busy={busy} onPress={onSignIn} />;
+
+  function enterPassword(): void {
+    router.setParams({ next: link.request.next });
+    router.navigate({ pathname: "/sign-in", params: { next: `/${path}` } });
+  }
+
   return (
-    <WelcomeFrame title={t("account.signUpTitle")} lead={t("account.linkNeedsName")}>
-      <UsernameField control={form.control} onSubmitEditing={submit} />
-      <FailureNotice error={failure} />
-      <Button look="main" label={t("account.signUp")} busy={busy} onPress={submit} />
-      <RulesButton />
-    </WelcomeFrame>
-  );
-}
-
-function goOn(): void {
-  void takeLinkDestination().then(continueTo);
-}
-
-/** The offer is part of the address, because a link of another account mounts the screen anew. */
-function afterRedeeming({ credentialsReset }: RedeemedLink): void {
-  if (credentialsReset) router.setParams({ offer: "password" });
-  else goOn();
-}
-
-function PasswordOffer(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <WelcomeFrame title={t("account.resetTitle")} lead={t("account.resetLead")}>
-      <PasswordForm onSaved={goOn} />
-      <Button pill look="quiet" label={t("account.notNow")} onPress={goOn} />
-    </WelcomeFrame>
+    <>
+      {link.resetsCredentials ? (
+        <TapGuard>
+          <Notice tone="warning" text={t("account.resetWarning", { name: link.username })} />
+          {signIn}
+          <Button label={t("account.passwordFirst")} onPress={enterPassword} />
+        </TapGuard>
+      ) : (
+        signIn
+      )}
+      {Platform.OS === "web" && (
+        <Button label={t("account.openInApp")} onPress={() => void openURL(`tenvotes://${path}`)} />
+      )}
+    </>
   );
 }
 
 /** Opening a link changes nothing, because mail scanners open links too. Only the button redeems it. */
 function Redemption({ token }: { token: string }): ReactElement {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useRedeemLink(afterRedeeming);
+  const preview = useLinkPreview(token);
+  // Signing in spends the link, and its next preview must not show.
+  const [pressedOn, setPressedOn] = useState<OpenedLink>();
+  // The offer is part of the address, because a link of another account mounts the screen anew.
+  const { mutate, isPending, isSuccess, error } = useRedeemLink(({ credentialsReset, next }) =>
+    router.setParams({ used: token, offer: credentialsReset ? "reset" : "password", ...(next && { next }) }),
+  );
+  const link = pressedOn ?? preview.data;
+  const failure = link ? error : preview.error;
 
-  if (failedWith(error, "username_required")) return <PickName token={token} />;
-  const spent = failedWith(error, "invalid_link");
+  function signIn(): void {
+    setPressedOn(link);
+    mutate({ token });
+  }
+
+  if (link && failedWith(error, "username_required")) return <PickName token={token} request={link.request} />;
+  const isSpent = failedWith(failure, "invalid_link", "invalid");
   return (
-    <WelcomeFrame title={t("account.linkTitle")} lead={t("account.linkLead")}>
-      <FailureNotice error={error} />
-      {spent ? (
-        <Button look="main" label={t("account.newLink")} onPress={() => router.replace("/sign-in")} />
-      ) : (
-        <Button look="main" label={t("account.signIn")} busy={isPending} onPress={() => mutate({ token })} />
-      )}
-      {Platform.OS === "web" && !spent && (
-        <Button
-          label={t("account.openInApp")}
-          onPress={() => void openURL(`tenvotes://link?token=${encodeURIComponent(token)}`)}
-        />
-      )}
+    <WelcomeFrame title={t("account.linkTitle")} lead={t(isSpent ? "account.linkLife" : "account.linkLead")}>
+      <FailureNotice error={failure} onRetry={link || isSpent ? undefined : preview.refetch} />
+      {!link && !failure && <Loading />}
+      {isSpent && <Button look="main" label={t("account.newLink")} onPress={() => router.replace("/sign-in")} />}
+      {link && !isSpent && <LinkButtons token={token} link={link} busy={isPending || isSuccess} onSignIn={signIn} />}
     </WelcomeFrame>
   );
 }
 
 export function LinkScreen(): ReactElement {
-  const { token = "", offer } = useLocalSearchParams<{ token?: string; offer?: string }>();
-  if (useSession() && offer === "password") return <PasswordOffer />;
+  const {
+    token = "",
+    used,
+    offer,
+    next,
+  } = useLocalSearchParams<Partial<Record<"token" | "used" | "offer" | "next", string>>>();
+  if (useSession() && used === token) return <PasswordOffer wasReset={offer === "reset"} next={next} />;
   return <Redemption key={token} token={token} />;
 }

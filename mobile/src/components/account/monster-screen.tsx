@@ -2,7 +2,7 @@ import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { continueTo } from "@/components/navigation/sign-in-route";
+import { useLeaveSignIn } from "@/components/navigation/sign-in-route";
 import { MonsterPortrait } from "@/components/people/monster";
 import { Button } from "@/components/ui/button";
 import { useMe } from "@/queries/me";
@@ -14,6 +14,7 @@ export function MonsterScreen(): ReactElement {
   const { t } = useTranslation();
   const { next } = useLocalSearchParams<{ next?: string }>();
   const me = useMe();
+  const leave = useLeaveSignIn(next);
   if (!me) return <Redirect href="/" />;
   return (
     <WelcomeFrame
@@ -21,7 +22,7 @@ export function MonsterScreen(): ReactElement {
       lead={t("account.welcomeLead", { name: me.username })}
       portrait={<MonsterPortrait of={me} size={184} />}
     >
-      <Button look="main" label={t("account.goOn")} onPress={() => continueTo(next)} />
+      <Button look="main" label={t("account.goOn")} onPress={leave} />
     </WelcomeFrame>
   );
 }

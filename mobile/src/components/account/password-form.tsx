@@ -2,8 +2,6 @@ import { passwordChangeSchema, type PasswordChange } from "@tenvotes/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { failedWith } from "@/api/call-failure";
-import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { FormField } from "@/components/ui/form-field";
 import { FailureNotice } from "@/components/ui/states";
@@ -11,13 +9,21 @@ import { useServerForm } from "@/components/ui/use-server-form";
 import { useMe } from "@/queries/me";
 import { useChangePassword } from "@/queries/settings";
 import { showToast } from "@/utils/toasts";
+import { useCountdown } from "@/utils/use-countdown";
 
 import { CURRENT_PASSWORD_KEYPAD, NEW_PASSWORD_KEYPAD } from "./keypads";
 import { MailLinkButton } from "./mail-link-button";
 
-export function PasswordForm({ onSaved }: { onSaved?: () => void }): ReactElement {
+interface PasswordFormProps {
+  /** Where a link that is asked for here leads in the end. */
+  next: string | undefined;
+  onSaved?: () => void;
+}
+
+export function PasswordForm({ next, onSaved }: PasswordFormProps): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
+  const isFreshFromLink = useCountdown(me?.mayResetPasswordUntil) > 0;
   const changePassword = useChangePassword();
   const { form, submit, busy, failure } = useServerForm(
     passwordChangeSchema,
@@ -27,7 +33,6 @@ export function PasswordForm({ onSaved }: { onSaved?: () => void }): ReactElemen
 
   async function save(change: PasswordChange): Promise<void> {
     await changePassword({ ...change, currentPassword: change.currentPassword || undefined });
-
     form.reset();
     showToast({ tone: "success", text: t("settings.passwordSaved") });
     onSaved?.();
@@ -35,7 +40,7 @@ export function PasswordForm({ onSaved }: { onSaved?: () => void }): ReactElemen
 
   return (
     <>
-      {me?.hasPassword && (
+      {me?.hasPassword && !isFreshFromLink && (
         <FormField
           control={form.control}
           name="currentPassword"
@@ -52,11 +57,12 @@ export function PasswordForm({ onSaved }: { onSaved?: () => void }): ReactElemen
       />
       <FailureNotice error={failure} />
       <Button look="brand" label={t("settings.savePassword")} busy={busy} onPress={submit} />
-      {me && failedWith(failure, "forbidden") && (
-        <>
-          <AppText kind="meta">{t("settings.passwordHint")}</AppText>
-          <MailLinkButton getAddress={async () => me.signInEmail} next="/settings" />
-        </>
+      {me && !isFreshFromLink && (
+        <MailLinkButton
+          hint={t(me.hasPassword ? "settings.forgotPassword" : "settings.firstPassword")}
+          getRequest={async () => ({ email: me.signInEmail })}
+          next={next}
+        />
       )}
     </>
   );

@@ -28,7 +28,7 @@ export function ArticleActions({ article, onJumpToComments }: ArticleActionsProp
         icon={favorited ? "bookmark" : "bookmark-outline"}
         label={t(favorited ? "feed.unfavorite" : "feed.favorite")}
         disabled={favorite.isPending}
-        onPress={() => whenSignedIn(here, () => favorite.mutate(!favorited))}
+        onPress={() => whenSignedIn(here, () => favorite.mutate(!favorited), { favorite: article.id })}
       />
       <IconButton
         icon="share-social-outline"

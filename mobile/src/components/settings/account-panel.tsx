@@ -1,3 +1,4 @@
+import { useNavigation } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -5,20 +6,19 @@ import { continueTo } from "@/components/navigation/sign-in-route";
 import { Heading, AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Panel } from "@/components/ui/layout";
+import { Notice } from "@/components/ui/notice";
 import { FailureNotice } from "@/components/ui/states";
 import { useMe } from "@/queries/me";
-import { signOut, useDeleteAccount } from "@/session/sign-out";
+import { useDeleteAccount } from "@/session/delete-account";
+import { signOut } from "@/session/sign-out";
 import type { Session } from "@/storage/session-store";
 import { askToConfirm } from "@/utils/confirmation";
-import { showToast } from "@/utils/toasts";
 
 export function AccountPanel({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
-  const deletion = useDeleteAccount(() => {
-    continueTo("/sections");
-    showToast({ tone: "success", text: t("settings.deleted") });
-  });
+  const navigation = useNavigation();
+  const deletion = useDeleteAccount(() => navigation.isFocused() && continueTo("/sections"));
 
   async function deleteIfConfirmed(): Promise<void> {
     const question = {
@@ -41,6 +41,7 @@ export function AccountPanel({ session }: { session: Session }): ReactElement {
         onPress={() => void deleteIfConfirmed()}
       />
       <FailureNotice error={deletion.error} />
+      {deletion.data === "unknown" && <Notice text={t("settings.deletionUnknown")} />}
     </Panel>
   );
 }

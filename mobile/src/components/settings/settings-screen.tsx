@@ -45,7 +45,7 @@ function MemberPanels({ session }: { session: Session }): ReactElement {
       <MutesPanel />
       <Panel>
         <Heading>{t("settings.password")}</Heading>
-        <PasswordForm />
+        <PasswordForm next="/settings" />
       </Panel>
       <AccountPanel session={session} />
     </>

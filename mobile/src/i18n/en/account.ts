@@ -8,6 +8,7 @@ export const account = {
   username: "Username",
   mailLink: "Email me a link instead",
   mailLinkHint: "No password, or forgot it? A link works too.",
+  signUpLinkHint: "Rather not have a password? Your email is enough.",
   linkSent: "A link is on its way to {{email}}. It works once, for 10 minutes.",
   toSignUp: "New here? Create an account",
   toSignIn: "I already have an account",
@@ -26,6 +27,12 @@ export const account = {
   linkNeedsName: "This address is new here. Pick a name to finish.",
   openInApp: "Open in the app",
   newLink: "Get a new link",
+  linkLife: "A link works once, for 10 minutes.",
+  resetWarning:
+    "This link is the first proof that the address is yours. Signing in will drop the password, the notification address and all other sessions of {{name}}, in case someone else set them up. To keep them, enter the password first.",
+  passwordFirst: "Enter the password first",
+  offerTitle: "You are signed in",
+  offerLead: "Forgot your password, or have none? You can set a new one now.",
   resetTitle: "Your address is confirmed",
   resetLead:
     "To keep out anyone who registered it before you, the earlier password, the notification address and other sessions were dropped. You can set a password now.",
@@ -38,5 +45,8 @@ export const account = {
   unsubscribeLead: "Mentions will still show on Home.",
   unsubscribeAction: "Unsubscribe",
   unsubscribeDone: "No more mention emails. You can turn them back on in Settings.",
+  signInNotStored: "This device could not store your sign-in. You will have to sign in again next time.",
+  signOutNotStored:
+    "This device could not erase your stored sign-in. Open the app again to check that you are signed out.",
   sessionEnded: "Your session has ended. Sign in again; your drafts are kept.",
 };

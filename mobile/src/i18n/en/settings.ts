@@ -17,7 +17,8 @@ export const settings = {
   password: "Password",
   currentPassword: "Current password",
   newPassword: "New password",
-  passwordHint: "Within 10 minutes of signing in by link, the current password is not needed.",
+  forgotPassword: "Forgot the current one? A mailed link lets you set a new one without it.",
+  firstPassword: "You have no password yet. Open a mailed link first, and set one within 10 minutes.",
   savePassword: "Save password",
   passwordSaved: "Password saved. Other devices are signed out.",
   mutes: "Muted people",
@@ -32,5 +33,8 @@ export const settings = {
   deleteText:
     "Your profile, addresses, follows, favorites and the drafts on this device are erased for good. Your articles, comments and votes stay, under “deleted user”, and your name stays reserved.",
   deleteForGood: "Delete for good",
+  notDeleted: "Your session had ended, so the account was not deleted. Sign in again; your drafts are kept.",
+  deletionUnknown:
+    "The server has not said whether the account was deleted. The app will ask again, and keeps your drafts until it knows.",
   deleted: "Your account is deleted",
 };
