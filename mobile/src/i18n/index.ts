@@ -1,7 +1,7 @@
 import "./plural-rules";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { LANGUAGES, PRODUCT_NAME, type Language } from "@tenvotes/contract";
+import { isolateDirection, LANGUAGES, PRODUCT_NAME, type Language } from "@tenvotes/contract";
 import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
@@ -29,7 +29,8 @@ export const i18n = createInstance();
 void i18n.use(initReactI18next).init({
   lng: "en",
   resources: { en: { translation: en }, ru: { translation: ru } },
-  interpolation: { escapeValue: false, defaultVariables: { product: PRODUCT_NAME } },
+  // A title or reason inside a sentence cannot turn the words around it.
+  interpolation: { escapeValue: true, escape: isolateDirection, defaultVariables: { product: PRODUCT_NAME } },
 });
 
 export function currentLanguage(): Language {

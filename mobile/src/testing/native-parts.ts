@@ -1,10 +1,19 @@
 // Stand-ins for what only a phone has.
 import "react-native-gesture-handler/jestSetup";
 
+import { timeoutManager } from "@tanstack/react-query";
 import { TextInput } from "react-native";
 
 // A real input has this method; the preset's stand-in leaves it out.
 TextInput.prototype.setSelection = jest.fn();
+
+// A cache collects its entries minutes later, which must not keep Jest from ending.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),

@@ -25,7 +25,7 @@ export function FollowButton({ author, following, here, prominent }: FollowButto
       look={following ? "plain" : inviting}
       label={t(following ? "profile.unfollow" : "profile.follow")}
       busy={toggle.isPending}
-      onPress={() => whenSignedIn(here, () => toggle.mutate(!following))}
+      onPress={() => whenSignedIn(here, () => toggle.mutate(!following), { follow: author.id })}
     />
   );
 }
