@@ -83,6 +83,5 @@ test("a guest who wants to write signs up by link and lands in the editor", asyn
   await expect(page.getByRole("textbox", { name: "Body" })).toBeVisible();
 
   await page.goto(link);
-  await button(page, "Sign in").click();
   await expect(button(page, "Get a new link")).toBeVisible();
 });
