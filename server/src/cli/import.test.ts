@@ -60,10 +60,13 @@ test("beside a running server, a killed import and then two at once publish each
 
 test("the command takes --dry-run anywhere, and says what is wrong with its words", async () => {
   const { env, anna } = await serveAnna();
-  const folder = await writeFiles({ "a.md": post("title: A"), "empty/a.txt": "" });
+  const folder = await writeFiles({
+    "a.md": post("title: A\ndate: 2020-01-05", "[Talks](/talks/)"),
+    "empty/a.txt": "",
+  });
   const answers = await Promise.all(
     [
-      ["--dry-run", "anna", folder],
+      ["--dry-run", "anna", folder, "--site=https://blog.example"],
       ["anna", folder, "--dryrun"],
       ["boris", folder],
       ["anna", join(folder, "none")],
@@ -72,7 +75,7 @@ test("the command takes --dry-run anywhere, and says what is wrong with its word
   );
   expect(answers).toEqual(
     [
-      /^0 .*1 imported.*nothing was written/s,
+      /^0 .*1 imported \(0 changed\).*nothing was written/s,
       /^1 Usage/,
       /^1 There is no user named boris/,
       /^1 .*cannot be read/,

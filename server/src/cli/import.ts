@@ -1,5 +1,5 @@
 import { existingSqliteFile } from "../data-dir";
-import { explained } from "../operator-error";
+import { explained, OperatorError } from "../operator-error";
 import type { Settings } from "../settings";
 import { SECOND, systemClock } from "../time";
 import { withDatabase } from "./with-database";
@@ -21,10 +21,15 @@ export async function importCommand(
   flags: string[],
 ): Promise<void> {
   const isDryRun = flags.includes("--dry-run");
+  const address = flags.find((flag) => flag.startsWith("--site="))?.slice("--site=".length);
+  const site = URL.parse(address ?? "") ?? undefined;
+  if (address !== undefined && !site?.protocol.startsWith("http")) {
+    throw new OperatorError("Give the blog's old address in full, as in --site=https://blog.example.org.");
+  }
   if (!settings.databaseUrl) existingSqliteFile(settings);
   // Loaded here, so that the server starts without the import's libraries.
   const { importBlog } = await import("../import/import-blog");
-  const options = { username, from, isDryRun, onProgress: progressPrinter() };
+  const options = { username, from, site, isDryRun, onProgress: progressPrinter() };
   const report = await withDatabase(settings, (engine) =>
     explained("The import stopped, and running it again adds what is missing. The cause", () =>
       importBlog({ ...engine, settings, clock: systemClock }, options),

@@ -25,7 +25,7 @@ const COMMANDS: Record<string, Command> = {
   moderator: { usage: "moderator add|remove <username>", purpose: "Grant or take the moderator role", run: moderator },
   demo: { usage: "demo", purpose: "Fill an empty database with sample authors and articles", run: demo },
   import: {
-    usage: "import <username> <folder or zip> [--dry-run]",
+    usage: "import <username> <folder or zip> [--dry-run] [--site=<old address>]",
     purpose: "Publish a blog's markdown files, or an export, as that user",
     run: importCommand,
   },
@@ -45,7 +45,7 @@ function helpText(): string {
   return [
     "Usage: tenvotes <command>",
     "\nCommands:",
-    ...Object.values(COMMANDS).map(({ usage, purpose }) => `  ${usage.padEnd(47)}${purpose}`),
+    ...Object.values(COMMANDS).map(({ usage, purpose }) => `  ${usage}\n      ${purpose}`),
     "\nSettings, read from the environment:",
     ...[...SETTING_MEANINGS].map(([name, meaning]) => `  ${name.padEnd(23)}${meaning}`),
   ].join("\n");
@@ -60,8 +60,9 @@ async function run([name = "help", ...words]: string[]): Promise<void> {
   if (!command) throw new OperatorError(`There is no command "${name}"; tenvotes --help lists them.`);
   const flags = words.filter((word) => word.startsWith("--"));
   const values = words.filter((word) => !flags.includes(word));
-  const wanted = command.usage.match(/<[^>]+>|\w+\|\w+/g) ?? [];
-  if (values.length !== wanted.length || flags.some((flag) => !command.usage.includes(`[${flag}]`))) {
+  const wanted = command.usage.match(/ <[^>]+>|\w+\|\w+/g) ?? [];
+  const known: string[] = command.usage.match(/--[\w-]+=?/g) ?? [];
+  if (values.length !== wanted.length || flags.some((flag) => !known.includes(flag.replace(/=.*/s, "=")))) {
     throw new OperatorError(`Usage: tenvotes ${command.usage}`);
   }
   await command.run(readSettings(process.env), values, flags);

@@ -6,7 +6,7 @@ import { join } from "node:path";
 import { EXPORTS_PER_HOUR } from "@tenvotes/contract";
 import { expect, test, vi } from "vitest";
 
-import { unzip } from "../testing/blog";
+import { unzip } from "../testing/unzip";
 import { bodyOf, outcome, race } from "../testing/client";
 import { openWithArticle } from "../testing/community";
 import { showing, uploadPlain } from "../testing/pictures";

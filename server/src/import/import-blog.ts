@@ -12,6 +12,8 @@ export interface ImportOptions {
   username: string;
   /** A folder or a zip. */
   from: string;
+  /** Where the blog was published, in place of what its settings say. */
+  site?: URL;
   isDryRun?: boolean;
   onProgress?: Job["onProgress"];
 }
@@ -29,7 +31,7 @@ export async function importBlog(context: Context, options: ImportOptions): Prom
     const report = new Report();
     const found = await findPostFiles(source, report);
     if (found.files.length + report.skipped.size === 0) throw new OperatorError(`${from} holds no markdown files.`);
-    const site = await findSiteAddress(source, found.siteRoots);
+    const site = options.site ?? (await findSiteAddress(source, found.siteRoots));
     await runImport({ context, userId: user.id, source, site, isDryRun, report, onProgress }, found);
     return report;
   } finally {

@@ -5,10 +5,11 @@ import fc from "fast-check";
 import sharp from "sharp";
 import { expect, test } from "vitest";
 
-import { articlesOf, importAs, saveZip, unzip, writeFiles, zipOf } from "../testing/blog";
+import { articlesOf, importAs, saveZip, writeFiles, zipOf } from "../testing/blog";
 import { bodyOf } from "../testing/client";
 import { openCommunity, type Member } from "../testing/community";
 import { plain, showing, uploadPlain } from "../testing/pictures";
+import { unzip } from "../testing/unzip";
 import { DAY } from "../time";
 
 function noise(side: number) {

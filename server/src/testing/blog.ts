@@ -1,9 +1,7 @@
 import { mkdir, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
-import { buffer } from "node:stream/consumers";
 
 import { makeZip } from "client-zip";
-import yauzl from "yauzl";
 
 import { importBlog } from "../import/import-blog";
 import { openCommunity, type Community, type Member } from "./community";
@@ -31,14 +29,6 @@ export async function zipOf(files: Files) {
 
 export async function saveZip(zip: Buffer) {
   return join(await writeFiles({ "blog.zip": zip }), "blog.zip");
-}
-
-export async function unzip(bytes: Buffer) {
-  const zip = await yauzl.fromBufferPromise(bytes, { lazyEntries: true });
-  const files: Record<string, Buffer> = {};
-  for await (const entry of zip.eachEntry())
-    files[entry.fileName] = await buffer(await zip.openReadStreamPromise(entry));
-  return files;
 }
 
 /** A member's whole articles, oldest first. */

@@ -3,6 +3,7 @@ import { posix } from "node:path";
 import { postNameOf } from "../posts/post-name";
 import { findFile } from "../source/find-file";
 import { foldersAbove, parentOf, type Entry, type Source } from "../source/source";
+import { findByName } from "./find-by-name";
 
 /** The folders whose files a generator serves from the site's root. */
 const SERVED_FOLDERS = ["", "static", "public", "content", "assets", "src", "source"];
@@ -28,5 +29,5 @@ export async function findPictureFile(source: Source, postPath: string, path: st
     const file = await findFile(source, place);
     if (file) return file;
   }
-  return undefined;
+  return path.includes("/") ? undefined : findByName(source, postPath, path);
 }

@@ -116,3 +116,17 @@ test("a dry run reports what a real one does, and neither it nor a failed one le
   expect((await importAs(community, anna, folder)).toString()).toBe(dry.toString());
   expect(dry.imported).toBe(2);
 });
+
+test("a picture given by its name alone is found only where no other could be meant", async () => {
+  const { titled } = await openWithBlog({
+    "2020/a.md": post("title: A", "![1](one.png) ![2](year.png) ![3](twice.png) ![4](cover.png)"),
+    "attachments/one.png": await png(1),
+    "images/2020/year.png": await png(2),
+    "images/2021/year.png": await png(3),
+    "x/twice.png": await png(4),
+    "y/twice.png": await png(5),
+    "b/index.md": post("title: B"),
+    "b/cover.png": await png(6),
+  });
+  expect(titled.A).toMatchObject({ images: [{ width: 1 }, { width: 2 }], body: expect.stringMatching(/\) 3 4\n$/) });
+});

@@ -2,10 +2,10 @@ import type { Report } from "../report";
 import { isSiteRoot } from "../source/site-root";
 import type { Entry, Source } from "../source/source";
 
-const MARKDOWN = /\.(?:mdx?|markdown|mdown|mkdn?|mdwn)$/i;
+export const MARKDOWN = /\.(?:mdx?|markdown|mdown|mkdn?|mdwn)$/i;
 const JEKYLL_HTML = /(?:^|\/)_posts\/.*\.html?$/i;
 const OTHER_MARKUP = /\.(?:textile|rst|adoc|asciidoc|org|rmd|ipynb)$/i;
-const NEVER_POSTS = /^(?:\..*|node_modules|_site|__MACOSX)$/;
+export const NOT_WRITTEN = /^(?:\..*|node_modules|_site|__MACOSX)$/;
 /** Only at a site's root: further down, `themes` may be a post about them. */
 const GENERATOR_FOLDERS = /^_?(?:themes?|layouts|includes|archetypes|templates|scaffolds|vendor|resources|sass|data)$/;
 
@@ -27,7 +27,7 @@ export async function findPostFiles(source: Source, report: Report): Promise<Fou
     if (isSite) siteRoots.add(folder);
     for (const entry of entries) {
       const { name, path, isFolder, isLink, refusal } = entry;
-      if (NEVER_POSTS.test(name) || (isFolder && isSite && GENERATOR_FOLDERS.test(name))) continue;
+      if (NOT_WRITTEN.test(name) || (isFolder && isSite && GENERATOR_FOLDERS.test(name))) continue;
       if (MARKDOWN.test(name) || JEKYLL_HTML.test(path)) {
         if (!isFolder) files.set(path, entry);
       } else if (refusal && (isFolder || !name.includes("."))) report.skip(path, refusal);

@@ -29,7 +29,7 @@ function firstDate(frontMatter: FrontMatter, keys: string[]): string | undefined
 function dateOfFile(path: string): number | undefined {
   const { name, isBundle } = postNameOf(path);
   const folder = parentOf(isBundle ? parentOf(path) : path);
-  const datedFolders = /(?:^|\/)\d{4}(?:[-/]\d\d?){1,2}(?:-[^/]*)?$/.exec(folder)?.[0] ?? "";
+  const datedFolders = /(?:^|\/)\d{4}(?:(?:[-/]\d\d?){1,2}(?:-[^/]*)?)?$/.exec(folder)?.[0] ?? "";
   return dateInPath(name) ?? dateInPath(`${datedFolders}/${name}`);
 }
 

@@ -24,6 +24,6 @@ export function postNameOf(path: string): PostName {
   const stem = parts.join(".");
   const isBundle = /^(?:index|readme|)$/i.test(stem);
   const name = (isBundle && posix.basename(parentOf(path))) || stem || (suffix ?? "");
-  const slug = name.replace(/^\d{4}[-_.]\d\d?[-_.]\d\d?[-_ ]+/, "");
+  const slug = name.replace(/^(?:\d{4}[-_.]\d\d?[-_.]\d\d?|\d\d-\d\d)[-_ ]+/, "");
   return { name, slug, language: (suffix ?? parentOf(path).split("/").find(isLanguage))?.toLowerCase(), isBundle };
 }

@@ -11,6 +11,7 @@ test("posts take their dates from the front matter or the path, and their place 
   const { articles, changed } = await openWithBlog({
     "2021-03-04-named.md": post("title: Named"),
     "2019/07/08/nested/index.md": post("title: Nested"),
+    "2019/01-02-split.md": post("title: Split"),
     "zola.md": '+++\ntitle = "Zola"\npath = "2018/02/03/zola"\n+++\nWords.',
     "toml.md": '+++\ntitle = "Toml"\ndate = 2020-06-01T10:00:00+03:00\nlastmod = 2020-07-01\n+++\nWords.',
     "2022-01-01-overruled.md": post("title: Overruled\ndate: Jul 08 2017"),
@@ -24,6 +25,7 @@ test("posts take their dates from the front matter or the path, and their place 
     "Settled 2016-02-01T00",
     "Overruled 2017-07-08T00",
     "Zola 2018-02-03T00",
+    "Split 2019-01-02T00",
     "Nested 2019-07-08T00",
     "Toml 2020-06-01T07",
     "Named 2021-03-04T00",
