@@ -7,6 +7,9 @@ const UNUSED = [
   /zod\/v4\/(locales\/index|core\/(compile|serialize|json-schema-generator)|classic\/(deserialize|from-json-schema))\.c?js$/,
   // markdown-it only decodes entities.
   /entities\/lib\/esm\/encode\.js$/,
+  // Articles are drawn by our own rules and styles, from tokens that have no CSS.
+  /react-native-markdown-display\/src\/lib\/(renderRules|styles|parser|util\/convertAdditionalStyles)\.js$/,
+  /react-native-fit-image\//,
   // Icons for expo-router's native tabs, with a font of 1 MB.
   /expo-symbols\/build\/index\.js$/,
 ];

@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { CODE_LANGUAGES, codeLanguageOf } from "../markdown";
-import { createHighlighter } from "./index";
+import { createHighlighter } from "./highlight";
 
 const SAMPLES = {
   c: ["int main() { return 0; }", "keyword", "return"],

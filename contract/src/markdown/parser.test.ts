@@ -35,6 +35,10 @@ test("a list item that begins with a box is a task", () => {
   );
 });
 
+test("a cell's alignment needs no style attribute", () => {
+  expect(html("|a|b|\n|-|-:|")).toContain('<th>a</th><th data-align="right">b</th>');
+});
+
 test("headings have GitHub's slugs", () => {
   expect(ids("# Итоги\n## What's `new` in *C++* 2.0?\n> # Итоги\n\nИтоги\n---\n# 🎉 Done")).toEqual([
     "итоги",

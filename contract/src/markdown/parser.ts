@@ -2,6 +2,7 @@ import MarkdownIt from "markdown-it";
 
 import { bareLinks } from "./bare-links";
 import { bounds } from "./bounds";
+import { cellAlignment } from "./cell-alignment";
 import { directions } from "./directions";
 import { footnotes } from "./footnotes";
 import { headingIds } from "./heading-ids";
@@ -18,5 +19,6 @@ export const articleParser = new MarkdownIt({ html: false, linkify: true, breaks
   .use(bareLinks)
   .use(footnotes)
   .use(tasks)
+  .use(cellAlignment)
   .use(headingIds)
   .use(directions);

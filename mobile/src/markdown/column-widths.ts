@@ -1,6 +1,6 @@
-/** Upper bounds on Inter Bold's letters and on the system's fallbacks, in ems. The first that fits counts. */
+/** Upper bounds in ems on the letters of Inter Bold, of code and of the system's fallbacks. The first match counts. */
 const LETTER_WIDTHS: [RegExp, number][] = [
-  [/[ !'(),.:;Iijlfrt]/, 0.6],
+  [/[ !'(),.:;Iijlfrt]/, 0.62],
   [/[\u0900-\u1CFF\u2600-\u{10FFFF}]/u, 1.3],
   [/[MWmwÆŒæœЖМФШЩЫЮЉЊжмфшщыюљњ@%№…—←-⇿\u0633-\u0636]/, 1.1],
   [/[a-zà-ÿа-яё\d\u0590-\u06FF]/, 0.68],
@@ -10,6 +10,7 @@ const OTHER_LETTER = 0.84;
 const USUAL_SHARE = 0.85;
 /** In ems. A longer word, such as an address, may break. */
 const COLUMN = { longestWord: 22, widest: 16, narrowestForSentences: 6.5 };
+const SHARE_WHEN_SCROLLING = 0.5;
 /** A line may break at a space, and between any two Chinese or Japanese letters. */
 const BREAK = /[ \n]|(?<=[\u3000-\u9FFF])/;
 
@@ -47,6 +48,6 @@ export function columnWidths(rows: string[][], { width, fontSize, padding }: Roo
   });
   const spare = width - sum(columns.map(({ least }) => least));
   const asked = sum(columns.map(({ least, wanted }) => wanted - least));
-  const granted = spare < 0 || spare >= asked ? 1 : spare / asked;
+  const granted = spare < 0 ? SHARE_WHEN_SCROLLING : spare >= asked ? 1 : spare / asked;
   return columns.map(({ least, wanted }) => Math.floor(least + (wanted - least) * granted));
 }

@@ -6,18 +6,25 @@ import { colors, radii } from "@/theme/tokens";
 /** The sizes that layouts are worked out from. */
 export const METRICS = { line: 28, cellFont: 15, cellPadding: 12, taskBox: 20 };
 
+/** Scripts that Inter lacks are bold only if a browser is asked, and Inter Bold must not be thickened again. */
+const BOLD = {
+  fontFamily: fonts.bold,
+  color: colors.heading,
+  ...Platform.select({ web: { fontWeight: "700", fontSynthesisWeight: "none" } as const }),
+};
+
 export const articleStyles = StyleSheet.create({
   blocks: { gap: 16, ...Platform.select({ web: { containIntrinsicHeight: "auto 0px" } }) },
   // A browser otherwise lays out the whole text again for each comment that scrolls into view under it.
   skippedOffScreen: Platform.select({ web: { contentVisibility: "auto" } as ViewStyle, default: {} }),
   text: { fontFamily: fonts.regular, fontSize: 17, lineHeight: METRICS.line, color: colors.text },
-  heading: { fontFamily: fonts.bold, color: colors.heading, marginTop: 12 },
+  heading: { ...BOLD, marginTop: 12 },
   heading1: { fontSize: 25, lineHeight: 32 },
   heading2: { fontSize: 22, lineHeight: 29 },
   heading3: { fontSize: 19, lineHeight: 26 },
-  bold: { fontFamily: fonts.bold, color: colors.heading },
+  bold: BOLD,
   italic: { fontFamily: fonts.italic },
-  boldItalic: { fontFamily: fonts.boldItalic, color: colors.heading },
+  boldItalic: { ...BOLD, fontFamily: fonts.boldItalic },
   struck: { textDecorationLine: "line-through" },
   link: { color: colors.violet, textDecorationLine: "underline" },
   // A browser lets the padding take taps without moving the lines.

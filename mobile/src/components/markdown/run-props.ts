@@ -10,7 +10,7 @@ const HEADING_SIZES = [styles.heading1, styles.heading2, styles.heading3];
 const MIRRORED: Record<string, TextStyle["textAlign"]> = { left: "right", right: "left", center: "center" };
 
 function cellStyle({ type, attributes }: ASTNode, direction: Direction | undefined): StyleProp<TextStyle> {
-  const side = attributes.style?.replace("text-align:", "");
+  const side = attributes["data-align"];
   const textAlign = direction === "rtl" && Platform.OS !== "web" ? MIRRORED[side] : side;
   return [styles.cellText, type === "th" && styles.bold, textAlign && { textAlign }];
 }

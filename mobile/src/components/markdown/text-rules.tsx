@@ -10,6 +10,9 @@ import { i18n } from "@/i18n";
 import { articleStyles as styles } from "./article-styles";
 import { textOf } from "./nodes";
 
+/** Keeps a footnote's mark on the line of the word before it. */
+const WORD_JOINER = "\u2060";
+
 function isBold(parents: ASTNode[]): boolean {
   return parents.some(({ type }) => type === "strong" || type === "th" || type.startsWith("heading"));
 }
@@ -43,7 +46,11 @@ export function textRules(pictures: readonly Picture[], goTo: (id: string) => vo
       const { href, role } = node.attributes;
       const props = linkProps(href, goTo);
       if (!props) return span(node, null, children);
-      if (role) return span(node, styles.footnoteLink, children, { ...props, "aria-label": footnoteLabel(node) });
+      if (role)
+        return span(node, styles.footnoteLink, [WORD_JOINER, ...children], {
+          ...props,
+          "aria-label": footnoteLabel(node),
+        });
       return span(node, styles.link, children.some(Boolean) ? children : href, props);
     },
     image(node, _children, parents) {
