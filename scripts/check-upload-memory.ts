@@ -9,6 +9,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 import type { Sharp } from "sharp";
 
+import { percentile } from "../bench/percentile";
 import { bundleServer } from "./bundle";
 import { EXTREMES, PHOTOS, turnedPhoto } from "./costly-pictures";
 import { startServing } from "./serving";
@@ -55,7 +56,7 @@ async function check(name: string, files: Blob[]): Promise<void> {
     );
     console.log(
       `${name} in ${Math.round((performance.now() - start) / 1000)} s:`,
-      `peak ${peak} MB; reads took ${waits[waits.length >> 1]} ms at the median and ${waits.at(-1)} ms at most`,
+      `peak ${peak} MB; reads took ${percentile(waits, 0.5)} ms at the median and ${waits.at(-1)} ms at most`,
     );
     assert.ok(peak < MEMORY_LIMIT_MB, `The server took more than ${MEMORY_LIMIT_MB} MB`);
   } finally {

@@ -58,7 +58,8 @@ export const EXTREMES: Record<string, Make> = {
   "tall tiled PNG": () => tiled(1000, 20_000, 4).png(),
   "small turned tiled WebP": () => turned(tiled(4400, 4400, 3)).webp(LOSSLESS),
   "tiled WebP": () => tiled(4200, 5450, 3).webp(LOSSLESS),
-  "transparent tiled WebP": () => tiled(1000, 12_400, 4).webp(LOSSLESS),
+  "transparent tiled WebP": () => tiled(1000, 2500, 4).webp(LOSSLESS),
+  "narrow transparent tiled WebP": () => tiled(1000, 16_383, 4).webp(LOSSLESS),
   "tall transparent tiled WebP": () => tiled(3700, 16_383, 4).webp(LOSSLESS),
   "turned tiled WebP": () => turned(tiled(5750, 5750, 3)).webp(LOSSLESS),
 };

@@ -33,9 +33,12 @@ function decodingCost(header: Header): number {
   return header.format === "png" ? decodedSize(header) : 2 * header.samplesPerPixel;
 }
 
-/** JPEG and PNG are written as a stream, but what comes out of a PNG can be as large as the pixels. */
+/**
+ * JPEG and PNG are written as a stream, but what comes out of a PNG can be as large as the pixels. WebP packs
+ * transparency without loss, which is very costly when that is noise.
+ */
 function encodingCost({ hasAlpha, channels }: Header, format: Encoding["format"]): number {
-  return { jpeg: 0.5, png: Math.max(3, channels), webp: hasAlpha ? 24 : 9 }[format];
+  return { jpeg: 0.5, png: Math.max(3, channels), webp: hasAlpha ? 150 : 9 }[format];
 }
 
 /** The most memory that converting a picture in this way takes, in bytes. */
