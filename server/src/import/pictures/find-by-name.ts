@@ -1,21 +1,19 @@
 import { addTo } from "../add-to";
 import { MARKDOWN, NOT_WRITTEN } from "../posts/find-posts";
 import { postNameOf } from "../posts/post-name";
-import { folded, type Entry, type Source } from "../source/source";
+import { folded, foldersAbove, type Entry, type Source } from "../source/source";
 
-type Index = Map<string, Entry[]>;
+/** Files by name. `within` is the folder whose posts may use one, so that no bundle gets another's `cover.png`. */
+type Index = Map<string, { entry: Entry; within: string }[]>;
 
 const indexes = new WeakMap<Source, Index>();
 
-/** A folder that is a post keeps its files to itself, so that no post gets another's `cover.png`. */
-async function addFolder(source: Source, folder: string, index: Index): Promise<Index> {
-  const entries = (await source.list(folder)).filter(
-    ({ name, isLink, refusal }) => !NOT_WRITTEN.test(name) && !isLink && !refusal,
-  );
-  const isPost = entries.some(({ path }) => MARKDOWN.test(path) && postNameOf(path).isBundle);
-  for (const entry of entries) {
-    if (entry.isFolder) await addFolder(source, entry.path, index);
-    else if (!isPost) addTo(index, folded(entry.name), entry);
+async function addFolder(source: Source, folder: string, above: string, index: Index): Promise<Index> {
+  const entries = await source.list(folder);
+  const within = entries.some(({ path }) => MARKDOWN.test(path) && postNameOf(path).isBundle) ? folder : above;
+  for (const entry of entries.filter(({ name, isLink, refusal }) => !NOT_WRITTEN.test(name) && !isLink && !refusal)) {
+    if (entry.isFolder) await addFolder(source, entry.path, within, index);
+    else addTo(index, folded(entry.name), { entry, within });
   }
   return index;
 }
@@ -25,11 +23,12 @@ async function addFolder(source: Source, folder: string, index: Index): Promise<
  * blog, or of several the one whose path has most in common with the post's.
  */
 export async function findByName(source: Source, postPath: string, name: string): Promise<Entry | undefined> {
-  const index = indexes.get(source) ?? (await addFolder(source, "", new Map()));
+  const index = indexes.get(source) ?? (await addFolder(source, "", "", new Map()));
   indexes.set(source, index);
   const steps = [...postPath.split("/"), postNameOf(postPath).slug];
   const [best, second] = (index.get(folded(name)) ?? [])
-    .map((entry) => ({ entry, shared: entry.path.split("/").filter((step) => steps.includes(step)).length }))
+    .filter(({ within }) => foldersAbove(postPath).includes(within))
+    .map(({ entry }) => ({ entry, shared: entry.path.split("/").filter((step) => steps.includes(step)).length }))
     .sort((one, other) => other.shared - one.shared);
   return best?.shared === second?.shared ? undefined : best?.entry;
 }

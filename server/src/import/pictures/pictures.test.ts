@@ -126,7 +126,7 @@ test("a picture given by its name alone is found only where no other could be me
     "x/twice.png": await png(4),
     "y/twice.png": await png(5),
     "b/index.md": post("title: B"),
-    "b/cover.png": await png(6),
+    "b/img/cover.png": await png(6),
   });
   expect(titled.A).toMatchObject({ images: [{ width: 1 }, { width: 2 }], body: expect.stringMatching(/\) 3 4\n$/) });
 });
