@@ -23,8 +23,8 @@ const TEXTS: Record<ErrorCode, Record<Language, string>> = {
   already_voted: { en: "Already voted", ru: "Вы уже голосовали" },
   no_votes_left: { en: "No votes left today", ru: "На сегодня голосов не осталось" },
   too_large: {
-    en: "This is too large. A picture can have up to 10 MB, 20,000 pixels a side and 64 megapixels, or 24 in some formats.",
-    ru: "Слишком большой размер. Изображение может быть до 10 МБ, 20 000 пикселей по стороне и 64 мегапикселей, а в некоторых форматах — 24.",
+    en: "This is too large. A picture can have up to 10 MB, 20,000 pixels a side and 64 megapixels, or fewer in some formats.",
+    ru: "Слишком большой размер. Изображение может быть до 10 МБ, 20 000 пикселей по стороне и 64 мегапикселей, а в некоторых форматах — меньше.",
   },
   unsupported_image: {
     en: "This file is not a JPEG, PNG or WebP picture, or it is damaged.",
