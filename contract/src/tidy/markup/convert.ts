@@ -8,9 +8,9 @@ import { layOut } from "./lay-out";
 import { Mask, RESERVED, TABLE_ROW } from "./mask";
 import { convertComponents, removeImports } from "./mdx";
 import { protectCode } from "./protect-code";
+import { convertRawSections } from "./raw-sections";
 import { convertTemplateTags } from "./template-tags";
 import { fillInValues } from "./template-values";
-import { convertRawSections } from "./verbatim";
 
 /** Each step sees no code. Templates and components become HTML, so that markdown is written in one place. */
 const STEPS = [

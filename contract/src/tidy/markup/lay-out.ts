@@ -5,6 +5,7 @@ import { Page } from "./page";
 const MARKS = new RegExp(`[${REMOVED}${LINE_BREAK}${PARAGRAPH_BREAK}]`);
 const BREAKS = new RegExp(`[ \\t\\n${LINE_BREAK}${PARAGRAPH_BREAK}]+`, "g");
 const REMOVALS = new RegExp(` ?${REMOVED}[${REMOVED} ]*`, "g");
+const EMPTY_EMPHASIS = new RegExp(`(?<!\\S)([*_]{1,2})${REMOVED}+\\1(?!\\S)`, "g");
 const PARAGRAPH_END = new RegExp(`${PARAGRAPH_BREAK}+|${LINE_BREAK} *${LINE_BREAK}`);
 /** Two spaces are a break in any markdown, and tell the step that joins lines to leave this one. */
 const HARD_BREAK = "  ";
@@ -15,7 +16,8 @@ export function oneLine(text: string, mask: Mask): string {
 }
 
 function closeUp(text: string): string {
-  return text.includes(REMOVED) ? text.replace(REMOVALS, (gap) => (gap.includes(" ") ? " " : "")) : text;
+  if (!text.includes(REMOVED)) return text;
+  return text.replace(EMPTY_EMPHASIS, REMOVED).replace(REMOVALS, (gap) => (gap.includes(" ") ? " " : ""));
 }
 
 /** Turns the marks that conversion left into lines, each within the list or quote that it was in. Other lines stay. */

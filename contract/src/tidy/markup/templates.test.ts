@@ -45,6 +45,7 @@ describe.each(
       ['{{< youtube id="abc" >}}\n\n{{< gist ann 12ab >}}', `${WATCH}\n\n<https://gist.github.com/ann/12ab>`],
       ['{{< tweet user="ann" id="123" >}}', "<https://twitter.com/ann/status/123>"],
       ['{{% notice title="Mind this" %}}\nIt is **hot**.\n{{% /notice %}}', "> **Mind this**\n>\n> It is **hot**."],
+      ["Up **{{< delta >}}** today", "Up today"],
       ["Use {{</* figure src=a */>}} here", "Use `{{< figure src=a >}}` here"],
       ["See [it](#own).\n\n## The End {#own}", "See [it](#the-end).\n\n## The End"],
     ],

@@ -3,14 +3,13 @@ import { Parser } from "htmlparser2";
 import type { Edit } from "../edits";
 import { type Context, reportMarkup } from "./context";
 import { REMOVED } from "./mask";
+import { RAW_TAG } from "./raw-sections";
 
 /** `indent` is what comes before the opening tag on its line, where that is only the marks of a list or quote. */
 type Found = { opening: string; inner: string; indent: string };
 type Rule = { opening: RegExp; closing: RegExp; convert: (found: Found, context: Context) => string };
 
-const RAW_TAG = /\{%-?\s*(?:end)?raw\s*-?%\}/g;
 const RAW_LINE = /^[ \t]*\{%-?\s*(?:end)?raw\s*-?%\}[ \t]*(?:\n|$)/gm;
-const TEMPLATE_TAG = /\{\{[^{}\n]*\}\}|\{%[^{}\n]*%\}/g;
 
 function element(name: string, convert: Rule["convert"]): Rule {
   // "The <script> tag", between two words, is prose.
@@ -64,17 +63,6 @@ export function findVerbatim(texts: { body: string; forStarts: string; forEnds: 
     edits.push({ start: match.index, end: closing.index + closing[0].length, text: rule.convert(found, context) });
   }
   return edits;
-}
-
-/** Between `{% raw %}` tags, a template tag is meant to be read, so it becomes code. */
-export function convertRawSections(text: string, { mask, report }: Context): string {
-  const marks = text.match(RAW_TAG) ?? [];
-  report.change("template_tags", marks.length);
-  const quoted = (part: string): string => part.replace(TEMPLATE_TAG, (tag) => mask.codeSpan(mask.restore(tag)));
-  return text
-    .split(RAW_TAG)
-    .map((part, index) => (marks[index - 1]?.includes("end") === false ? quoted(part) : part))
-    .join(REMOVED);
 }
 
 function hidden(_: Found, { report }: Context): string {
