@@ -14,7 +14,7 @@ const CLOSING = { "---": /^(?:---+|\.\.\.)[ \t]*(?:\n|$)/m, "+++": /^\+\+\+[ \t]
 
 /** Tells front matter from prose between two rules, which YAML might accept as well. */
 const USUAL_KEY =
-  /^["']?(?:title|date|tags|layout|draft|published|slug|categor(?:y|ies)|description|authors?|permalink|path|template)["']?[ \t]*[:=]/im;
+  /^["']?(?:title|date|tags|layout|draft|published|slug|categor(?:y|ies)|description|authors?|permalink|path|summary|subtitle|excerpt|series|cover_image|template)["']?[ \t]*[:=]/im;
 const ONLY_SETTINGS = /^(?:[a-z][\w-]*[ \t]*[:=].*\n|[ \t]+\S.*\n)*$/;
 
 /** Splits a file. The body is all that follows the closing line, or the whole text unless front matter was read. */
