@@ -4,7 +4,10 @@ import { createRequire } from "node:module";
 
 const EXPO_CLI = createRequire(import.meta.url).resolve("expo/bin/cli");
 
-/** Starts Expo's command line in the app's folder, without its telemetry or its online checks. */
+/** Lets Expo's command line ask Expo's servers who is signed in. Offline it names nobody to Expo Go. */
+export const WITH_EXPO_ACCOUNT = { EXPO_OFFLINE: "0", EXPO_NO_DEPENDENCY_VALIDATION: "1" };
+
+/** Starts Expo's command line in the app's folder, without its telemetry and, unless `env` says otherwise, offline. */
 export function startExpo(words: string[], env: NodeJS.ProcessEnv = {}): ChildProcess {
   return spawn(process.execPath, [EXPO_CLI, ...words], {
     cwd: "mobile",
@@ -13,7 +16,7 @@ export function startExpo(words: string[], env: NodeJS.ProcessEnv = {}): ChildPr
   });
 }
 
-export async function runExpo(words: string[]): Promise<void> {
-  const [code] = await once(startExpo(words), "exit");
+export async function runExpo(words: string[], env?: NodeJS.ProcessEnv): Promise<void> {
+  const [code] = await once(startExpo(words, env), "exit");
   if (code !== 0) throw new Error(`expo ${words.join(" ")} failed`);
 }

@@ -9,6 +9,7 @@ export * from "./product";
 export * from "./schemas/accounts";
 export * from "./schemas/articles";
 export * from "./schemas/comments";
+export * from "./schemas/favorites";
 export * from "./schemas/images";
 export * from "./schemas/moderation";
 export * from "./schemas/notifications";

@@ -30,7 +30,8 @@ export function toCallFailure({ response, code }: AxiosError): CallFailure {
   }
   // What is left did not come from our server: a proxy's page, or nothing at all.
   if (response?.status === 413) return new CallFailure("too_large", i18n.t("common.tooLarge"), 413);
-  const reason = code === "ETIMEDOUT" ? "timeout" : "offline";
+  const silence = code === "ETIMEDOUT" ? "timeout" : "offline";
+  const reason = response?.status ? "unavailable" : silence;
   return new CallFailure(reason, i18n.t(`common.${reason}`));
 }
 

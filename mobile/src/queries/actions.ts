@@ -1,4 +1,5 @@
 import {
+  replaceEqualDeep,
   useMutation,
   useQueryClient,
   type QueryClient,
@@ -48,4 +49,13 @@ export function useWrite<Input = void, Answer = void>(
 /** A key without its last parts stands for all that begin so. */
 export function invalidate(client: QueryClient, ...keys: QueryKey[]): void {
   for (const queryKey of keys) void client.invalidateQueries({ queryKey });
+}
+
+/** Edits what is cached under a key. An edit is no fresh answer, and one that changes nothing is left out. */
+export function editData<Data>(client: QueryClient, queryKey: QueryKey, edit: (data: Data) => Data): void {
+  for (const query of client.getQueryCache().findAll({ queryKey })) {
+    const { data, dataUpdatedAt } = query.state;
+    const edited = data === undefined ? data : replaceEqualDeep(data, edit(data as Data));
+    if (edited !== data) client.setQueryData(query.queryKey, edited, { updatedAt: dataUpdatedAt });
+  }
 }

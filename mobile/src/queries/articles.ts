@@ -1,12 +1,19 @@
-import { useQuery, useQueryClient, type QueryClient, type QueryKey, type UseQueryResult } from "@tanstack/react-query";
+import {
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type QueryFunction,
+  type QueryKey,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import type { Article, Card } from "@tenvotes/contract";
 
+import { failedWith } from "@/api/call-failure";
 import { articleCalls } from "@/services/articles";
 
-import { invalidate, toastError, useWrite, type Write } from "./actions";
-import { cardListsKey } from "./feeds";
+import { editData, invalidate, toastError, useWrite, type Write } from "./actions";
 import { meKey } from "./me";
-import { dropItem, editItem } from "./page-edits";
+import { editItems, dropItem, editItem } from "./page-edits";
 import { threadKeys } from "./threads";
 
 export const articleKeys = {
@@ -14,8 +21,35 @@ export const articleKeys = {
   one: (id: string) => ["article", id],
 };
 
-function articleQuery(id: string): { queryKey: QueryKey; queryFn: () => Promise<Article> } {
-  return { queryKey: articleKeys.one(id), queryFn: () => articleCalls.read(id) };
+/** Every list of article cards has its key under this one. */
+export const cardListsKey = ["cards"];
+
+/** Shows what the server has just said of some articles wherever else they are. */
+export function updateCards(client: QueryClient, cards: Card[]): void {
+  const changes = new Map<string, Partial<Card>>();
+  for (const { id, title, tags, author, editedAt, plus, minus, commentCount } of cards) {
+    changes.set(id, { title, tags, author, editedAt, plus, minus, commentCount });
+    // Only the figures: a new title must not stand above an old text.
+    editArticle(client, id, () => ({ plus, minus, commentCount }));
+  }
+  editItems<Card>(client, cardListsKey, (items) =>
+    items.map((card) => (changes.has(card.id) ? { ...card, ...changes.get(card.id) } : card)),
+  );
+}
+
+async function readArticle(client: QueryClient, id: string): Promise<Article> {
+  try {
+    const article = await articleCalls.read(id);
+    updateCards(client, [article]);
+    return article;
+  } catch (error) {
+    if (failedWith(error, "not_found")) dropItem(client, cardListsKey, id);
+    throw error;
+  }
+}
+
+function articleQuery(id: string): { queryKey: QueryKey; queryFn: QueryFunction<Article> } {
+  return { queryKey: articleKeys.one(id), queryFn: ({ client }) => readArticle(client, id) };
 }
 
 export function useArticle(id: string): UseQueryResult<Article> {
@@ -34,7 +68,7 @@ export function usePrefetchArticle(): (id: string) => void {
 }
 
 export function editArticle(client: QueryClient, id: string, change: (article: Article) => Partial<Article>): void {
-  client.setQueryData<Article>(articleKeys.one(id), (article) => article && { ...article, ...change(article) });
+  editData<Article>(client, articleKeys.one(id), (article) => ({ ...article, ...change(article) }));
 }
 
 /** Changes an article on its own screen and in every list. */
@@ -46,8 +80,7 @@ export function editCard(client: QueryClient, id: string, change: (card: Card) =
 /** Shows a just published or edited article everywhere. */
 export function storeArticle(client: QueryClient, article: Article): void {
   client.setQueryData(articleKeys.one(article.id), article);
-  const { title, tags, editedAt } = article;
-  editItem<Card>(client, cardListsKey, article.id, () => ({ title, tags, editedAt }));
+  updateCards(client, [article]);
   invalidate(client, cardListsKey, meKey);
 }
 

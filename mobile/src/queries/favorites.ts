@@ -1,22 +1,23 @@
 import type { QueryClient } from "@tanstack/react-query";
-import type { Card } from "@tenvotes/contract";
+import type { Favorite } from "@tenvotes/contract";
 
 import { articleCalls } from "@/services/articles";
 
 import { invalidate, toastError, useAction, useWrite, type Action, type Write } from "./actions";
-import { editArticle } from "./articles";
-import { cardListsKey } from "./feeds";
+import { editArticle, cardListsKey } from "./articles";
+import { useCardList } from "./feeds";
 import { dropItem } from "./page-edits";
-import { idOf, usePages, type Pages } from "./pages";
+import type { Pages } from "./pages";
 
-const favoritesKey = [...cardListsKey, "favorites"];
+const FAVORITES = "favorites";
+const favoritesKey = [...cardListsKey, FAVORITES];
 
-export function useFavorites(): Pages<Card> {
-  return usePages(favoritesKey, articleCalls.favorites, idOf);
+export function useFavorites(): Pages<Favorite> {
+  return useCardList([FAVORITES], articleCalls.favorites);
 }
 
-async function setFavorite(client: QueryClient, id: string, favorited: boolean): Promise<void> {
-  await articleCalls.setFavorite(id, favorited);
+async function setFavorite(client: QueryClient, id: string, favorited: boolean, place?: string): Promise<void> {
+  await articleCalls.setFavorite(id, favorited, place);
   editArticle(client, id, () => ({ favorited }));
   if (favorited) invalidate(client, favoritesKey);
   else dropItem(client, favoritesKey, id);
@@ -26,11 +27,11 @@ export function useSetFavorite(id: string): Write<boolean> {
   return useWrite((client, favorited) => setFavorite(client, id, favorited), toastError);
 }
 
-/** Removing gives the action that undoes it. */
-export function useRemoveFavorite(): Action<string, Action> {
-  const restore = useAction((client, id: string) => setFavorite(client, id, true));
-  return useAction(async (client, id) => {
-    await setFavorite(client, id, false);
-    return () => restore(id);
+/** Removing gives the action that puts the favorite back in its place. */
+export function useRemoveFavorite(): Action<Favorite, Action> {
+  const restore = useAction((client, { id, place }: Favorite) => setFavorite(client, id, true, place));
+  return useAction(async (client, favorite) => {
+    await setFavorite(client, favorite.id, false);
+    return () => restore(favorite);
   });
 }

@@ -1,18 +1,33 @@
-import { useQueryClient, type InfiniteData } from "@tanstack/react-query";
+import { useQueryClient, type InfiniteData, type QueryKey } from "@tanstack/react-query";
 import type { Card, Page } from "@tenvotes/contract";
 import { useState } from "react";
 
 import { articleCalls, type FeedFilter } from "@/services/articles";
 
+import { cardListsKey, updateCards } from "./articles";
 import { idOf, usePages, type Pages } from "./pages";
 
 export type { FeedFilter };
 
-/** Every list of article cards has its key under this one. */
-export const cardListsKey = ["cards"];
+/** A list of article cards. What its pages tell of an article shows in the other lists too. */
+export function useCardList<Item extends Card>(
+  key: QueryKey,
+  loadPage: (cursor?: string) => Promise<Page<Item>>,
+  hidden?: boolean,
+): Pages<Item> {
+  const client = useQueryClient();
 
-export function useFeed(filter: FeedFilter): Pages<Card> {
-  return usePages([...cardListsKey, "feed", filter], (cursor) => articleCalls.feed(filter, cursor), idOf);
+  async function loadAndShare(cursor?: string): Promise<Page<Item>> {
+    const page = await loadPage(cursor);
+    updateCards(client, page.items);
+    return page;
+  }
+
+  return usePages([...cardListsKey, ...key], loadAndShare, idOf, hidden);
+}
+
+export function useFeed(filter: FeedFilter, hidden?: boolean): Pages<Card> {
+  return useCardList(["feed", filter], (cursor) => articleCalls.feed(filter, cursor), hidden);
 }
 
 /** What a list already knew of an article, to show while the rest loads. */

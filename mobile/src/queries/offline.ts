@@ -1,7 +1,6 @@
 import type { InfiniteData, QueryKey } from "@tanstack/react-query";
 
-import { articleKeys } from "./articles";
-import { cardListsKey } from "./feeds";
+import { articleKeys, cardListsKey } from "./articles";
 import { followsKey } from "./follows";
 import { meKey } from "./me";
 import { notificationsKey } from "./notifications";

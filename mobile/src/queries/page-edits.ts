@@ -1,12 +1,14 @@
 import type { InfiniteData, QueryClient, QueryKey } from "@tanstack/react-query";
 import type { Page } from "@tenvotes/contract";
 
+import { editData } from "./actions";
+
 /** Rewrites the items of every cached page of every list under a key. */
 export function editItems<Item>(client: QueryClient, queryKey: QueryKey, edit: (items: Item[]) => Item[]): void {
-  client.setQueriesData<InfiniteData<Page<Item>>>(
-    { queryKey },
-    (list) => list && { ...list, pages: list.pages.map((page) => ({ ...page, items: edit(page.items) })) },
-  );
+  editData<InfiniteData<Page<Item>>>(client, queryKey, (list) => ({
+    ...list,
+    pages: list.pages.map((page) => ({ ...page, items: edit(page.items) })),
+  }));
 }
 
 export function editItem<Item extends { id: string }>(

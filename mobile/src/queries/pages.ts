@@ -9,8 +9,6 @@ import type { Page } from "@tenvotes/contract";
 import { useFocusEffect } from "expo-router";
 import { useCallback, useMemo } from "react";
 
-import { slicePages } from "./page-edits";
-
 /** A reader who is deeper than this keeps their place, rather than waiting for every page to load again. */
 const MOST_PAGES_RELOADED = 3;
 
@@ -18,7 +16,7 @@ export interface Pages<Item> {
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
   items: Item[];
   keyOf: (item: Item) => string;
-  /** Starts again from the first page. */
+  /** Starts again from the first page, once that has come. */
   refresh: () => Promise<unknown>;
 }
 
@@ -39,6 +37,8 @@ export function usePages<Item>(
   queryKey: QueryKey,
   loadPage: (cursor?: string) => Promise<Page<Item>>,
   keyOf: (item: Item) => string,
+  /** A hidden list is brought up to date when it is shown again. */
+  hidden = false,
 ): Pages<Item> {
   const client = useQueryClient();
   const query = useInfiniteQuery({
@@ -54,17 +54,26 @@ export function usePages<Item>(
   useFocusEffect(
     useCallback(() => {
       const key: QueryKey = JSON.parse(keyText);
-      if (!isShort(client.getQueryData(key))) return;
+      if (hidden || !isShort(client.getQueryData(key))) return;
       void client.refetchQueries({ queryKey: key, exact: true, stale: true }, { cancelRefetch: false });
-    }, [client, keyText]),
+    }, [client, keyText, hidden]),
   );
 
   const pages = query.data?.pages;
   const items = useMemo(() => uniqueItems(pages, keyOf), [pages, keyOf]);
 
-  function refresh(): Promise<unknown> {
-    client.setQueryData<InfiniteData<Page<Item>>>(queryKey, (list) => list && slicePages(list, 0, 1));
-    return query.refetch();
+  async function refresh(): Promise<void> {
+    try {
+      const page = await loadPage();
+      // A next page that is still on its way would bring the old ones back.
+      await client.cancelQueries({ queryKey, exact: true });
+      client.setQueryData(queryKey, { pages: [page], pageParams: [""] });
+    } catch (error) {
+      client
+        .getQueryCache()
+        .find({ queryKey })
+        ?.setState({ status: "error", error: error as Error, fetchMeta: null });
+    }
   }
 
   return { query, items, keyOf, refresh };

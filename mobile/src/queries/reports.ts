@@ -3,8 +3,7 @@ import type { Author, NewReport, Report } from "@tenvotes/contract";
 import { moderationCalls } from "@/services/moderation";
 
 import { invalidate, useAction, useWrite, type Action, type Write } from "./actions";
-import { articleKeys } from "./articles";
-import { cardListsKey } from "./feeds";
+import { articleKeys, cardListsKey } from "./articles";
 import { idOf, usePages, type Pages } from "./pages";
 import { profileKeys } from "./profiles";
 import { withRetryKey } from "./retry-keys";

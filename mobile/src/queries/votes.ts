@@ -1,18 +1,15 @@
 import type { QueryClient } from "@tanstack/react-query";
-import type { Comment, VoteValue } from "@tenvotes/contract";
-import { useRef } from "react";
+import type { Comment } from "@tenvotes/contract";
 
 import { failedWith } from "@/api/call-failure";
-import { articleCalls } from "@/services/articles";
 import { commentCalls } from "@/services/comments";
 
 import { useAction, type Action } from "./actions";
-import { editCard } from "./articles";
 import { editComment } from "./comments";
 import { editMe } from "./me";
 import { withRetryKey } from "./retry-keys";
 
-async function spendVote<Tally>(
+export async function spendVote<Tally>(
   client: QueryClient,
   action: string,
   send: (key: string) => Promise<Tally>,
@@ -23,20 +20,6 @@ async function spendVote<Tally>(
     if (failedWith(error, "no_votes_left")) editMe(client, { votesLeft: 0 });
     throw error;
   }
-}
-
-/** Each tap is a call of its own, so answers can overtake each other. Votes only grow: the largest total is the latest. */
-export function useArticleVote(id: string): Action<VoteValue> {
-  const latestTotal = useRef(0);
-  return useAction(async (client, value) => {
-    const { plus, minus, votesLeft } = await spendVote(client, `${value} ${id}`, (key) =>
-      articleCalls.vote(id, value, key),
-    );
-    if (plus + minus < latestTotal.current) return;
-    latestTotal.current = plus + minus;
-    editCard(client, id, () => ({ plus, minus }));
-    editMe(client, { votesLeft });
-  });
 }
 
 export function useCommentVote(): Action<Comment> {

@@ -3,6 +3,7 @@ import type {
   ArticleEdit,
   ArticleTally,
   Card,
+  Favorite,
   FeedQuery,
   NewArticle,
   Page,
@@ -35,10 +36,10 @@ export const articleCalls = {
   vote(id: string, value: VoteValue, idempotencyKey: string): Promise<ArticleTally> {
     return call("POST", path`/articles/${id}/vote`, { data: { value }, idempotencyKey });
   },
-  favorites(cursor?: string): Promise<Page<Card>> {
+  favorites(cursor?: string): Promise<Page<Favorite>> {
     return call("GET", "/favorites", { params: { cursor } });
   },
-  setFavorite(id: string, favorited: boolean): Promise<void> {
-    return call(favorited ? "PUT" : "DELETE", path`/favorites/${id}`);
+  setFavorite(id: string, favorited: boolean, place?: string): Promise<void> {
+    return call(favorited ? "PUT" : "DELETE", path`/favorites/${id}`, { params: { place } });
   },
 };

@@ -19,3 +19,17 @@ test("a favorite is its owner's alone, and can be removed twice", async () => {
   expect(await race(2, () => boris.delete(`/favorites/${article.id}`))).toEqual({ 204: 2 });
   expect(await isFavorite(boris)).toBe(false);
 });
+
+test("a removed favorite goes back to its place, and no place is later than now", async () => {
+  const { anna, boris } = await openWithArticle();
+  for (let count = 0; count < 3; count++) await boris.put(`/favorites/${(await anna.publish()).id}`);
+  const before = await boris.readAll("/favorites");
+  await boris.delete(`/favorites/${before[1].id}`);
+  await boris.put(`/favorites/${before[1].id}?place=${before[1].place}`);
+  expect(await boris.readAll("/favorites")).toEqual(before);
+
+  const [early, late] = [await anna.publish(), await anna.publish()];
+  await boris.put(`/favorites/${early.id}?place=zzzz`);
+  await boris.put(`/favorites/${late.id}`);
+  expect(idsOf(await boris.readAll("/favorites")).slice(0, 2)).toEqual([late.id, early.id]);
+});

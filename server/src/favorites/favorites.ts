@@ -1,4 +1,4 @@
-import type { Card, Page } from "@tenvotes/contract";
+import type { Favorite, Page } from "@tenvotes/contract";
 
 import { cardOf, selectCards } from "../articles/cards";
 import { findVisibleArticle, selectArticle } from "../articles/lookup";
@@ -29,10 +29,13 @@ const selectFavorites = prepared((db, param: Params<{ userId: string; beforeId: 
     .select("favorites.id as favorite_id"),
 );
 
-export function addFavorite(context: Context, viewer: Viewer, articleId: string): Promise<void> {
+/** `place` puts a removed favorite back where it was. It is an id, and so cannot be later than now. */
+export function addFavorite(context: Context, viewer: Viewer, articleId: string, place?: string): Promise<void> {
   return writeAs(context, viewer, async ({ db, now }) => {
     await findVisibleArticle(db, articleId);
-    await insertFavorite.run(db, { user_id: viewer.id, article_id: articleId, id: newId(now) });
+    const newest = newId(now);
+    const id = place && place < newest ? place : newest;
+    await insertFavorite.run(db, { user_id: viewer.id, article_id: articleId, id });
   });
 }
 
@@ -41,7 +44,13 @@ export async function removeFavorite(db: Db, userId: string, articleId: string):
   await deleteFavorite.run(db, { userId, articleId });
 }
 
-export async function listFavorites(db: Db, userId: string, cursor?: string): Promise<Page<Card>> {
+export async function listFavorites(db: Db, userId: string, cursor?: string): Promise<Page<Favorite>> {
   const [beforeId] = readCursor(LIST, idPosition, cursor) ?? [PAST_EVERY_KEY];
-  return pageOf(LIST, await selectFavorites.all(db, { userId, beforeId }), cardOf, (row) => [row.favorite_id]);
+  const rows = await selectFavorites.all(db, { userId, beforeId });
+  return pageOf(
+    LIST,
+    rows,
+    (row) => ({ ...cardOf(row), place: row.favorite_id }),
+    (row) => [row.favorite_id],
+  );
 }

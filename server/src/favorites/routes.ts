@@ -1,4 +1,4 @@
-import { cardSchema, idSchema, pageQuerySchema, pageSchema } from "@tenvotes/contract";
+import { favoriteQuerySchema, favoriteSchema, idSchema, pageQuerySchema, pageSchema } from "@tenvotes/contract";
 import * as z from "zod";
 
 import type { Context } from "../context";
@@ -15,7 +15,7 @@ export function favoriteRoutes(api: Api, context: Context): void {
       schema: {
         summary: "Favorites, the last added first",
         querystring: pageQuerySchema,
-        response: { 200: pageSchema(cardSchema) },
+        response: { 200: pageSchema(favoriteSchema) },
       },
     },
     (request) => listFavorites(context.db, viewerOf(request).id, request.query.cursor),
@@ -23,8 +23,9 @@ export function favoriteRoutes(api: Api, context: Context): void {
 
   api.put(
     "/favorites/:articleId",
-    { schema: { summary: "Add a favorite", params, response: NO_CONTENT } },
-    (request, reply) => noContent(reply, addFavorite(context, viewerOf(request), request.params.articleId)),
+    { schema: { summary: "Add a favorite", params, querystring: favoriteQuerySchema, response: NO_CONTENT } },
+    (request, reply) =>
+      noContent(reply, addFavorite(context, viewerOf(request), request.params.articleId, request.query.place)),
   );
 
   api.delete(

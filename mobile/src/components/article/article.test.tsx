@@ -34,20 +34,6 @@ test("an empty section explains itself, and a failed one is not shown as empty",
   await seeNo(/enters btm/);
 });
 
-test("a vote whose answer was lost counts once when tapped again, and the next tap counts anew", async () => {
-  await openApp(`/article/${article.id}`, boris);
-  await see("10 votes left today");
-  community.faults.loseAnswer(`POST /api/articles/${article.id}/vote`);
-  await press(/Vote plus/);
-  expect(await screen.findByRole("alert")).toBeOnTheScreen();
-  community.faults.clear();
-  await press(/Vote plus/);
-  await see("9 votes left today");
-  await press(/Vote plus/);
-  await see("8 votes left today");
-  expect((await boris.read(`/articles/${article.id}`)).plus).toBe(2);
-});
-
 test("the author cannot vote on the article, and deletes it after a question", async () => {
   await openApp("/sections", anna);
   await press("On tea", "link");

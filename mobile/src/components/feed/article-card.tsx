@@ -8,6 +8,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/layout";
 import { NativeView } from "@/components/ui/native";
+import { directionProps } from "@/components/ui/text-direction";
 import { Touchable } from "@/components/ui/touchable";
 import { ageText } from "@/i18n/time";
 import { usePrefetchArticle } from "@/queries/articles";
@@ -49,7 +50,7 @@ export function ArticleCard({ card, action }: ArticleCardProps): ReactElement {
         {action}
       </Row>
       <Touchable role="link" paddingTop={4} onPress={open}>
-        <AppText kind="name" fontSize={19} lineHeight={25}>
+        <AppText kind="name" fontSize={19} lineHeight={25} {...directionProps(card.title)}>
           {card.title}
         </AppText>
       </Touchable>

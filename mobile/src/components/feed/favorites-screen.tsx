@@ -1,4 +1,4 @@
-import type { Card } from "@tenvotes/contract";
+import type { Favorite } from "@tenvotes/contract";
 import { Suspense, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -16,7 +16,7 @@ import { showToast } from "@/utils/toasts";
 import { ArticleCard } from "./article-card";
 import { BrowseSectionsButton } from "./feed-list";
 
-function FavoriteRow({ card }: { card: Card }): ReactElement {
+function FavoriteRow({ card }: { card: Favorite }): ReactElement {
   const { t } = useTranslation();
 
   const removeFavorite = useRemoveFavorite();
@@ -27,7 +27,7 @@ function FavoriteRow({ card }: { card: Card }): ReactElement {
   }
 
   function remove(): Promise<void> {
-    return removeFavorite(card.id).then(offerUndo, toastError);
+    return removeFavorite(card).then(offerUndo, toastError);
   }
 
   const content = (
@@ -42,7 +42,7 @@ function FavoriteRow({ card }: { card: Card }): ReactElement {
   );
 }
 
-function renderFavorite(card: Card): ReactElement {
+function renderFavorite(card: Favorite): ReactElement {
   return <FavoriteRow card={card} />;
 }
 

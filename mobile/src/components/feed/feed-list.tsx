@@ -17,10 +17,12 @@ interface FeedListProps {
   filter: FeedFilter;
   header?: ReactNode;
   empty: ReactNode;
+  hidden?: boolean;
+  onRefresh?: () => Promise<unknown>;
 }
 
-export function FeedList({ filter, header, empty }: FeedListProps): ReactElement {
-  return <PagedList pages={useFeed(filter)} renderRow={renderCard} header={header} empty={empty} />;
+export function FeedList({ filter, hidden, ...list }: FeedListProps): ReactElement {
+  return <PagedList pages={useFeed(filter, hidden)} renderRow={renderCard} {...list} />;
 }
 
 export function BrowseSectionsButton(): ReactElement {

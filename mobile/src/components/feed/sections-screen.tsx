@@ -1,12 +1,13 @@
 import { MID_HOURS, SECTION_VOTES, SECTIONS, type Section } from "@tenvotes/contract";
 import { router, useLocalSearchParams } from "expo-router";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { openSignIn } from "@/components/navigation/sign-in-route";
 import { TabScreen } from "@/components/navigation/tab-screen";
 import { Button } from "@/components/ui/button";
-import { Column } from "@/components/ui/layout";
+import { Layer } from "@/components/ui/layer";
+import { Box, Column } from "@/components/ui/layout";
 import { Segments } from "@/components/ui/segments";
 import { EmptyState } from "@/components/ui/states";
 import { useSession } from "@/storage/session-store";
@@ -16,6 +17,29 @@ import { FeedList } from "./feed-list";
 
 /** Ξ, ∧ and ∨, which the text font lacks. */
 const SIGNS: Record<Section, IconName> = { mid: "reorder-three", top: "chevron-up", btm: "chevron-down" };
+
+/** Loads when it is first shown, and from then on keeps its place. */
+function SectionList({ section, hidden }: { section: Section; hidden: boolean }): ReactElement | null {
+  const { t } = useTranslation();
+  const [visited, setVisited] = useState(!hidden);
+  if (!visited && !hidden) setVisited(true);
+  if (!visited) return null;
+  return (
+    <Layer hidden={hidden}>
+      <FeedList
+        filter={{ section }}
+        hidden={hidden}
+        empty={
+          <EmptyState
+            icon={SIGNS[section]}
+            title={t(`feed.${section}EmptyTitle`)}
+            text={t(`feed.${section}Empty`, { hours: MID_HOURS, votes: SECTION_VOTES })}
+          />
+        }
+      />
+    </Layer>
+  );
+}
 
 export function SectionsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -35,17 +59,11 @@ export function SectionsScreen(): ReactElement {
           onChange={(chosen) => router.setParams({ section: chosen })}
         />
       </Column>
-      <FeedList
-        key={section}
-        filter={{ section }}
-        empty={
-          <EmptyState
-            icon={SIGNS[section]}
-            title={t(`feed.${section}EmptyTitle`)}
-            text={t(`feed.${section}Empty`, { hours: MID_HOURS, votes: SECTION_VOTES })}
-          />
-        }
-      />
+      <Box flex={1}>
+        {SECTIONS.map((each) => (
+          <SectionList key={each} section={each} hidden={each !== section} />
+        ))}
+      </Box>
     </TabScreen>
   );
 }

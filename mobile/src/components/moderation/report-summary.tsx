@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/app-text";
 import { Badge } from "@/components/ui/badge";
 import { Row } from "@/components/ui/layout";
+import { directionProps } from "@/components/ui/text-direction";
 import { nameOf } from "@/i18n/names";
 import { ageText } from "@/i18n/time";
 
@@ -21,7 +22,7 @@ export function ReportSummary({ report, lines }: { report: Report; lines?: numbe
         <Badge tone={TONES[report.targetType]} text={t(`moderation.${report.targetType}`)} />
       </Row>
       {report.targetType !== "user" && (
-        <AppText fontSize={14} lineHeight={21} numberOfLines={lines}>
+        <AppText fontSize={14} lineHeight={21} numberOfLines={lines} {...directionProps(report.excerpt)}>
           {report.excerpt.replace(/\s*\n\s*/g, " ")}
         </AppText>
       )}

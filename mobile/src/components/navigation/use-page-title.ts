@@ -1,4 +1,4 @@
-import { PRODUCT_NAME } from "@tenvotes/contract";
+import { isolateDirection, PRODUCT_NAME } from "@tenvotes/contract";
 import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
 import { Platform } from "react-native";
@@ -10,7 +10,7 @@ export function usePageTitle(title: string): void {
   useFocusEffect(
     useCallback(() => {
       if (Platform.OS !== "web") return;
-      document.title = `${title} · ${PRODUCT_NAME}`;
+      document.title = `${isolateDirection(title)} · ${PRODUCT_NAME}`;
       document.documentElement.lang = currentLanguage();
     }, [title]),
   );

@@ -27,6 +27,7 @@ export function ProfileView({ username }: { username: string }): ReactElement {
   return (
     <FeedList
       filter={{ authorId: profile.id }}
+      onRefresh={query.refetch}
       header={<ProfileHeader profile={profile} own={own} />}
       empty={<EmptyState icon="newspaper-outline" title={t("profile.emptyTitle")} text={hint} />}
     />

@@ -28,14 +28,25 @@ interface ButtonProps extends Omit<TouchableProps, "children"> {
   pill?: boolean;
   icon?: IconName;
   busy?: boolean;
+  /** Can be pressed again while it is busy. */
+  repeatable?: boolean;
 }
 
-export function Button({ label, look = "plain", pill, icon, busy, disabled, ...props }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  look = "plain",
+  pill,
+  icon,
+  busy,
+  repeatable,
+  disabled,
+  ...props
+}: ButtonProps): ReactElement {
   const { background, foreground, border } = LOOKS[disabled ? "disabled" : look];
   return (
     <Touchable
       aria-busy={busy}
-      disabled={disabled || busy}
+      disabled={disabled || (busy && !repeatable)}
       flexDirection="row"
       alignItems="center"
       gap={8}

@@ -13,7 +13,7 @@ export function ConfirmationHost(): ReactElement | null {
   const question = useObservable(openQuestion);
   if (!question) return null;
   return (
-    <Dialog title={question.title} onClose={() => question.answer(false)}>
+    <Dialog key={question.title} title={question.title} onClose={() => question.answer(false)}>
       <AppText kind="note">{question.text}</AppText>
       <Button
         look={question.destructive ? "danger" : "main"}

@@ -7,6 +7,7 @@ import { AppText } from "./app-text";
 import { IconButton } from "./button";
 import { Box } from "./layout";
 import { Input, type InputProps } from "./native";
+import { useAnnouncement } from "./use-announcement";
 
 export interface FieldProps extends InputProps {
   label: string;
@@ -17,10 +18,12 @@ export interface FieldProps extends InputProps {
 }
 
 export function FieldError({ error }: { error: string | undefined }): ReactElement | null {
-  if (!error) return null;
+  const text = fieldText(error);
+  useAnnouncement(text);
+  if (!text) return null;
   return (
     <AppText role="alert" kind="meta" color="$danger">
-      {fieldText(error)}
+      {text}
     </AppText>
   );
 }

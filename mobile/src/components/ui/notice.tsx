@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 
 import { AppText } from "./app-text";
 import { Box, Row } from "./layout";
+import { useAnnouncement } from "./use-announcement";
 
 const TONES = {
   danger: { foreground: "$danger", background: "$dangerTint", border: "$dangerBorder" },
@@ -18,6 +19,7 @@ interface NoticeProps {
 
 export function Notice({ text, tone = "danger", children }: NoticeProps): ReactElement {
   const { foreground, background, border } = TONES[tone];
+  useAnnouncement(text);
   return (
     <Row
       flexWrap="wrap"

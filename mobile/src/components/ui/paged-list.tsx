@@ -19,6 +19,8 @@ interface PagedListProps<Item> {
   renderRow: (item: Item) => ReactElement;
   header?: ReactNode;
   empty: ReactNode;
+  /** Refreshes what the header shows, at a pull. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 export function loadNextPage(query: Pages<unknown>["query"]): void {
@@ -31,7 +33,7 @@ export function NextPageState({ query }: { query: Pages<unknown>["query"] }): Re
 }
 
 /** A virtualised list with paging, pull to refresh, and its loading, empty and error states. */
-export function PagedList<Item>({ pages, renderRow, header, empty }: PagedListProps<Item>): ReactElement {
+export function PagedList<Item>({ pages, renderRow, header, empty, onRefresh }: PagedListProps<Item>): ReactElement {
   const { query, items, keyOf, refresh } = pages;
   const { bottom } = useSafeAreaInsets();
   const [refreshing, setRefreshing] = useState(false);
@@ -47,7 +49,7 @@ export function PagedList<Item>({ pages, renderRow, header, empty }: PagedListPr
 
   function pull(): void {
     setRefreshing(true);
-    void refresh().finally(() => setRefreshing(false));
+    void Promise.all([refresh(), onRefresh?.()]).finally(() => setRefreshing(false));
   }
 
   return (
@@ -58,6 +60,7 @@ export function PagedList<Item>({ pages, renderRow, header, empty }: PagedListPr
         keyExtractor={keyOf}
         renderItem={renderItem}
         maintainVisibleContentPosition={SHOW_NEW_ITEMS}
+        keyboardShouldPersistTaps="handled"
         onEndReached={() => loadNextPage(query)}
         onEndReachedThreshold={2}
         refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={pull} />}

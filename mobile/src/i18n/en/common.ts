@@ -14,6 +14,7 @@ export const common = {
   offline: "You're offline",
   offlineHint: "This has not been loaded yet. Try again when the connection is back.",
   timeout: "The server took too long to answer.",
+  unavailable: "The server is unavailable. Try again in a moment.",
   tooLarge: "The server does not accept anything this large.",
   unexpected: "Something went wrong. Try again.",
   loadFailed: "Could not load this",
