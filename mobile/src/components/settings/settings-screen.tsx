@@ -15,6 +15,7 @@ import { useChangeLanguage } from "@/queries/settings";
 import { useSession, type Session } from "@/storage/session-store";
 
 import { AccountPanel } from "./account-panel";
+import { ExportPanel } from "./export-panel";
 import { MailPanel } from "./mail-panel";
 import { MutesPanel } from "./mutes-panel";
 
@@ -47,6 +48,7 @@ function MemberPanels({ session }: { session: Session }): ReactElement {
         <Heading>{t("settings.password")}</Heading>
         <PasswordForm next="/settings" />
       </Panel>
+      <ExportPanel />
       <AccountPanel session={session} />
     </>
   );
