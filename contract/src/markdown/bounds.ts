@@ -29,7 +29,8 @@ function parseInlines(state: StateCore): void {
   env.referenceBudget = REFERENCE_CHARACTERS;
   let reached = 0;
   const finished = finishesWithin(BUDGETS.inlines, () => {
-    for (const { content, children } of tokens) {
+    for (const { type, content, children } of tokens) {
+      if (type === "heading_open") spend(COST.slug);
       if (children) {
         spend(COST.run);
         md.inline.parse(content, md, env, children);

@@ -9,6 +9,7 @@ export const COST = {
   token: 8,
   /** For each paragraph, heading or cell, with all that the later rules do for it. */
   run: 30,
+  slug: 150,
   address: 70,
   /** For each character of an address or label that is parsed, encoded or matched. */
   convertedCharacter: 1,
