@@ -36,6 +36,7 @@ const CALLS: Record<string, { expected: string[]; on?: string; query?: string; b
   "POST /unsubscribe": { expected: anyone("401 invalid_link"), query: "?token=none" },
   "GET /unsubscribe": { expected: anyone("302"), query: "?token=none" },
   "GET /accounts/{id}/status": { expected: anyone("200"), on: "user" },
+  "GET /me/published": { expected: users("400 invalid") },
   "GET /me": { expected: users("200") },
   "GET /me/export": { expected: users("200") },
   "PATCH /me": { expected: users("200"), body: () => ({ language: "ru" }) },

@@ -3,9 +3,11 @@ import {
   articleSchema,
   cardSchema,
   feedQuerySchema,
+  LIMITS,
   newArticleSchema,
   pageSchema,
 } from "@tenvotes/contract";
+import * as z from "zod";
 
 import type { Context } from "../context";
 import { callerOf, viewerOf } from "../http/access";
@@ -14,6 +16,7 @@ import { editArticle } from "./edit";
 import { listArticles } from "./feed";
 import { publishArticle } from "./publish";
 import { readArticleAsGuest, withViewerState } from "./read";
+import { readArticleByKey } from "./read-by-key";
 import { deleteArticle } from "./withdraw";
 
 export function articleRoutes(api: Api, context: Context): void {
@@ -45,6 +48,18 @@ export function articleRoutes(api: Api, context: Context): void {
     "/articles",
     { schema: { summary: "Publish", headers: retryHeaders, body: newArticleSchema, response: { 201: articleSchema } } },
     async (request, reply) => reply.code(201).send(await publishArticle(context, callerOf(request), request.body)),
+  );
+
+  api.get(
+    "/me/published",
+    {
+      schema: {
+        summary: "The article that the caller published with an Idempotency-Key",
+        querystring: z.object({ key: z.string().max(LIMITS.idempotencyKey) }),
+        response: { 200: articleSchema },
+      },
+    },
+    (request) => readArticleByKey(context.db, viewerOf(request).id, request.query.key),
   );
 
   api.patch(

@@ -20,7 +20,7 @@ interface IdempotentAction<Result> {
 }
 
 const insertKey = preparedInsert("idempotency_keys");
-const selectKey = prepared((db, param: Params<{ userId: string; key: string }>) =>
+export const selectKey = prepared((db, param: Params<{ userId: string; key: string }>) =>
   db
     .selectFrom("idempotency_keys")
     .select(["fingerprint", "target_id"])
