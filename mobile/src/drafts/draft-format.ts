@@ -5,7 +5,7 @@ import { parseStored } from "@/storage/device-store";
 
 import { textOf, type Draft, type DraftText } from "./draft";
 
-/** A release that changes what is stored raises this, and goes on reading every earlier format. */
+/** A release that changes the meaning of what is stored raises this, and goes on reading every earlier format. */
 const FORMAT = 1;
 
 /** Tells one write from another, so that a window notices that it is not the only one. */
@@ -35,6 +35,7 @@ const storedDraftSchema = storedTextSchema.extend({
   uploads: z.array(z.object({ id: z.string(), name: z.string(), picture: pictureSchema.nullable() })),
   publishKey: z.string(),
   unanswered: z.array(z.string()),
+  published: z.boolean().default(false),
   updatedAt: z.int().min(0).max(8.64e15),
   stamp: z.object({ writer: z.string(), serial: z.int() }),
 });

@@ -1,17 +1,22 @@
 import { spliceBetween } from "@/editing/splices";
-import { saveProblemOf } from "@/storage/device-store";
-import type { VersionReason } from "@/storage/device-store-keys";
+import { removeKeys, saveProblemOf } from "@/storage/device-store";
+import { isFromConflict, type VersionReason } from "@/storage/device-store-keys";
 
 import { hasText, sameText, sizeOf, textOf, type DraftText } from "./draft";
 import { readVersions, storeVersion, versionLabelsOf, type Version } from "./versions";
 
 const ROUTINE_GAP_MS = 5 * 60_000;
 const LARGE_DELETION = 200;
-/** A shorter deletion is large too when it takes most of the text. */
-const MOST_OF_A_SHORT_TEXT = 80;
+/** A shorter deletion counts too when it takes most of a field of at least this length. */
+const SHORTEST_GUARDED = 20;
 
-function isLarge(removed: number, from: DraftText): boolean {
-  return removed >= LARGE_DELETION || (removed >= MOST_OF_A_SHORT_TEXT && removed * 2 > sizeOf(from));
+/** Whether a change takes enough from any field for the text before it to be worth a version. */
+function isLargeDeletion(before: DraftText, after: DraftText): boolean {
+  return (["body", "title", "tags"] as const).some((field) => {
+    const { start, end } = spliceBetween(before[field], after[field]);
+    const { length } = before[field];
+    return end - start >= LARGE_DELETION || (length >= SHORTEST_GUARDED && (end - start) * 2 > length);
+  });
 }
 
 /** Decides when a draft's text becomes an earlier version, and holds versions until they are stored. */
@@ -31,8 +36,7 @@ export class DraftHistory {
     const run = sizeOf(after) < sizeOf(before) ? (this.shrinking ?? { from: before, kept: false }) : undefined;
     this.shrinking = run;
     if (run?.kept) return;
-    const { start, end } = spliceBetween(before.body, after.body);
-    if (isLarge(end - start, before) || (run && isLarge(sizeOf(run.from) - sizeOf(after), run.from))) {
+    if (isLargeDeletion(run?.from ?? before, after)) {
       this.take(run?.from ?? before, "deletion");
       if (run) this.shrinking = { ...run, kept: true };
     } else if (Date.now() - this.routineFrom >= ROUTINE_GAP_MS) {
@@ -62,9 +66,24 @@ export class DraftHistory {
     }
   }
 
+  /** A conflict's text is as precious as the draft, so the draft is not Saved without it. */
+  requireConflictsStored(): void {
+    if (this.waiting.some(isFromConflict)) throw new Error("The store is full");
+  }
+
   async guardsText(draftId: string): Promise<boolean> {
     const versions = [...this.waiting, ...(await versionLabelsOf(this.ownerId, draftId))];
     return versions.some(({ reason }) => reason !== "routine");
+  }
+
+  /** Drops every version but those that conflicts left, and says whether there are any such. */
+  async keepOnlyConflicts(draftId: string): Promise<boolean> {
+    this.waiting = this.waiting.filter(isFromConflict);
+    const stored = await versionLabelsOf(this.ownerId, draftId);
+    await removeKeys(stored.filter((label) => !isFromConflict(label)).map(({ key }) => key));
+    await this.storeWaiting(draftId);
+    this.requireConflictsStored();
+    return (await versionLabelsOf(this.ownerId, draftId)).some(isFromConflict);
   }
 
   /** Newest first, each text once. */

@@ -14,7 +14,7 @@ import { decodeDraft, encodeDraft, type WriteStamp } from "./draft-format";
 export type RecordState = "ours" | "continued" | "overwritten" | "removed";
 
 /** The draft's own key comes first: if the removal is cut short, only versions are left over. */
-export async function keysOfDraft(ownerId: string, draftId: string): Promise<string[]> {
+async function keysOfDraft(ownerId: string, draftId: string): Promise<string[]> {
   return [draftKey(ownerId, draftId), ...(await keysStartingWith(versionKeysOf(ownerId, draftId)))];
 }
 

@@ -29,6 +29,8 @@ export interface Draft extends DraftText {
   publishKey: string;
   /** Fingerprints of the texts that were sent and may have arrived, though no answer said so. */
   unanswered: string[];
+  /** Its text was published as it stands. The draft remains for the text that an edit conflict left among its versions. */
+  published: boolean;
   updatedAt: number;
 }
 
@@ -44,6 +46,7 @@ export function newDraft(): Draft {
     uploads: [],
     publishKey: randomId(),
     unanswered: [],
+    published: false,
     updatedAt: Date.now(),
   };
 }
@@ -93,4 +96,9 @@ export function fingerprintOf({ title, body, tags }: NewArticle): string {
   let hash = 0x811c9dc5;
   for (let index = 0; index < content.length; index++) hash = Math.imul(hash ^ content.charCodeAt(index), 0x01000193);
   return `${content.length}-${(hash >>> 0).toString(36)}`;
+}
+
+/** The key under which the draft was sent as a new article with no answer, if it was. */
+export function unansweredKeyOf({ articleId, unanswered, publishKey }: Draft): string | null {
+  return articleId === null && unanswered.length > 0 ? publishKey : null;
 }

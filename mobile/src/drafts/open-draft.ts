@@ -1,6 +1,8 @@
 import type { Article } from "@tenvotes/contract";
 
 import type { Span } from "@/editing/splices";
+import type { VersionReason } from "@/storage/device-store-keys";
+import { askForPersistentStorage } from "@/storage/persistent-storage";
 import { randomId } from "@/utils/random-id";
 
 import { Autosaved, liveTexts } from "./autosaved";
@@ -26,7 +28,7 @@ export class OpenDraft extends Autosaved {
   /** The published article, when it has changed since this edit began. */
   conflict: Article | null = null;
 
-  private published = false;
+  private finishing = false;
   private record: DraftRecord;
   private readonly history: DraftHistory;
   /** The published text that the edit began from. */
@@ -50,7 +52,7 @@ export class OpenDraft extends Autosaved {
 
   /** Published or deleted. */
   get finished(): boolean {
-    return this.ended || this.published;
+    return this.ended || this.finishing;
   }
 
   get storageKey(): string {
@@ -61,7 +63,7 @@ export class OpenDraft extends Autosaved {
     const typed = { ...textOf(this.draft), ...fields };
     if (sameText(typed, this.draft)) return;
     this.history.follow(this.draft, typed);
-    this.update({ ...typed, updatedAt: Date.now() });
+    this.setText(typed);
   }
 
   /** Changes what is stored with the text. */
@@ -75,9 +77,9 @@ export class OpenDraft extends Autosaved {
   }
 
   /** Swaps the whole text. The present one becomes an earlier version. */
-  replaceText(text: DraftText): void {
-    this.history.take(this.draft, "replaced");
-    this.update({ ...textOf(text), updatedAt: Date.now() });
+  replaceText(text: DraftText, reason: VersionReason = "replaced"): void {
+    this.history.take(this.draft, reason);
+    this.setText(text);
   }
 
   listVersions(): Promise<Version[]> {
@@ -89,7 +91,7 @@ export class OpenDraft extends Autosaved {
     const { baseRevision, unanswered } = this.draft;
     if (article.revision < (baseRevision ?? 0)) return;
     const published = textOfArticle(article);
-    if (this.status.phase === "empty") {
+    if (this.status.phase === "empty" || this.draft.published) {
       this.draft = { ...this.draft, ...published, articleId: article.id, baseRevision: article.revision };
       this.original = published;
     } else if (article.revision === baseRevision) {
@@ -106,15 +108,20 @@ export class OpenDraft extends Autosaved {
   resolveConflict(choice: "draft" | "published"): void {
     if (!this.conflict) return;
     if (choice === "draft") this.history.take(textOfArticle(this.conflict), "published");
-    else this.replaceText(textOfArticle(this.conflict));
+    else this.replaceText(textOfArticle(this.conflict), "conflict");
     this.rebase(this.conflict);
   }
 
-  /** Makes the text a draft of a new article, for when the one that it belonged to is gone. */
+  /** Makes the text an edit of the article that it was sent as, at the revision that the sending made. */
+  attach(articleId: string, baseRevision: number): void {
+    this.update({ articleId, baseRevision, unanswered: [] });
+  }
+
+  /** Makes the text a draft of a new article, whichever one it belonged to. */
   detach(): void {
     this.original = undefined;
     this.conflict = null;
-    this.update({ articleId: null, baseRevision: null, publishKey: randomId(), unanswered: [] });
+    this.update({ articleId: null, baseRevision: null, publishKey: randomId(), unanswered: [], published: false });
   }
 
   /** To be called when the store says that another window wrote to this draft's key. */
@@ -129,30 +136,32 @@ export class OpenDraft extends Autosaved {
     this.notify();
   }
 
-  /** Removes the published draft for good. If the store fails, the removal is tried again like any save. */
-  async finish(): Promise<void> {
-    this.published = true;
-    this.noteChange();
+  /** Ends a draft that is now this article. If the store fails, that is tried again like any save. */
+  async finish({ id, revision }: Article): Promise<void> {
+    this.finishing = true;
+    this.update({ articleId: id, baseRevision: revision, unanswered: [], published: true });
     if (await this.save()) await this.end();
   }
 
   protected async write(): Promise<boolean> {
     const ours = (await this.record.readState()) === "ours";
-    if (this.published) {
+    if (this.finishing) {
       // Another window may have put its own text there.
-      if (ours) await this.record.remove();
+      if (ours) await this.retire();
       return false;
     }
     if (!ours) this.continueAsCopy();
     // Read before the versions are stored, so that no deletion is written ahead of the version that guards it.
     const draft = { ...this.draft, caret: this.caret };
     await this.history.storeWaiting(draft.id);
+    this.history.requireConflictsStored();
     const untouched = !hasText(draft) || (this.original !== undefined && sameText(draft, this.original));
     if (untouched && !(await this.history.guardsText(draft.id))) {
       await this.record.remove();
       return false;
     }
     await this.record.write(draft);
+    askForPersistentStorage();
     // On a full store, the deletion has only now made room for its version.
     await this.history.storeWaiting(draft.id);
     return true;
@@ -162,10 +171,20 @@ export class OpenDraft extends Autosaved {
     return this.record.writeCaret(this.caret);
   }
 
+  private setText(text: DraftText): void {
+    this.update({ ...textOf(text), published: false, updatedAt: Date.now() });
+  }
+
+  /** A published draft is removed, unless the text that a conflict set aside would go with it. */
+  private async retire(): Promise<void> {
+    if (await this.history.keepOnlyConflicts(this.draft.id)) await this.record.write(this.draft);
+    else await this.record.remove();
+  }
+
   private rebase(article: Article): void {
     this.original = textOfArticle(article);
     this.conflict = null;
-    this.update({ baseRevision: article.revision, unanswered: [] });
+    this.attach(article.id, article.revision);
   }
 
   private continueAsCopy(): void {

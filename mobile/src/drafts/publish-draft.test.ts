@@ -35,22 +35,41 @@ describe("publishing", () => {
     expect(await device.bodiesAfterRestart()).toEqual([TEXT.body]);
   });
 
-  test.each([TEXT.body, "First words, and more"])(
-    "a lost answer and a kill end in one article saying %j",
-    async (body) => {
-      const open = device.write(TEXT);
-      server.line = "neverAnswers";
-      void device.app.publishDraft(open);
-      await device.pass(0);
-      device.restart();
-      server.line = "clear";
-      const reopened = await device.reopen(open.draft.id);
-      reopened.type({ body });
-      await device.app.publishDraft(reopened);
-      expect(server.articles).toMatchObject([{ body }]);
-      expect(await device.bodiesAfterRestart()).toEqual([]);
-    },
-  );
+  async function reopenedAfterLostAnswer() {
+    const open = device.write(TEXT);
+    server.line = "neverAnswers";
+    void device.app.publishDraft(open);
+    await device.pass(0);
+    device.restart();
+    server.line = "clear";
+    return device.reopen(open.draft.id);
+  }
+
+  test("the same text after a lost answer and a kill ends in one article", async () => {
+    await device.app.publishDraft(await reopenedAfterLostAnswer());
+    expect(server.articles).toMatchObject([TEXT]);
+    expect(await device.bodiesAfterRestart()).toEqual([]);
+  });
+
+  test("another text after a lost answer never replaces the article by itself", async () => {
+    const open = await reopenedAfterLostAnswer();
+    open.type({ body: "Another story" });
+    await expect(device.app.publishDraft(open)).rejects.toMatchObject({ code: "idempotency_mismatch" });
+    expect(server.articles).toMatchObject([TEXT]);
+    expect(await device.bodiesAfterRestart()).toEqual(["Another story"]);
+  });
+
+  test("nor does what is written while a slow answer is on its way", async () => {
+    const open = device.write(TEXT);
+    server.line = "slow";
+    const published = device.app.publishDraft(open);
+    await device.pass(3000);
+    open.type({ body: "Another story" });
+    await device.pass(20_000);
+    expect(await published).toMatchObject(TEXT);
+    expect(server.articles).toMatchObject([TEXT]);
+    expect(await device.bodiesAfterRestart()).toEqual(["Another story"]);
+  });
 
   test("takes in a word that arrives while the text is on its way", async () => {
     const open = device.write(TEXT);
@@ -106,6 +125,15 @@ describe("an edit", () => {
       const reopened = await device.reopen(open.draft.id);
       expect(await reopened.listVersions()).toMatchObject([{ text: { body: other } }]);
       expect(await device.app.publishDraft(reopened)).toMatchObject({ id: article.id, body: kept });
+
+      // Not even a full store gives the other text up.
+      device.disk.capacity = device.disk.used;
+      await device.write({ body: "More" }).save();
+      device.restart();
+      const published = (await device.app.reopenEditOf("anna", article.id))!;
+      expect(await published.listVersions()).toMatchObject([{ text: { body: other } }]);
+      published.syncWithArticle(server.edit(article.id, { body: "Later" }));
+      expect(published).toMatchObject({ conflict: null, draft: { body: "Later" } });
     },
   );
 

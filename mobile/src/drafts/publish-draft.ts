@@ -7,7 +7,8 @@ import { fingerprintOf, sameText } from "./draft";
 import { publishableArticleOf } from "./draft-checks";
 import type { OpenDraft } from "./open-draft";
 
-const FIRST_REVISION = 1;
+/** A keyboard can deliver its last word after the button was pressed. A later change is more writing. */
+const LAST_WORD_MS = 1000;
 const UNANSWERED_KEPT = 20;
 
 /** Stores that the text is on its way before it leaves. A store that fails does not stop it: publishing saves the text too. */
@@ -28,24 +29,21 @@ async function send(open: OpenDraft, content: NewArticle): Promise<Article> {
   }
 }
 
-/** True when the refusal was only about an earlier try of this draft that arrived unanswered. */
+/** True when the refusal was only about an earlier try of this edit that arrived unanswered. */
 async function catchUp(open: OpenDraft, error: unknown): Promise<boolean> {
   const { articleId, baseRevision } = open.draft;
-  if (failedWith(error, "idempotency_mismatch") && error.details.existingId) {
-    open.update({ articleId: error.details.existingId, baseRevision: FIRST_REVISION, unanswered: [] });
-    return true;
-  }
   if (failedWith(error, "edit_conflict") && articleId !== null)
     open.syncWithArticle(await articleCalls.read(articleId));
   return open.draft.baseRevision !== baseRevision;
 }
 
 /**
- * Ends in one article with the draft's latest text, however many earlier tries went unanswered,
- * and only then removes the draft.
+ * Publishes the draft's text once, however many earlier tries went unanswered, and only then removes the draft.
+ * If such a try made an article of another text, this fails with `idempotency_mismatch`: the writer has to choose.
  */
 export async function publishDraft(open: OpenDraft): Promise<Article> {
   const release = open.hold();
+  const pressedAt = Date.now();
   try {
     for (;;) {
       const content = publishableArticleOf(open.draft);
@@ -58,11 +56,13 @@ export async function publishDraft(open: OpenDraft): Promise<Article> {
         throw error;
       }
       if (sameText(sent, open.draft)) {
-        await open.finish();
+        await open.finish(article);
         return article;
       }
-      // A keyboard can deliver its last word after the button was pressed.
-      open.update({ articleId: article.id, baseRevision: article.revision, unanswered: [] });
+      const wroteOn = open.draft.updatedAt - pressedAt > LAST_WORD_MS;
+      // A new article's draft stays as after a lost answer, since the new text may be another story.
+      if (!wroteOn || sent.articleId !== null) open.attach(article.id, article.revision);
+      if (wroteOn) return article;
     }
   } finally {
     void release();

@@ -1,13 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-import { uploadIdsIn } from "@/editing/picture-marks";
-import { dropWaitingPictures, listWaitingPictures } from "@/pictures/waiting";
-import { keysStartingWith, removeKeys, writeMakingRoom } from "@/storage/device-store";
+import { keysStartingWith } from "@/storage/device-store";
 import { draftKey } from "@/storage/device-store-keys";
 
 import { hasText, type Draft } from "./draft";
 import { decodeDraft } from "./draft-format";
-import { keysOfDraft } from "./draft-record";
 import { liveDraftsOf, OpenDraft } from "./open-draft";
 
 export interface UnreadableDraft {
@@ -22,7 +19,7 @@ export interface SavedDrafts {
   unreadable: UnreadableDraft[];
 }
 
-function liveDraft(ownerId: string, draftId: string): OpenDraft | undefined {
+export function liveDraft(ownerId: string, draftId: string): OpenDraft | undefined {
   return liveDraftsOf(ownerId).find((open) => open.draft.id === draftId);
 }
 
@@ -58,37 +55,4 @@ export async function reopenDraft(ownerId: string, draftId: string): Promise<Ope
 export async function reopenEditOf(ownerId: string, articleId: string): Promise<OpenDraft | undefined> {
   const edit = (await readSavedDrafts(ownerId)).drafts.find((draft) => draft.articleId === articleId);
   return edit && reopenDraft(ownerId, edit.id);
-}
-
-/** Deletes a draft with its versions at once, and returns the function that puts them back. */
-export async function deleteDraft(ownerId: string, draftId: string): Promise<() => Promise<void>> {
-  const open = liveDraft(ownerId, draftId);
-  const unsaved = open && !(await open.save()) ? open.draft : undefined;
-  let removed: [string, string | null][] = [];
-  async function remove(): Promise<void> {
-    const keys = await keysOfDraft(ownerId, draftId);
-    removed = await Promise.all(keys.map(async (key) => [key, await AsyncStorage.getItem(key).catch(() => null)]));
-    await removeKeys(keys);
-  }
-  await (open ? open.end(remove) : remove());
-  return async () => {
-    for (const [key, value] of removed) if (value !== null) await writeMakingRoom(key, value);
-    if (!unsaved) return;
-    const restored = (await reopenDraft(ownerId, draftId)) ?? new OpenDraft(ownerId);
-    restored.update({ ...unsaved, id: restored.draft.id });
-  };
-}
-
-/** Drops the kept pictures that no draft waits for any more. */
-export async function sweepWaitingPictures(ownerId: string): Promise<void> {
-  // Listed first: a picture is kept only after its draft has been given its mark.
-  const waiting = await listWaitingPictures(ownerId);
-  if (waiting.length === 0) return;
-  const { drafts, unreadable } = await readSavedDrafts(ownerId);
-  const texts = [...drafts.map(({ body }) => body), ...unreadable.map(({ rawText }) => rawText)];
-  const needed = new Set(texts.flatMap(uploadIdsIn));
-  await dropWaitingPictures(
-    ownerId,
-    waiting.filter((uploadId) => !needed.has(uploadId)),
-  );
 }

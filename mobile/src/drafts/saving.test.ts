@@ -97,7 +97,7 @@ describe("saving", () => {
     for (const [key, value] of Object.entries(FORMAT_1)) device.disk.rows.set(key, JSON.stringify(value));
     const { format, stamp, ...stored } = FORMAT_1["draft:anna:k3v9x0q2m7c1z8r4"];
     const open = await device.reopen(stored.id);
-    expect(open.draft).toEqual({ ...stored, tags: "чай, Roofs ," });
+    expect(open.draft).toEqual({ ...stored, tags: "чай, Roofs ,", published: false });
     expect(await open.listVersions()).toEqual([
       {
         takenAt: 1799193000000,
@@ -120,14 +120,55 @@ describe("deleting", () => {
     open.type({ body: "gone!!" });
     await device.pass(10_000);
     await device.become("background");
+    expect(await device.bodiesAfterRestart()).toEqual([]);
+    expect(await device.app.readDeletedDrafts("anna")).toMatchObject([{ record: expect.stringContaining('"gone!"') }]);
+  });
+
+  test("can be taken back for seven days, after a restart too, and then leaves nothing", async () => {
+    const open = device.write({ body: "x".repeat(500) });
+    open.type({ body: "short" });
+    await device.app.deleteDraft("anna", open.draft.id);
+    device.restart();
+    await device.pass(7 * 24 * 3600_000);
+    expect(await device.app.readDeletedDrafts("anna")).toHaveLength(1);
+    expect(await device.app.readDeletedDrafts("boris")).toEqual([]);
+    await device.pass(1);
+    expect(await device.app.readDeletedDrafts("anna")).toEqual([]);
     expect(device.disk.keys("")).toEqual([]);
+  });
+
+  test("works in a full store, where the deleted give way to a live draft, oldest first", async () => {
+    const drafts = ["a", "b", "c"].map((letter) => device.write({ body: letter.repeat(5000) }));
+    await device.pass(1000);
+    device.disk.capacity = device.disk.used + 30;
+    await device.app.deleteDraft("anna", drafts[0].draft.id);
+    await device.pass(1000);
+    device.disk.capacity = device.disk.used + 30;
+    await device.app.deleteDraft("anna", drafts[1].draft.id);
+    expect(await device.app.readDeletedDrafts("anna")).toHaveLength(2);
+
+    drafts[2].type({ body: "c".repeat(9000) });
+    expect(await drafts[2].save()).toBe(true);
+    const [left, ...others] = await device.app.readDeletedDrafts("anna");
+    expect(others).toEqual([]);
+    device.disk.capacity = device.disk.used;
+    await device.app.restoreDraft(left);
+    expect(await device.bodiesAfterRestart()).toEqual(["c".repeat(9000), "b".repeat(5000)]);
+  });
+
+  test("is not undone over what was written since", async () => {
+    const deleted = await device.app.deleteDraft("anna", device.write({ body: "first" }).draft.id);
+    await device.app.restoreDraft(deleted);
+    (await device.reopen(deleted.draftId)).type({ body: "first, and more" });
+    await device.pass(1000);
+    await device.app.restoreDraft(deleted);
+    expect(await device.bodiesAfterRestart()).toEqual(["first, and more"]);
   });
 
   test("is undone with the latest text and the versions", async () => {
     const open = device.write({ body: "x".repeat(500) });
     open.type({ body: "short" });
-    const undo = await device.app.deleteDraft("anna", open.draft.id);
-    await undo();
+    await device.app.restoreDraft(await device.app.deleteDraft("anna", open.draft.id));
     expect(await device.bodiesAfterRestart()).toEqual(["short"]);
     expect(await (await device.reopen(open.draft.id)).listVersions()).toHaveLength(1);
   });
@@ -193,7 +234,7 @@ describe("two windows on one draft", () => {
     second.moveCaret({ start: 1, end: 1 });
     await second.save();
     expect(second.otherWindow).toBe("removed");
-    expect(device.disk.keys("")).toEqual([]);
+    expect(device.disk.keys("draft:")).toEqual([]);
   });
 });
 

@@ -4,13 +4,14 @@ import { useCallback, useRef, useState } from "react";
 import { draftKey } from "@/storage/device-store-keys";
 
 import { saveOpenDrafts } from ".";
+import { readDeletedDrafts, type DeletedDraft } from "./deleted-drafts";
 import { watchOtherWindows } from "./other-windows";
 import { readSavedDrafts, type SavedDrafts } from "./saved-drafts";
 
 export interface SavedDraftsState {
-  saved?: SavedDrafts;
+  saved?: SavedDrafts & { deleted: DeletedDraft[] };
   failed?: boolean;
-  refresh: () => void;
+  refresh: () => Promise<void>;
 }
 
 /** An account's drafts, read anew whenever the screen comes to the front or another tab changes one. */
@@ -21,7 +22,10 @@ export function useSavedDrafts(ownerId: string): SavedDraftsState {
   const refresh = useCallback(async () => {
     const read = ++latestRead.current;
     await saveOpenDrafts();
-    const saved = await readSavedDrafts(ownerId).catch(() => undefined);
+    const saved = await Promise.all([readSavedDrafts(ownerId), readDeletedDrafts(ownerId)]).then(
+      ([live, deleted]) => ({ ...live, deleted }),
+      () => undefined,
+    );
     if (read === latestRead.current) setState({ saved, failed: !saved });
   }, [ownerId]);
 

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { keysStartingWith, removeKeys, writeMakingRoom } from "@/storage/device-store";
 import {
+  isFromConflict,
   leastValuableFirst,
   VERSION_KEYS,
   versionKey,
@@ -15,7 +16,7 @@ import { sizeOf, type DraftText } from "./draft";
 import { decodeVersion, encodeVersion } from "./draft-format";
 
 const ROUTINE_VERSIONS = 3;
-const GUARD_VERSIONS = 4;
+const GUARD_VERSIONS = 20;
 /** For all drafts together, so that versions leave room for the cache and the session. */
 const TOTAL_CHARACTERS = 750_000;
 
@@ -35,7 +36,7 @@ export async function versionLabelsOf(ownerId: string, draftId: string): Promise
 function surplusOfDraft(labels: VersionLabel[]): VersionLabel[] {
   const longest = labels.reduce((best, label) => (label.size > best.size ? label : best));
   const routine = labels.filter(({ reason }) => reason === "routine").slice(ROUTINE_VERSIONS);
-  const guards = labels.filter(({ reason }) => reason !== "routine").slice(GUARD_VERSIONS);
+  const guards = labels.filter((label) => label.reason !== "routine" && !isFromConflict(label)).slice(GUARD_VERSIONS);
   return [...routine, ...guards].filter((label) => label !== longest);
 }
 
@@ -52,7 +53,7 @@ export async function storeVersion(ownerId: string, draftId: string, { text, ...
   const key = versionKey(ownerId, draftId, { ...label, size: sizeOf(text) });
   await writeMakingRoom(key, encodeVersion(text));
   await removeKeys(surplusOfDraft(await versionLabelsOf(ownerId, draftId)).map((surplus) => surplus.key));
-  const all = (await keysStartingWith(VERSION_KEYS)).map(versionLabelOf);
+  const all = (await keysStartingWith(VERSION_KEYS)).map(versionLabelOf).filter((other) => !isFromConflict(other));
   await removeKeys(surplusOfDevice(all, key).map((surplus) => surplus.key));
 }
 

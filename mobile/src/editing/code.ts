@@ -6,13 +6,17 @@ const OPENING_FENCE = /^`{3,}[^`]*$/;
 const CLOSING_FENCE = /^`{3,}\s*$/;
 
 /** A line between two blocks also has a fence on each side, so fences are counted from the top. */
-function opensBlock(text: string, line: Line): boolean {
-  let open = 0;
-  for (const [fence] of text.slice(0, line.start).matchAll(/^`{3,}(?=[^`\n]*$)/gm)) {
-    if (open === 0) open = fence.length;
-    else if (fence.length >= open) open = 0;
+export function isInCodeBlock(text: string, line: Line): boolean {
+  let open = "";
+  for (const [, fence = ""] of text.slice(0, line.start).matchAll(/^[ >]*(`{3,}(?=[^`\n]*$)|~{3,})/gm)) {
+    if (open === "") open = fence;
+    else if (fence.startsWith(open)) open = "";
   }
-  return open === 0 && OPENING_FENCE.test(line.text);
+  return open !== "";
+}
+
+function opensBlock(text: string, line: Line): boolean {
+  return OPENING_FENCE.test(line.text) && !isInCodeBlock(text, line);
 }
 
 function fencesAround(text: string, first: Line, last: Line): [Line, Line] | undefined {

@@ -1,6 +1,7 @@
 import { articleParser } from "@tenvotes/contract/markdown";
 import * as fc from "fast-check";
 
+import { continueBlock } from "./continue-block";
 import { addressSplices, insertPicture, removePicture, uploadIdsIn } from "./picture-marks";
 import { applySplices, spliceBetween, type SelectedText } from "./splices";
 import { TOOLS, type Tool } from "./tools";
@@ -124,9 +125,14 @@ test("the splice between two texts makes one from the other and splits no charac
 });
 
 describe("a picture's mark", () => {
-  test("gets a paragraph of its own, and selected words as its description", () => {
+  test("gets a paragraph of its own, after selected words", () => {
     expect(show(insertPicture(read("one¦"), "abcd1234"))).toBe("one\n\n![](upload:abcd1234)\n\n¦");
-    expect(show(insertPicture(read("‹a cat›"), "abcd1234"))).toBe("![a cat](upload:abcd1234)\n\n¦");
+    expect(show(insertPicture(read("‹a cat›"), "abcd1234"))).toBe("a cat\n\n![](upload:abcd1234)\n\n¦");
+  });
+
+  test("leaves the words of its description, and those after a damaged mark, when it is removed", () => {
+    expect(removePicture(read("![A sentence.](upload:abcd1234)\n\ntwo¦"), "abcd1234").text).toBe("A sentence.\n\ntwo");
+    expect(removePicture(read("![](upload:abcd1234 more (words)¦"), "abcd1234").text).toBe(" more (words)");
   });
 
   test("takes its address while the caret stays between the same letters", () => {
@@ -135,11 +141,47 @@ describe("a picture's mark", () => {
     expect(show(applySplices(selected, splices))).toBe("![](/media/a-long-name.webp)\n\nty¦ping ![](upload:zzzz0000)");
   });
 
-  test.each(["![cat](upload:abcd1234)", '![](upload:abcd1234 "title")', "](upload:abcd1234)"])(
+  test.each(["![](upload:abcd1234)", '![](upload:abcd1234 "title")', "](upload:abcd1234)"])(
     "%s can be removed",
     (mark) => {
       expect(uploadIdsIn(mark)).toEqual(["abcd1234"]);
       expect(show(removePicture(read(`one\n\n${mark}\n\ntw¦o`), "abcd1234"))).toBe("one\n\ntw¦o");
     },
   );
+});
+
+describe("Enter", () => {
+  function enter(marked: string) {
+    return show(continueBlock(read(marked.replace("¦", "\n¦"))));
+  }
+
+  test.each([
+    ["- tea¦", "- tea\n- ¦"],
+    ["* tea¦ and roofs", "* tea\n* ¦ and roofs"],
+    ["9. tea¦\n\nafter", "9. tea\n10. ¦\n\nafter"],
+    ["- a\n  1) b¦", "- a\n  1) b\n  2) ¦"],
+    ["- [x] done¦", "- [x] done\n- [ ] ¦"],
+    ["> said¦", "> said\n> ¦"],
+    ["> > - said¦", "> > - said\n> > - ¦"],
+    ["- tea\n- ¦", "- tea\n\n¦"],
+    ["- [x] done\n- [ ] ¦", "- [x] done\n\n¦"],
+    ["> said\n> ¦", "> said\n\n¦"],
+    ["> - a\n> - ¦", "> - a\n>\n> ¦"],
+  ])("turns %j into %j", (before, after) => expect(enter(before)).toBe(after));
+
+  test.each(["plain¦", "-5 degrees¦", "**bold**¦", "* * *¦", "¦- tea", "- tea\n¦", "```\n- code¦", "~~~\n> code¦"])(
+    "is only a line break in %j",
+    (before) => expect(enter(before)).toBe(before.replace("¦", "\n¦")),
+  );
+
+  test("never takes a letter away", () => {
+    const pieces = ["- ", "> ", "1. ", "[ ] ", "\n", " ", "чай", "tea", "```"];
+    fc.assert(
+      fc.property(selectedIn(pieces), ({ text, selection: { end } }) => {
+        const letters = (words) => words.replace(/\P{L}/gu, "");
+        expect(letters(enter(`${text.slice(0, end)}¦${text.slice(end)}`))).toBe(letters(text));
+      }),
+      SEEDED,
+    );
+  });
 });

@@ -47,3 +47,7 @@ test.each([
   expect(parseInt(file.uri)).toBeLessThanOrEqual(LIMITS.pictureBytes);
   expect(parseInt(file.uri)).toBeGreaterThan(LIMITS.pictureBytes / 2);
 });
+
+test("a panorama past the longest side is scaled down to it", async () => {
+  expect(await fitted("image/jpeg", 1_000_000, 40_000, 100)).toMatchObject({ uri: "500000.jpeg" });
+});

@@ -20,10 +20,11 @@ export async function fitPicture(picked: PickedPicture): Promise<PictureFile> {
   const isHeic = /^image\/hei[cf]/.test(picked.mimeType ?? "");
   let fitted = fileAsPicked(picked);
   // No pixels means that the device cannot decode the file. The server then says what is wrong with it.
-  if (pixels === 0 || (!isHeic && pixels <= LIMITS.picturePixels && fitted.bytes <= LIMITS.pictureBytes))
-    return fitted.file;
+  if (pixels === 0) return fitted.file;
+  const longestSide = Math.max(picked.width, picked.height);
+  let scale = Math.min(1, Math.sqrt(LIMITS.picturePixels / pixels), LIMITS.pictureSide / longestSide);
+  if (!isHeic && scale === 1 && fitted.bytes <= LIMITS.pictureBytes) return fitted.file;
   const type = picked.mimeType === "image/png" ? "image/png" : "image/jpeg";
-  let scale = Math.min(1, Math.sqrt(LIMITS.picturePixels / pixels));
   do {
     fitted = await redrawPicture(picked, { scale, type, quality: 0.9 });
     scale *= SHRINK_STEP;

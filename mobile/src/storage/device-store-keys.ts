@@ -1,11 +1,32 @@
 /** Every key that shares the device's store with the drafts starts with one of these. */
 export const QUERY_KEYS = "query:";
 export const VERSION_KEYS = "version:";
+export const DELETED_DRAFT_KEYS = "deleted-draft:";
 const DRAFT_KEYS = "draft:";
 const UNSENT_TEXT_KEYS = "kept-text:";
 
 export function draftKey(ownerId: string, draftId = ""): string {
   return `${DRAFT_KEYS}${ownerId}:${draftId}`;
+}
+
+export interface DeletedDraftLabel {
+  key: string;
+  ownerId: string;
+  draftId: string;
+  deletedAt: number;
+}
+
+export function deletedDraftKeysOf(ownerId: string): string {
+  return `${DELETED_DRAFT_KEYS}${ownerId}:`;
+}
+
+export function deletedDraftKey(ownerId: string, draftId: string, deletedAt: number): string {
+  return `${deletedDraftKeysOf(ownerId)}${draftId}:${deletedAt}`;
+}
+
+export function deletedDraftLabelOf(key: string): DeletedDraftLabel {
+  const [, ownerId = "", draftId = "", deletedAt] = key.split(":");
+  return { key, ownerId, draftId, deletedAt: Number(deletedAt) || 0 };
 }
 
 export function unsentTextKey(ownerId: string, slot = ""): string {
@@ -16,8 +37,16 @@ export function versionKeysOf(ownerId: string, draftId?: string): string {
   return `${VERSION_KEYS}${ownerId}:${draftId === undefined ? "" : `${draftId}:`}`;
 }
 
-/** Why a version was taken: as time passed, or just before its text was deleted or replaced. */
-export type VersionReason = "routine" | "deletion" | "replaced" | "published";
+/**
+ * Why a version was taken: as time passed; just before its text was deleted, replaced or tidied; or because an edit
+ * conflict was settled against it, be it the published text or the writer's own.
+ */
+export type VersionReason = "routine" | "deletion" | "replaced" | "tidied" | "published" | "conflict";
+
+/** Such a text may exist nowhere else, so it is kept as long as its draft. */
+export function isFromConflict({ reason }: { reason: VersionReason }): boolean {
+  return reason === "published" || reason === "conflict";
+}
 
 /** All that pruning needs is in the key, so that making room reads no text. */
 export interface VersionLabel {

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-import { leastValuableFirst, QUERY_KEYS, VERSION_KEYS, versionLabelOf } from "./device-store-keys";
+import { expendableKeys } from "./expendable-keys";
 
 /** Android accepts a larger value and then cannot read it back, which would make "Saved" a lie. */
 const VALUE_BYTES = 1_900_000;
@@ -28,15 +28,7 @@ export async function removeKeys(keys: string[]): Promise<void> {
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }
 
-/** What may be given up for a writer's words, step by step. Drafts and unsent comments never are. */
-async function expendableKeys(forKey: string): Promise<string[][]> {
-  const cached = await keysStartingWith(QUERY_KEYS);
-  const versions = (await keysStartingWith(VERSION_KEYS)).map(versionLabelOf).sort(leastValuableFirst);
-  const forRoutine = forKey.startsWith(VERSION_KEYS) && versionLabelOf(forKey).reason === "routine";
-  return [cached, ...versions.filter(({ reason }) => !forRoutine || reason === "routine").map(({ key }) => [key])];
-}
-
-/** Stores a value. When the store is full, the query cache gives way, and then earlier versions do. */
+/** Stores a value. When the store is full, what matters less gives way. */
 export async function writeMakingRoom(key: string, value: string): Promise<void> {
   if (!fitsOneKey(value)) throw new ValueTooLarge();
   let steps: string[][] | undefined;
@@ -45,12 +37,28 @@ export async function writeMakingRoom(key: string, value: string): Promise<void>
       return await AsyncStorage.setItem(key, value);
     } catch (error) {
       if (saveProblemOf(error) !== "full") throw error;
-      steps ??= await expendableKeys(key);
+      steps ??= expendableKeys(await AsyncStorage.getAllKeys(), key);
       const step = steps.shift();
       if (!step) throw error;
       await removeKeys(step);
     }
   }
+}
+
+/** Gives a value another key, also in a store that has no room for it twice. If that fails, it keeps the old one. */
+export async function moveValue(from: string, to: string, value: string): Promise<void> {
+  try {
+    await AsyncStorage.setItem(to, value);
+  } catch (error) {
+    if (saveProblemOf(error) !== "full") throw error;
+    const stored = await AsyncStorage.getItem(from);
+    await AsyncStorage.removeItem(from);
+    return writeMakingRoom(to, value).catch(async (stillFull: unknown) => {
+      if (stored !== null) await AsyncStorage.setItem(from, stored);
+      throw stillFull;
+    });
+  }
+  await AsyncStorage.removeItem(from);
 }
 
 /** Null for anything that is not JSON, which no schema of a stored record accepts. */

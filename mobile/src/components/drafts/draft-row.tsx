@@ -6,27 +6,30 @@ import { AppText } from "@/components/ui/app-text";
 import { Badge } from "@/components/ui/badge";
 import { Button, IconButton } from "@/components/ui/button";
 import { Box, Row } from "@/components/ui/layout";
+import { directionProps } from "@/components/ui/text-direction";
 import { Touchable } from "@/components/ui/touchable";
-import { hasText, type Draft } from "@/drafts/draft";
+import type { DeletedDraft } from "@/drafts/deleted-drafts";
+import { hasText, unansweredKeyOf, type Draft } from "@/drafts/draft";
 import { unfinishedUploads } from "@/drafts/draft-checks";
+import { decodeDraft } from "@/drafts/draft-format";
 import { firstWordsOf, nameOf } from "@/drafts/draft-name";
 import type { UnreadableDraft } from "@/drafts/saved-drafts";
 import { ageText } from "@/i18n/time";
+import { useSentArticle } from "@/queries/sent-articles";
 
 import { copyText } from "./copy-text";
 
 const LABEL_CHARACTERS = 60;
 const SUMMARY = { flex: 1, paddingVertical: 14, paddingLeft: 16 };
 
-function RowFrame({
-  name,
-  onDelete,
-  children,
-}: {
+interface RowFrameProps {
   name: string;
+  deleteLabel?: "drafts.delete" | "drafts.eraseNamed";
   onDelete: () => void;
   children: ReactNode;
-}): ReactElement {
+}
+
+function RowFrame({ name, deleteLabel = "drafts.delete", onDelete, children }: RowFrameProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Row
@@ -41,7 +44,7 @@ function RowFrame({
       <IconButton
         icon="trash-outline"
         iconColor="hint"
-        label={t("drafts.delete", { name: name.slice(0, LABEL_CHARACTERS) })}
+        label={t(deleteLabel, { name: name.slice(0, LABEL_CHARACTERS) })}
         onPress={onDelete}
         margin={4}
       />
@@ -58,26 +61,35 @@ interface DraftRowProps {
 export function DraftRow({ draft, onOpen, onDelete }: DraftRowProps): ReactElement {
   const { t } = useTranslation();
   const name = nameOf(draft) || t("drafts.untitled");
-  const opening = hasText(draft) ? firstWordsOf(draft.body) : t("drafts.emptied");
-  const edits = draft.articleId !== null;
+  const note = draft.published ? t("drafts.otherTextKept") : t("drafts.emptied");
+  const opening = hasText(draft) && !draft.published ? firstWordsOf(draft.body) : note;
+  const sent = useSentArticle(unansweredKeyOf(draft)).data !== undefined;
+  const edits = draft.articleId !== null && !draft.published;
   const waitsForPicture = unfinishedUploads(draft).length > 0;
   return (
     <RowFrame name={name} onDelete={onDelete}>
       <Touchable onPress={onOpen} {...SUMMARY} gap={4}>
-        <AppText kind="name" numberOfLines={2}>
+        <AppText kind="name" numberOfLines={2} {...directionProps(name)}>
           {name}
         </AppText>
         {opening !== "" && opening !== name && (
-          <AppText kind="note" fontSize={14} lineHeight={20} numberOfLines={2}>
+          <AppText
+            kind="note"
+            fontSize={14}
+            lineHeight={20}
+            numberOfLines={draft.published ? undefined : 2}
+            {...directionProps(opening)}
+          >
             {opening}
           </AppText>
         )}
         <AppText kind="meta" color="$hint">
           {`${ageText(draft.updatedAt)} · ${t("drafts.length", { count: countCodePoints(draft.body) })}`}
         </AppText>
-        {(edits || waitsForPicture) && (
+        {(edits || sent || waitsForPicture) && (
           <Row gap={6} flexWrap="wrap" paddingTop={2}>
             {edits && <Badge text={t("drafts.edits")} />}
+            {sent && <Badge tone="blue" text={t("editor.sentTitle")} />}
             {waitsForPicture && <Badge tone="amber" text={t("drafts.waitsForPicture")} />}
           </Row>
         )}
@@ -98,6 +110,31 @@ export function UnreadableRow({ record, onDelete }: { record: UnreadableDraft; o
         {record.rawText !== "" && (
           <Button pill label={t("drafts.copy")} onPress={() => void copyText(record.rawText)} />
         )}
+      </Box>
+    </RowFrame>
+  );
+}
+
+interface DeletedRowProps {
+  deleted: DeletedDraft;
+  onRestore: () => void;
+  onErase: () => void;
+}
+
+export function DeletedRow({ deleted, onRestore, onErase }: DeletedRowProps): ReactElement {
+  const { t } = useTranslation();
+  const draft = decodeDraft(deleted.record)?.draft;
+  const name = draft ? nameOf(draft) || t("drafts.untitled") : t("drafts.unreadable");
+  return (
+    <RowFrame name={name} deleteLabel="drafts.eraseNamed" onDelete={onErase}>
+      <Box role="group" aria-label={name.slice(0, LABEL_CHARACTERS)} {...SUMMARY} gap={4}>
+        <AppText kind="name" color="$secondary" numberOfLines={2} {...directionProps(name)}>
+          {name}
+        </AppText>
+        <AppText kind="meta" color="$hint">
+          {t("drafts.deletedAt", { age: ageText(deleted.deletedAt) })}
+        </AppText>
+        <Button pill label={t("editor.restore")} onPress={onRestore} alignSelf="flex-start" marginTop={4} />
       </Box>
     </RowFrame>
   );

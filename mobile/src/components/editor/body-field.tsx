@@ -1,4 +1,4 @@
-import { useLayoutEffect, type ReactElement } from "react";
+import { useLayoutEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInputKeyPressEvent } from "react-native";
 
@@ -7,6 +7,7 @@ import { Box } from "@/components/ui/layout";
 import { TOOLS, type Tool } from "@/editing/tools";
 
 import type { BodyHandle } from "./body-handle";
+import { Hideable } from "./hideable";
 import { useFieldProblem, type FieldProps } from "./use-field-problem";
 import { WritingInput } from "./writing-input";
 
@@ -27,6 +28,7 @@ export function BodyField({ body, hidden, onFocusChange, onEscape, ...field }: B
   const { open, readOnly } = field;
   const { value, problem } = useFieldProblem(field, "body");
   const { attach } = body;
+  const byHistory = useRef(false);
   useLayoutEffect(() => body.afterRender(), [body, value]);
 
   function onKeyPress(event: TextInputKeyPressEvent): void {
@@ -39,7 +41,7 @@ export function BodyField({ body, hidden, onFocusChange, onEscape, ...field }: B
   }
 
   return (
-    <Box flex={1} minHeight={56} display={hidden ? "none" : "flex"}>
+    <Hideable hidden={hidden} flex={1} minHeight={56}>
       {problem && (
         <Box paddingHorizontal="$gutter" paddingTop={8}>
           <FieldError error={problem} />
@@ -54,7 +56,10 @@ export function BodyField({ body, hidden, onFocusChange, onEscape, ...field }: B
         value={value}
         invalid={Boolean(problem)}
         readOnly={readOnly}
-        onChangeText={(typed) => body.typed(typed)}
+        onChange={({ nativeEvent }) =>
+          (byHistory.current = /^history/.test((nativeEvent as { inputType?: string }).inputType ?? ""))
+        }
+        onChangeText={(typed) => body.typed(typed, byHistory.current)}
         onSelectionChange={({ nativeEvent }) => open.moveCaret(nativeEvent.selection)}
         onKeyPress={onKeyPress}
         onFocus={() => onFocusChange(true)}
@@ -66,6 +71,6 @@ export function BodyField({ body, hidden, onFocusChange, onEscape, ...field }: B
         fontSize={17}
         lineHeight={28}
       />
-    </Box>
+    </Hideable>
   );
 }

@@ -1,9 +1,9 @@
 import type { TextInput } from "react-native";
 
-import type { OpenDraft } from "@/drafts/open-draft";
-import { spanWithin, spliceBetween, type SelectedText, type Span } from "@/editing/splices";
-
 import { textControl } from "@/components/ui/text-control";
+import type { OpenDraft } from "@/drafts/open-draft";
+import { continueBlock, isEnter } from "@/editing/continue-block";
+import { caretAt, spanWithin, spliceBetween, type SelectedText, type Span } from "@/editing/splices";
 
 type Change = (selected: SelectedText) => SelectedText;
 
@@ -30,10 +30,15 @@ export class BodyHandle {
     this.place(selection);
   }
 
-  /** A browser reports no selection after dictation or a paste from the menu, so it is read here too. */
-  typed(body: string): void {
-    this.open.type({ body });
-    this.open.moveCaret(this.selection());
+  /** `byHistory` is a browser's undo or redo, which must give back the very text that there was. */
+  typed(body: string, byHistory = false): void {
+    const { input, open } = this;
+    const before = open.draft.body;
+    // A phone reports the caret only after the text, and a browser not at all after dictation or a paste from the menu.
+    const expected = caretAt(Math.max(0, spanWithin(before, open.caret).end + body.length - before.length));
+    open.type({ body });
+    open.moveCaret(input ? textControl.readSelection(input, expected) : expected);
+    if (!byHistory && isEnter(before, body, open.caret.end)) this.apply(continueBlock, true);
   }
 
   /** A change that the writer asked for. */
@@ -67,7 +72,7 @@ export class BodyHandle {
     const { body } = open.draft;
     const selection = spanWithin(body, this.selection());
     const changed = change({ text: body, selection });
-    if (changed.text === body) return this.place(changed.selection);
+    if (changed.text === body) return changed.selection === selection ? undefined : this.place(changed.selection);
     if (input) textControl.writeAhead(input, spliceBetween(body, changed.text), asTyped);
     const shownAlready = open.draft.body === changed.text;
     open.type({ body: changed.text });

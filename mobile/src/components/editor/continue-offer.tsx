@@ -13,7 +13,7 @@ import { ageText } from "@/i18n/time";
 
 function LatestDraft({ ownerId }: { ownerId: string }): ReactElement | null {
   const { t } = useTranslation();
-  const latest = useSavedDrafts(ownerId).saved?.drafts[0];
+  const latest = useSavedDrafts(ownerId).saved?.drafts.find(({ published }) => !published);
   if (!latest) return null;
   return (
     <Box

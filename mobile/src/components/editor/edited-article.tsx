@@ -64,11 +64,14 @@ interface EditedArticleProps {
 
 /** Watches the article that a draft edits, and speaks up if it has changed or gone. */
 export function EditedArticle({ open, articleId, publishing }: EditedArticleProps): ReactElement | null {
+  const { t } = useTranslation();
   const { error } = useEditedArticle(open, articleId);
+  const published = useDraftValue(open, ({ draft, finished }) => draft.published && !finished);
   const conflict = useDraftValue(open, () => open.conflict);
   if (failedWith(error, "not_found") || failedWith(publishing.error, "not_found")) {
     return <ArticleGoneNotice open={open} publishing={publishing} />;
   }
+  if (published && !conflict) return <Notice tone="info" text={t("drafts.otherTextKept")} />;
   return (
     conflict && <EditConflict key={conflict.revision} open={open} conflict={conflict} refusal={publishing.error} />
   );

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { launchImageLibraryAsync } from "expo-image-picker";
-import { BackHandler, Platform } from "react-native";
+import { BackHandler, Platform, StyleSheet } from "react-native";
 
 import { CallFailure } from "@/api/call-failure";
 import { eraseDraftsOf } from "@/drafts";
@@ -159,4 +159,33 @@ test("a draft is deleted from the list and brought back by Undo", async () => {
   await press("Undo");
   await press(/^Tea on the roof/);
   await expectBody("We carried the kettle up.");
+});
+
+test("Preview keeps the body's native view, which has the caret and the undo history", async () => {
+  await write();
+  const input = screen.getByLabelText("Body");
+  await press("Preview");
+  expect(screen.queryByLabelText("Body")).toBeNull();
+  for (let node = input; node; node = node.parent)
+    expect(StyleSheet.flatten(node.props.style)?.display).not.toBe("none");
+  await press("Write");
+  expect(screen.getByLabelText("Body")).toBe(input);
+});
+
+test("Enter continues a list and a second one ends it, though a phone reports the caret after the text", async () => {
+  await write();
+  await fill("Body", "- tea");
+  fireEvent.changeText(screen.getByLabelText("Body"), "- tea\n");
+  await expectBody("- tea\n- ");
+  fireEvent.changeText(screen.getByLabelText("Body"), "- tea\n- \n");
+  expect(screen.getByLabelText("Body").props.value).toBe("- tea\n\n");
+});
+
+test("a pasted post is tidied", async () => {
+  await openApp("/editor", anna);
+  await fill("Body", "---\ntitle: Tea\ntags: [roofs]\n---\nA <b>hot</b> kettle.");
+  await press("Tidy up");
+  await see(/front matter removed/);
+  await expectBody("A **hot** kettle.");
+  expect(screen.getByLabelText("Title")).toHaveDisplayValue("Tea");
 });

@@ -7,6 +7,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Button, IconButton } from "@/components/ui/button";
 import { Box, Row } from "@/components/ui/layout";
 import { textControl } from "@/components/ui/text-control";
+import { directionProps } from "@/components/ui/text-direction";
 import type { OpenDraft } from "@/drafts/open-draft";
 import { useDraftValue } from "@/drafts/use-draft-value";
 
@@ -69,7 +70,7 @@ export function FoldedBar({ open, fullScreen, onUnfold }: FoldedBarProps): React
       borderColor="$topBarRule"
       {...textControl.keepsFocus}
     >
-      <AppText kind="label" color="$hint" flex={1} numberOfLines={1}>
+      <AppText kind="label" color="$hint" flex={1} numberOfLines={1} {...directionProps(title)}>
         {title || t("drafts.untitled")}
       </AppText>
       <IconButton

@@ -4,10 +4,11 @@ import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ArticleBody } from "@/components/markdown/article-body";
-import { Heading, AppText } from "@/components/ui/app-text";
+import { BodyScroll } from "@/components/markdown/body-scroll";
+import { AppText, Heading } from "@/components/ui/app-text";
 import { Badge } from "@/components/ui/badge";
 import { Row } from "@/components/ui/layout";
-import { Scroll } from "@/components/ui/native";
+import { directionProps } from "@/components/ui/text-direction";
 import { articleOf, hasText, type Draft } from "@/drafts/draft";
 import type { OpenDraft } from "@/drafts/open-draft";
 import { useDraftValue } from "@/drafts/use-draft-value";
@@ -39,10 +40,10 @@ export function Preview({ open }: { open: OpenDraft }): ReactElement {
   const published = useCachedArticle(draft.articleId);
   const { title, body, tags, pictures } = useMemo(() => previewOf(draft, published), [draft, published]);
   return (
-    <Scroll tabIndex={0} flex={1} content={{ padding: "$gutter", gap: 16 }}>
+    <BodyScroll tabIndex={0} flex={1} content={{ padding: "$gutter", gap: 16 }}>
       {!hasText(draft) && <AppText kind="note">{t("editor.nothingToPreview")}</AppText>}
       {title.trim() !== "" && (
-        <Heading kind="title" fontSize={28} lineHeight={34}>
+        <Heading kind="title" fontSize={28} lineHeight={34} {...directionProps(title)}>
           {title.trim()}
         </Heading>
       )}
@@ -52,6 +53,6 @@ export function Preview({ open }: { open: OpenDraft }): ReactElement {
           <Badge key={tag} text={`#${tag}`} />
         ))}
       </Row>
-    </Scroll>
+    </BodyScroll>
   );
 }

@@ -11,6 +11,8 @@ import { useDraftValue } from "@/drafts/use-draft-value";
 import type { Publishing } from "@/drafts/use-publishing";
 import { useCountdown } from "@/utils/use-countdown";
 
+const SHOWN_ELSEWHERE = ["rate_limited", "edit_conflict", "idempotency_mismatch", "not_found", "banned"] as const;
+
 interface PublishNoticeProps {
   open: OpenDraft;
   publishing: Publishing;
@@ -54,7 +56,7 @@ export function PublishFailureNotice({ open, publishing }: PublishNoticeProps): 
   );
   if (error instanceof NotPublishable)
     return waitsForPictures ? <Notice tone="warning" text={t("editor.picturesUnfinished")} /> : null;
-  if (!error || bannedUntil || failedWith(error, "rate_limited", "edit_conflict", "not_found", "banned")) return null;
+  if (!error || bannedUntil || failedWith(error, ...SHOWN_ELSEWHERE)) return null;
   if (error instanceof CallFailure && error.details.fields) return null;
   return (
     <Notice text={errorMessage(error)}>

@@ -6,6 +6,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Box, Row } from "@/components/ui/layout";
 import { Scroll } from "@/components/ui/native";
+import { directionProps } from "@/components/ui/text-direction";
 import type { DraftText } from "@/drafts/draft";
 import { spliceBetween } from "@/editing/splices";
 import { dateAndClockText } from "@/i18n/time";
@@ -33,6 +34,7 @@ interface TextCardProps {
 export function TextCard({ caption, at, text, comparedWith, children }: TextCardProps): ReactElement {
   const { t } = useTranslation();
   const [whole, setWhole] = useState(false);
+  const excerpt = excerptOf(text.body, comparedWith.body);
   return (
     <Box
       role="group"
@@ -51,7 +53,7 @@ export function TextCard({ caption, at, text, comparedWith, children }: TextCard
         <AppText kind="meta">{`${dateAndClockText(at)} · ${t("drafts.length", { count: countCodePoints(text.body) })}`}</AppText>
       </Box>
       {text.title !== "" && (
-        <AppText kind="label" color="$heading" numberOfLines={whole ? undefined : 1}>
+        <AppText kind="label" color="$heading" numberOfLines={whole ? undefined : 1} {...directionProps(text.title)}>
           {text.title}
         </AppText>
       )}
@@ -62,8 +64,8 @@ export function TextCard({ caption, at, text, comparedWith, children }: TextCard
           </AppText>
         </Scroll>
       ) : (
-        <AppText fontSize={14} lineHeight={21} numberOfLines={3}>
-          {excerptOf(text.body, comparedWith.body)}
+        <AppText fontSize={14} lineHeight={21} numberOfLines={3} {...directionProps(excerpt)}>
+          {excerpt}
         </AppText>
       )}
       {text.tags !== "" && (whole || text.tags !== comparedWith.tags) && (

@@ -3,15 +3,15 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 
 import { Box, Column, Row } from "@/components/ui/layout";
+import { textControl } from "@/components/ui/text-control";
+import { useBottomInset } from "@/components/ui/use-bottom-inset";
 import type { OpenDraft } from "@/drafts/open-draft";
 import { TOOLS, type Tool } from "@/editing/tools";
 import { sizes } from "@/theme/tokens";
 
 import type { BodyHandle } from "./body-handle";
 import { StatusLine } from "./save-status";
-import { textControl } from "@/components/ui/text-control";
 import { ToolButton } from "./tool-button";
-import { useBottomInset } from "@/components/ui/use-bottom-inset";
 
 const TOOL_NAMES = Object.keys(TOOLS) as Tool[];
 

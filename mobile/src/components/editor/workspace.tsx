@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from "react";
+import { useLayoutEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,6 +9,7 @@ import { AboveKeyboard } from "@/components/ui/keyboard";
 import { Box } from "@/components/ui/layout";
 import { NativeView } from "@/components/ui/native";
 import { InlineToasts } from "@/components/ui/toast-host";
+import { unansweredKeyOf } from "@/drafts/draft";
 import type { OpenDraft } from "@/drafts/open-draft";
 import { useDraftValue } from "@/drafts/use-draft-value";
 import { useLeaveGuard } from "@/drafts/use-leave-guard";
@@ -24,7 +25,9 @@ import { NoticeStack } from "./notice-stack";
 import { Preview } from "./preview";
 import { PublishButton } from "./publish-button";
 import { ArticleGoneNotice, PublishFailureNotice, PublishHoldNotice } from "./publish-notices";
+import { SentArticleNotice } from "./sent-article-notice";
 import { OtherWindowNotice, SaveFailureNotice } from "./storage-notices";
+import { TidyUp } from "./tidy-up";
 import { Toolbar } from "./toolbar";
 import { UploadNotices } from "./upload-notices";
 import { useEditorMode } from "./use-editor-mode";
@@ -44,11 +47,13 @@ export function Workspace({ open, onReload }: { open: OpenDraft; onReload: () =>
   const [cramped, setCramped] = useState(false);
   const [typingBody, setTypingBody] = useState(false);
   const articleId = useDraftValue(open, ({ draft }) => draft.articleId);
+  const unansweredKey = useDraftValue(open, ({ draft }) => unansweredKeyOf(draft));
   const publishing = usePublishing(open, () => setMode("writing"));
   const pictures = usePictures(open, body, publishing.sending);
   useLeaveGuard(open);
 
-  useEffect(() => {
+  // Before the first paint, so that no key is typed into nothing.
+  useLayoutEffect(() => {
     if (open.status.phase !== "empty") body.focus();
   }, [open, body]);
 
@@ -99,6 +104,10 @@ export function Workspace({ open, onReload }: { open: OpenDraft; onReload: () =>
             {!folded && <PublishHoldNotice publishing={publishing} />}
             <PublishFailureNotice open={open} publishing={publishing} />
             {articleId !== null && <EditedArticle open={open} articleId={articleId} publishing={publishing} />}
+            {/* Mounted anew after each try, and so asks the server anew. */}
+            {unansweredKey !== null && !publishing.sending && (
+              <SentArticleNotice open={open} publishKey={unansweredKey} publishing={publishing} />
+            )}
             {articleId === null && failedWith(publishing.error, "not_found") && (
               <ArticleGoneNotice open={open} publishing={publishing} />
             )}
@@ -114,6 +123,7 @@ export function Workspace({ open, onReload }: { open: OpenDraft; onReload: () =>
           />
           <NoticeStack>
             <InlineToasts />
+            <TidyUp open={open} disabled={publishing.sending} />
             <SaveFailureNotice open={open} />
             <OtherWindowNotice open={open} onReload={onReload} />
             <UploadNotices open={open} pictures={pictures} />

@@ -3,7 +3,7 @@ import type { Article, NewArticle } from "@tenvotes/contract";
 import { CallFailure } from "@/api/call-failure";
 import { articleCalls } from "@/services/articles";
 
-export type Line = "clear" | "down" | "losesAnswer" | "neverAnswers";
+export type Line = "clear" | "slow" | "down" | "losesAnswer" | "neverAnswers";
 
 /**
  * The idempotency keys and revisions of the real server, without its cooldown and with no I/O,
@@ -52,6 +52,7 @@ export class ArticleServer {
   private async over(work: () => Article): Promise<Article> {
     if (this.line === "down") throw new CallFailure("offline", "");
     const answer = work();
+    if (this.line === "slow") await new Promise((resolve) => setTimeout(resolve, 10_000));
     if (this.line === "losesAnswer") throw new CallFailure("timeout", "");
     return this.line === "neverAnswers" ? new Promise(() => {}) : answer;
   }

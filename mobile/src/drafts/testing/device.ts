@@ -19,6 +19,7 @@ function loadModules() {
     ...(require("..") as typeof import("..")),
     ...(require("../open-draft") as typeof import("../open-draft")),
     ...(require("../saved-drafts") as typeof import("../saved-drafts")),
+    ...(require("../deleted-drafts") as typeof import("../deleted-drafts")),
     ...(require("../unsent-text") as typeof import("../unsent-text")),
     ...(require("../publish-draft") as typeof import("../publish-draft")),
     ...(require("../uploads") as typeof import("../uploads")),
