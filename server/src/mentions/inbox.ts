@@ -1,22 +1,17 @@
 import type { Notification, NotificationPage } from "@tenvotes/contract";
 import { sql, type Expression, type SelectQueryBuilder } from "kysely";
 
-import type { Context } from "../context";
-import { inSteps, lockedBatch } from "../db/batches";
 import { PAST_EVERY_KEY } from "../db/ids";
 import { prepared, type Params } from "../db/prepared";
 import type { Db, NotificationRow, Tables } from "../db/tables";
 import { idPosition, PAGE_LIMIT, pageOf, readCursor } from "../http/paging";
 import { AUTHOR_COLUMNS, authorOf, type AuthorColumns } from "../people/authors";
-import { orNotFound } from "../request-error";
 import { isoTime } from "../time";
-import { transact } from "../writes/transaction";
-import { touchInboxes } from "./inbox-version";
 
 const LIST = "notifications";
-const IS_UNREAD = sql<boolean>`is_read = 0`;
+export const IS_UNREAD = sql<boolean>`is_read = 0`;
 
-type InboxRow = NotificationRow & AuthorColumns & { title: string };
+type InboxRow = NotificationRow & AuthorColumns & { title: string; mute_id: string | null };
 
 function selectInbox(
   db: Db,
@@ -29,7 +24,14 @@ function selectInbox(
     .where("notifications.user_id", "=", userId)
     .orderBy("notifications.id", "desc")
     .selectAll("notifications")
-    .select([...AUTHOR_COLUMNS, "articles.title"]);
+    .select([...AUTHOR_COLUMNS, "articles.title"])
+    .select(({ selectFrom }) =>
+      selectFrom("mutes")
+        .select("mutes.id")
+        .whereRef("mutes.user_id", "=", "notifications.user_id")
+        .whereRef("muted_id", "=", "notifications.from_user_id")
+        .as("mute_id"),
+    );
 }
 
 const selectPage = prepared((db, param: Params<{ userId: string; beforeId: string }>) =>
@@ -48,15 +50,6 @@ const selectUnreadCount = prepared((db, param: Params<{ userId: string }>) =>
     .where("user_id", "=", param("userId"))
     .where(IS_UNREAD),
 );
-const markOne = prepared((db, param: Params<{ id: string }>) =>
-  db.updateTable("notifications").set({ is_read: 1 }).where("id", "=", param("id")).where(IS_UNREAD),
-);
-const markBatch = prepared((db, param: Params<{ userId: string }>) =>
-  db
-    .updateTable("notifications")
-    .set({ is_read: 1 })
-    .where(lockedBatch(db, "notifications", sql`user_id = ${param("userId")} and ${IS_UNREAD}`)),
-);
 
 function notificationOf(row: InboxRow): Notification {
   return {
@@ -65,6 +58,7 @@ function notificationOf(row: InboxRow): Notification {
     articleId: row.article_id,
     articleTitle: row.title,
     from: authorOf(row),
+    fromMuted: row.mute_id !== null,
     excerpt: row.excerpt,
     read: Boolean(row.is_read),
     emailed: Boolean(row.emailed),
@@ -90,21 +84,4 @@ export async function listNotifications(db: Db, userId: string, cursor?: string)
   const [beforeId] = readCursor(LIST, idPosition, cursor) ?? [PAST_EVERY_KEY];
   const rows = await selectPage.all(db, { userId, beforeId });
   return { ...pageOf(LIST, rows, notificationOf, (row) => [row.id]), unreadCount: await countUnread(db, userId) };
-}
-
-export function markNotificationRead(context: Context, userId: string, id: string): Promise<void> {
-  return transact(context, async (write) => {
-    orNotFound(await findNotification(write.db, userId, id));
-    if (await markOne.run(write.db, { id })) await touchInboxes(write, [userId]);
-  });
-}
-
-export function markAllNotificationsRead(context: Context, userId: string): Promise<void> {
-  return inSteps(() =>
-    transact(context, async (write) => {
-      if (!(await markBatch.run(write.db, { userId }))) return true;
-      await touchInboxes(write, [userId]);
-      return !(await selectLatestUnread.first(write.db, { userId }));
-    }),
-  );
 }

@@ -1,4 +1,4 @@
-import { PRODUCT_NAME, type Language } from "@tenvotes/contract";
+import { isolateDirection, PRODUCT_NAME, type Language } from "@tenvotes/contract";
 
 import type { MailText } from "../mail/kinds";
 
@@ -11,8 +11,8 @@ interface MailTexts {
 export const MAIL_TEXTS: Record<Language, MailTexts> = {
   en: {
     mention: (sender, title) => ({
-      subject: `${sender} mentioned you in “${title}”`,
-      lead: `${sender} mentioned you in a comment on “${title}”:`,
+      subject: `${sender} mentioned you in “${isolateDirection(title)}”`,
+      lead: `${sender} mentioned you in a comment on “${isolateDirection(title)}”:`,
       action: "Open the comment",
       note: `You get this mail because mention mail is on in your ${PRODUCT_NAME} settings.`,
     }),
@@ -21,8 +21,8 @@ export const MAIL_TEXTS: Record<Language, MailTexts> = {
   },
   ru: {
     mention: (sender, title) => ({
-      subject: `${sender} упоминает вас в обсуждении «${title}»`,
-      lead: `${sender} упоминает вас в комментарии к статье «${title}»:`,
+      subject: `${sender} упоминает вас в обсуждении «${isolateDirection(title)}»`,
+      lead: `${sender} упоминает вас в комментарии к статье «${isolateDirection(title)}»:`,
       action: "Открыть комментарий",
       note: `Вы получили это письмо, потому что в настройках ${PRODUCT_NAME} включены письма об упоминаниях.`,
     }),

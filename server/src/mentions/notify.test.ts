@@ -26,6 +26,7 @@ test("each person named gets one notification and one mail", async () => {
           from: comment.author,
           excerpt: comment.text,
           read: false,
+          fromMuted: false,
           emailed: true,
           createdAt: comment.createdAt,
         },

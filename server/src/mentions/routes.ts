@@ -6,14 +6,16 @@ import {
   notificationPageSchema,
   pageQuerySchema,
   pageSchema,
+  seenCommentsSchema,
 } from "@tenvotes/contract";
 import * as z from "zod";
 
 import type { Context } from "../context";
 import { viewerOf } from "../http/access";
 import { idParams, NO_CONTENT, noContent, type Api } from "../http/api";
-import { listNotifications, markAllNotificationsRead, markNotificationRead } from "./inbox";
+import { listNotifications } from "./inbox";
 import { watchInbox, type LiveCall } from "./live";
+import { markAllNotificationsRead, markCommentsSeen, markNotificationRead } from "./mark-read";
 import { listMuted, mute, unmute } from "./mutes";
 
 function liveRoute(api: Api, context: Context): void {
@@ -61,6 +63,14 @@ function inboxRoutes(api: Api, context: Context): void {
 
   api.post("/notifications/read", { schema: { summary: "Mark all as read", response: NO_CONTENT } }, (request, reply) =>
     noContent(reply, markAllNotificationsRead(context, viewerOf(request).id)),
+  );
+
+  api.post(
+    "/notifications/seen",
+    {
+      schema: { summary: "Mark the mentions in some comments as read", body: seenCommentsSchema, response: NO_CONTENT },
+    },
+    (request, reply) => noContent(reply, markCommentsSeen(context, viewerOf(request).id, request.body.commentIds)),
   );
 
   api.post(
