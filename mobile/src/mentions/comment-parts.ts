@@ -27,3 +27,9 @@ export function splitComment({ text, mentions }: Pick<Comment, "text" | "mention
   }
   return [...parts, { text: text.slice(done) }].filter((part) => part.text !== "");
 }
+
+/** The part that names the reader. A guest who follows a mailed link is taken to be the first person named. */
+export function indexOfName(parts: CommentPart[], { mentions }: Pick<Comment, "mentions">, userId?: string): number {
+  const person = userId ? mentions.find(({ id }) => id === userId) : mentions[0];
+  return person ? parts.findIndex(({ username }) => username === person.username) : -1;
+}

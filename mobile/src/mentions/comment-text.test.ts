@@ -2,7 +2,7 @@ import { findMentions } from "@tenvotes/contract";
 import * as fc from "fast-check";
 
 import { splitComment } from "./comment-parts";
-import { insertMention } from "./insert-mention";
+import { appendMention, insertMention } from "./insert-mention";
 
 const PIECES = [
   "@",
@@ -50,5 +50,18 @@ test("a name added to any text is a mention, with the caret after it", () => {
       expect(findMentions(inserted.text).at(-1)).toMatchObject({ name: "vera", end: inserted.caret - 1 });
     }),
     { seed: 1, numRuns: 500 },
+  );
+});
+
+test("a reply keeps every name that was typed, and names its addressee once", () => {
+  const namesIn = (text) => findMentions(text).map(({ name }) => name);
+  fc.assert(
+    fc.property(fc.array(fc.constantFrom(...PIECES)), (pieces) => {
+      const typed = pieces.join("");
+      const { text } = appendMention(typed, "vera");
+      expect(namesIn(text)).toEqual([...namesIn(typed), "vera"]);
+      expect(appendMention(text, "vera").text).toBe(text);
+    }),
+    { seed: 1 },
   );
 });

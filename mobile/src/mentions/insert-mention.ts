@@ -1,3 +1,5 @@
+import { findMentions } from "@tenvotes/contract";
+
 export interface TextWithCaret {
   text: string;
   caret: number;
@@ -13,4 +15,12 @@ export function insertMention(
   const gap = before === "" || text[start] === "@" || /\s/.test(before.slice(-1)) ? "" : " ";
   const head = `${before}${gap}@${username} `;
   return { text: head + text.slice(end).replace(/^ /, ""), caret: head.length };
+}
+
+/** Adds `@username` at the end, unless the text names that person already. Nothing typed is replaced but a bare `@`. */
+export function appendMention(text: string, username: string): TextWithCaret {
+  const named = findMentions(text).some(({ name }) => name.toLowerCase() === username.toLowerCase());
+  if (named) return { text, caret: text.length };
+  const start = /(^|\s)@$/.test(text) ? text.length - 1 : text.length;
+  return insertMention(text, { start, end: text.length }, username);
 }

@@ -1,4 +1,4 @@
-import type { QueryClient } from "@tanstack/react-query";
+import { useQueryClient, type QueryClient } from "@tanstack/react-query";
 import { newCommentSchema, type Comment } from "@tenvotes/contract";
 
 import { CallFailure, failedWith } from "@/api/call-failure";
@@ -18,6 +18,8 @@ interface UnsentComment {
   renewKey(): Promise<string>;
   clear(): Promise<void>;
 }
+
+const DELETED: Partial<Comment> = { status: "deleted_by_author", text: "", mentions: [] };
 
 export function editComment(client: QueryClient, { id, articleId }: Comment, change: Partial<Comment>): void {
   editItem<Comment>(client, threadKeys.of(articleId), id, () => change);
@@ -48,10 +50,19 @@ export function useSendComment(articleId: string, unsent: UnsentComment): Write<
   return useWrite((client) => sendComment(client, articleId, unsent));
 }
 
+/** For a comment that the server no longer has. The reload tells who took it away, or that its article went. */
+export function useShowCommentGone(): (comment: Comment) => void {
+  const client = useQueryClient();
+  return (comment) => {
+    editComment(client, comment, DELETED);
+    invalidate(client, threadKeys.of(comment.articleId), articleKeys.one(comment.articleId));
+  };
+}
+
 export function useDeleteComment(): Action<Comment> {
   return useAction(async (client, comment) => {
     await commentCalls.delete(comment.id);
-    editComment(client, comment, { status: "deleted_by_author", text: "", mentions: [] });
+    editComment(client, comment, DELETED);
     editCard(client, comment.articleId, ({ commentCount }) => ({ commentCount: commentCount - 1 }));
   });
 }

@@ -5,7 +5,7 @@ import {
   type QueryKey,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
-import type { Comment, ThreadPage, ThreadQuery } from "@tenvotes/contract";
+import { COMMENT_PAGE_SIZE, type Comment, type ThreadPage, type ThreadQuery } from "@tenvotes/contract";
 import { useMemo } from "react";
 
 import { commentCalls } from "@/services/comments";
@@ -45,7 +45,7 @@ export function useThreadPages(articleId: string, around: string | undefined): T
   function storeSent(comment: Comment): void {
     const known = query.hasNextPage ? [] : comments;
     client.setQueryData<ThreadWindow>(threadKeys.window(articleId, comment.id), {
-      pages: [{ items: [...known, comment], nextCursor: null, prevCursor: null }],
+      pages: [{ items: [...known, comment].slice(-COMMENT_PAGE_SIZE), nextCursor: null, prevCursor: null }],
       pageParams: [{ around: comment.id }],
     });
     invalidate(client, threadKeys.of(articleId));

@@ -17,7 +17,7 @@ import { watchMentions } from "@/mentions/watch-mentions";
 import { useSession } from "@/storage/session-store";
 
 import { invalidate } from "./actions";
-import { notificationsKey } from "./notifications";
+import { notificationsKey, useReadSeenMentions } from "./notifications";
 
 export const unreadMentionsKey = ["unread-mentions"];
 
@@ -41,10 +41,11 @@ function localSender(client: QueryClient): NotificationSender {
   };
 }
 
-/** Listens for mentions while the app is in front, and starts afresh when the connection changes. */
+/** Listens for mentions while the app is in front, afresh when the connection changes, and reads those that are seen. */
 export function useMentionWatch(): void {
   const client = useQueryClient();
   const session = useSession();
+  useReadSeenMentions(session?.userId);
   const inFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const online = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
   useEffect(() => {

@@ -14,6 +14,9 @@ export const notificationCalls = {
   markRead(id: string): Promise<void> {
     return call("POST", path`/notifications/${id}/read`);
   },
+  markSeen(commentIds: string[]): Promise<void> {
+    return call("POST", "/notifications/seen", { data: { commentIds } });
+  },
   markAllRead(): Promise<void> {
     return call("POST", "/notifications/read");
   },

@@ -18,6 +18,8 @@ interface ArticleContentProps {
   inOrder: boolean;
   /** Reached by a link to one of its comments. */
   forComment: boolean;
+  /** The heading or footnote that the address names. */
+  fragment: string | undefined;
   /** What follows the text waits for its end, or it would slide down the screen. */
   drawn: boolean;
   onDrawn: () => void;
@@ -27,6 +29,7 @@ export const ArticleContent = memo(function ArticleContent({
   article,
   inOrder,
   forComment,
+  fragment,
   drawn,
   onDrawn,
 }: ArticleContentProps): ReactElement {
@@ -34,7 +37,13 @@ export const ArticleContent = memo(function ArticleContent({
   const { id } = article;
   return (
     <>
-      <ArticleBody body={article.body} pictures={article.images} startFolded={forComment} onComplete={onDrawn} />
+      <ArticleBody
+        body={article.body}
+        pictures={article.images}
+        startFolded={forComment}
+        openAt={forComment ? undefined : fragment}
+        onComplete={onDrawn}
+      />
       {drawn && (
         <>
           <TagChips tags={article.tags} />

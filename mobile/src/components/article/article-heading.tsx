@@ -6,6 +6,7 @@ import { Byline } from "@/components/people/byline";
 import { FollowButton } from "@/components/people/follow-button";
 import { Heading } from "@/components/ui/app-text";
 import { Box, Row } from "@/components/ui/layout";
+import { directionProps } from "@/components/ui/text-direction";
 import { dateText } from "@/i18n/time";
 import { useSession } from "@/storage/session-store";
 import { articleRoute } from "@/utils/routes";
@@ -21,7 +22,7 @@ export function ArticleHeading({ article }: { article: Card | Article }): ReactE
   const own = author !== null && author.id === session?.userId;
   return (
     <Box gap={12}>
-      <Heading aria-level={1} kind="title" fontSize={28} lineHeight={34}>
+      <Heading aria-level={1} kind="title" fontSize={28} lineHeight={34} {...directionProps(article.title)}>
         {article.title}
       </Heading>
       <Row flexWrap="wrap" justifyContent="space-between" gap={8}>

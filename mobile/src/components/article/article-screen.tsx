@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { failedWith } from "@/api/call-failure";
 import { CommentComposer } from "@/components/comments/comment-composer";
 import { ThreadList } from "@/components/comments/thread-list";
+import { UnsentComment } from "@/components/comments/unsent-comment";
 import { useThread } from "@/components/comments/use-thread";
 import { Screen, ScreenScroll } from "@/components/navigation/screen";
 import { BackBar } from "@/components/navigation/top-bar";
@@ -13,18 +14,20 @@ import { PendingState, StaleNotice } from "@/components/ui/states";
 import { useArticle } from "@/queries/articles";
 import { useListedCard } from "@/queries/feeds";
 import { useMarkRead } from "@/queries/follows";
+import { useSession } from "@/storage/session-store";
 import { observable } from "@/utils/observable";
 
 import { ArticleActions } from "./article-actions";
 import { ArticleContent } from "./article-content";
 import { ArticleHeading } from "./article-heading";
 
-type ArticleParams = { id: string; comment?: string; from?: string };
+type ArticleParams = { id: string; comment?: string; from?: string; "#"?: string };
 
-function OpenArticle({ id, comment, from }: ArticleParams): ReactElement {
+function OpenArticle({ id, comment, from, "#": fragment }: ArticleParams): ReactElement {
   const { t } = useTranslation();
   const query = useArticle(id);
   const thread = useThread(id, comment);
+  const session = useSession();
   const card = useListedCard(id);
   const [replyTo] = useState(() => observable(""));
   const [drawn, setDrawn] = useState(false);
@@ -34,31 +37,44 @@ function OpenArticle({ id, comment, from }: ArticleParams): ReactElement {
   const known = article ?? (gone ? undefined : card);
   useMarkRead(article);
 
+  const staleError = query.error ?? (thread.query.isRefetchError ? thread.query.error : null);
+
+  function refresh(): Promise<unknown> {
+    return Promise.all([query.refetch(), thread.query.refetch()]);
+  }
+
   const actions = article && <ArticleActions article={article} onJumpToComments={thread.showStart} />;
   return (
     <AboveKeyboard>
       <Screen title={known?.title ?? t("article.title")} bar={<BackBar title={t("article.title")} actions={actions} />}>
         {article ? (
           <>
-            {query.isError && (
-              <StaleNotice error={query.error} onRetry={() => [query.refetch(), thread.query.refetch()]} />
-            )}
-            <ThreadList thread={thread} articleAuthorId={article.author?.id} headerDrawn={drawn} onReply={replyTo.set}>
+            <ThreadList
+              thread={thread}
+              articleAuthorId={article.author?.id}
+              headerDrawn={drawn}
+              onReply={replyTo.set}
+              onRefresh={refresh}
+            >
               <ArticleHeading article={article} />
               <ArticleContent
                 article={article}
                 inOrder={from === "home"}
-                forComment={comment !== undefined}
+                forComment={Boolean(comment)}
+                fragment={fragment}
                 drawn={drawn}
                 onDrawn={markDrawn}
               />
             </ThreadList>
+            {/* Under the list, where its arrival moves nothing that is being read. */}
+            {staleError && <StaleNotice error={staleError} onRetry={refresh} />}
             <CommentComposer articleId={id} replyTo={replyTo} onSent={thread.showSent} />
           </>
         ) : (
           <ScreenScroll>
             {known && <ArticleHeading article={known} />}
             <PendingState query={query} />
+            {session && query.isError && <UnsentComment userId={session.userId} articleId={id} maxTextHeight={240} />}
           </ScreenScroll>
         )}
       </Screen>

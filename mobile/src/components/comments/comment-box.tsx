@@ -12,7 +12,6 @@ import { Box, Row } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/notice";
 import { FailureNotice } from "@/components/ui/states";
 import { textControl } from "@/components/ui/text-control";
-import { useUnsentText } from "@/drafts/use-unsent-text";
 import { countdownText } from "@/i18n/time";
 import { useSendComment } from "@/queries/comments";
 import { useMe } from "@/queries/me";
@@ -20,6 +19,7 @@ import type { Observable } from "@/utils/observable";
 import { useCountdown } from "@/utils/use-countdown";
 
 import { PeopleSuggestions } from "./people-suggestions";
+import { useUnsentComment } from "./unsent-comment";
 import { useMentionInput } from "./use-mention-input";
 
 export interface CommentBoxProps {
@@ -39,9 +39,9 @@ function Refusal({ error }: { error: unknown }): ReactElement | null {
 export function CommentBox({ userId, articleId, replyTo, onSent }: CommentBoxProps & { userId: string }): ReactElement {
   const { t } = useTranslation();
   const input = useRef<TextInput>(null);
-  const unsent = useUnsentText(userId, `comment:${articleId}`);
+  const unsent = useUnsentComment(userId, articleId);
   const sending = useSendComment(articleId, unsent);
-  const { caret, people, activeIndex, mention, onCaret, onKeyPress } = useMentionInput(
+  const { caret, people, activeIndex, complete, address, onCaret, onKeyPress } = useMentionInput(
     input,
     articleId,
     unsent.text,
@@ -49,7 +49,7 @@ export function CommentBox({ userId, articleId, replyTo, onSent }: CommentBoxPro
   );
   const wait = useCountdown(useMe()?.mayCommentAt);
 
-  useEffect(() => replyTo.subscribe(() => mention(replyTo.get())));
+  useEffect(() => replyTo.subscribe(() => address(replyTo.get())));
 
   function type(text: string): void {
     if (sending.isError) sending.reset();
@@ -61,7 +61,7 @@ export function CommentBox({ userId, articleId, replyTo, onSent }: CommentBoxPro
   return (
     <>
       {people.length > 0 && (
-        <PeopleSuggestions people={people} activeIndex={activeIndex} onChoose={({ username }) => mention(username)} />
+        <PeopleSuggestions people={people} activeIndex={activeIndex} onChoose={({ username }) => complete(username)} />
       )}
       <Refusal error={sending.error} />
       {unsent.saveFailed && <Notice tone="warning" text={t("comments.notKept")} />}

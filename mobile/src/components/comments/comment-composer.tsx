@@ -13,12 +13,20 @@ import { useSession } from "@/storage/session-store";
 import { articleRoute } from "@/utils/routes";
 
 import { CommentBox, type CommentBoxProps } from "./comment-box";
+import { UnsentComment } from "./unsent-comment";
 
 function BoxOrNotice(props: CommentBoxProps): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
   const bannedUntil = useMe()?.bannedUntil;
-  if (bannedUntil) return <Notice text={blockedText(bannedUntil)} />;
+  if (session && bannedUntil) {
+    return (
+      <>
+        <UnsentComment userId={session.userId} articleId={props.articleId} maxTextHeight={72} />
+        <Notice text={blockedText(bannedUntil)} />
+      </>
+    );
+  }
   if (session) return <CommentBox key={session.userId} userId={session.userId} {...props} />;
   return (
     <Row justifyContent="space-between" gap={12}>

@@ -1,8 +1,9 @@
-import { useRecyclingState } from "@shopify/flash-list";
 import type { Comment } from "@tenvotes/contract";
-import type { ReactElement } from "react";
+import { useState, type ReactElement, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
+import type { View } from "react-native";
 
+import { failedWith } from "@/api/call-failure";
 import { ReportButton } from "@/components/moderation/report-button";
 import { whenSignedIn } from "@/components/navigation/sign-in-route";
 import { Byline } from "@/components/people/byline";
@@ -12,7 +13,7 @@ import { Column, Row } from "@/components/ui/layout";
 import { NativeView } from "@/components/ui/native";
 import { FailureNotice } from "@/components/ui/states";
 import { ageText } from "@/i18n/time";
-import { useDeleteComment } from "@/queries/comments";
+import { useDeleteComment, useShowCommentGone } from "@/queries/comments";
 import { useCommentVote } from "@/queries/votes";
 import { useSession } from "@/storage/session-store";
 import { askToConfirm } from "@/utils/confirmation";
@@ -23,17 +24,20 @@ import { CommentText } from "./comment-text";
 interface CommentRowProps {
   comment: Comment;
   highlighted: boolean;
+  /** Is given the place of the reader's name in the text. */
+  nameRef?: RefObject<View | null>;
   articleAuthorId: string | undefined;
   onReply: (username: string) => void;
 }
 
-export function CommentRow({ comment, highlighted, articleAuthorId, onReply }: CommentRowProps): ReactElement {
+export function CommentRow({ comment, highlighted, nameRef, articleAuthorId, onReply }: CommentRowProps): ReactElement {
   const { t } = useTranslation();
   const userId = useSession()?.userId;
   const voteUp = useCommentVote();
   const deleteComment = useDeleteComment();
+  const showGone = useShowCommentGone();
   const { id, author, score, status } = comment;
-  const [refusal, setRefusal] = useRecyclingState<unknown>(null, [id]);
+  const [refusal, setRefusal] = useState<unknown>(null);
   const here = articleRoute(comment.articleId, id);
   const own = userId !== undefined && author?.id === userId;
   const mayDelete = own || (userId !== undefined && articleAuthorId === userId);
@@ -44,9 +48,14 @@ export function CommentRow({ comment, highlighted, articleAuthorId, onReply }: C
       await deleteComment(comment);
   }
 
+  function showRefusal(error: unknown): void {
+    if (failedWith(error, "not_found")) showGone(comment);
+    else setRefusal(error);
+  }
+
   function attempt(action: (comment: Comment) => Promise<void>): void {
     setRefusal(null);
-    whenSignedIn(here, () => void action(comment).catch(setRefusal));
+    whenSignedIn(here, () => void action(comment).catch(showRefusal));
   }
 
   return (
@@ -77,7 +86,7 @@ export function CommentRow({ comment, highlighted, articleAuthorId, onReply }: C
                 onPress={() => attempt(voteUp)}
               />
             </Row>
-            <CommentText comment={comment} />
+            <CommentText comment={comment} nameRef={nameRef} />
             <Row marginHorizontal={-10} justifyContent="flex-end">
               {author && !own && (
                 <Button
@@ -106,7 +115,7 @@ export function CommentRow({ comment, highlighted, articleAuthorId, onReply }: C
             {t(`comments.${status}`)}
           </AppText>
         )}
-        {refusal !== null && (
+        {refusal !== null && status === "visible" && (
           <NativeView paddingBottom={12}>
             <FailureNotice error={refusal} />
           </NativeView>

@@ -1,9 +1,13 @@
 import { act, renderHook, screen, waitFor } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
+import { RefreshControl } from "react-native";
 
 import { AccountScope } from "@/session/account-scope";
 import { closeApp, community, fill, openApp, press, see, seeNo, setAppState } from "@/testing/app";
 
 import { useThread } from "./use-thread";
+
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 
 let anna, boris, article;
 
@@ -32,6 +36,67 @@ test("a bare @ offers the people on the article, and Reply adds the commenter", 
   await see("Hello @anna @vera");
   await see(/comment again in (1:00|0:5\d)/);
   await expectInBox("");
+});
+
+test("Reply adds its name after one that was just typed, and only once", async () => {
+  await (await community.join("vera")).comment(article);
+  await openApp(`/article/${article.id}`, boris);
+  await fill("Comment", "thanks @anna");
+  await press("Reply");
+  await expectInBox("thanks @anna @vera ");
+  await press("Reply");
+  await expectInBox("thanks @anna @vera ");
+});
+
+test("a vote on a comment that was just deleted shows it as deleted", async () => {
+  const comment = await anna.comment(article, "Regretted");
+  await openApp(`/article/${article.id}`, boris);
+  await see("Regretted");
+  await anna.delete(`/comments/${comment.id}`);
+  const reload = community.network.holdAnswer(`GET /api/articles/${article.id}/comments`);
+  await press(/Vote up/);
+  await see("comment deleted");
+  expect(screen.queryByText("Regretted")).toBeNull();
+  expect(screen.queryByRole("alert")).toBeNull();
+  await reload.deliver();
+  await see("Comments · 0");
+});
+
+test("a pull brings new comments and their count", async () => {
+  await openApp(`/article/${article.id}`, boris);
+  await see(/No comments yet/);
+  await anna.comment(article, "Fresh");
+  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await see("Fresh");
+  await see("Comments · 1");
+});
+
+test("a comment for an article that was just deleted can be copied, also after a restart", async () => {
+  await openApp(`/article/${article.id}`, boris);
+  await fill("Comment", "Hard-won words");
+  await anna.delete(`/articles/${article.id}`);
+  await press("Send");
+  await see("Nothing is here");
+  await see("Hard-won words");
+  closeApp();
+
+  await openApp(`/article/${article.id}`);
+  await press("Copy text");
+  expect(setStringAsync).toHaveBeenCalledWith("Hard-won words");
+  await press("Discard");
+  await see("Discard this text?");
+  await press("Discard");
+  await seeNo("Hard-won words");
+});
+
+test("a comment that a ban refuses can be copied", async () => {
+  await community.makeModerator("anna");
+  await openApp(`/article/${article.id}`, boris);
+  await fill("Comment", "Hard-won words");
+  await anna.post("/moderation/ban", { userId: boris.id });
+  await press("Send");
+  await see("Your unsent comment");
+  await see("Hard-won words");
 });
 
 test("a late answer for an earlier prefix offers nobody who does not fit", async () => {

@@ -1,24 +1,32 @@
-import { FlashList } from "@shopify/flash-list";
 import type { Comment } from "@tenvotes/contract";
-import { useCallback, useState, type ReactElement, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
+import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
+import type { View } from "react-native";
 
-import { AppText } from "@/components/ui/app-text";
-import { Button } from "@/components/ui/button";
+import { AnchoredList, type AnchoredListHandle, type ListPlace } from "@/components/ui/anchored-list/anchored-list";
 import { Box, Column } from "@/components/ui/layout";
-import { NativeView } from "@/components/ui/native";
-import { loadNextPage, NextPageState } from "@/components/ui/paged-list";
-import { FailureNotice, Loading } from "@/components/ui/states";
-import { idOf } from "@/queries/pages";
+import { loadNextPage } from "@/components/ui/paged-list";
+import { PullToRefresh } from "@/components/ui/pull-to-refresh";
+import { Loading } from "@/components/ui/states";
 
 import { CommentRow } from "./comment-row";
-import { useScrollTarget } from "./use-scroll-target";
-import type { Thread } from "./use-thread";
+import { ThreadEnd, ThreadStart } from "./thread-edges";
+import { useSeenComments } from "./use-seen-comments";
+import type { Thread, ThreadTarget } from "./use-thread";
 
 const NO_COMMENTS: Comment[] = [];
-/** The list is moved on purpose, by `useScrollTarget`, and the platform's own anchoring would fight it. */
-const NO_ANCHORING = { disabled: true };
+/** Keeps the votes and the heading of the comments in view, above the first one. */
+const ABOVE_START = 236;
+/** Shows the end of the comment before, so that the place has some context. */
+const ABOVE_COMMENT = 56;
+
+function guessHeight({ status, text }: Comment): number {
+  return status === "visible" ? 130 + 24 * Math.floor(text.length / 100) : 50;
+}
+
+function placeOf(target: ThreadTarget, loaded: boolean): ListPlace {
+  if (!loaded || !("commentId" in target)) return { above: ABOVE_START };
+  return { id: target.commentId, above: ABOVE_COMMENT };
+}
 
 interface ThreadListProps {
   thread: Thread;
@@ -26,70 +34,70 @@ interface ThreadListProps {
   /** The comments wait until the article above them has its full height. */
   headerDrawn: boolean;
   onReply: (username: string) => void;
+  onRefresh: () => Promise<unknown>;
   /** The article, which scrolls with its comments. */
   children: ReactNode;
 }
 
-export function ThreadList({ thread, articleAuthorId, headerDrawn, onReply, children }: ThreadListProps): ReactElement {
-  const { t } = useTranslation();
-  const { query, comments, highlightedId } = thread;
-  const { list, hold, release } = useScrollTarget(thread.target, comments, headerDrawn);
-  // FlashList measures its header only when it renders, so a change of height has to make it.
-  const [, setHeaderHeight] = useState(0);
+export function ThreadList(props: ThreadListProps): ReactElement {
+  const { thread, articleAuthorId, headerDrawn, onReply } = props;
+  const { query, comments, linkedId, target } = thread;
+  const list = useRef<AnchoredListHandle<Comment>>(null);
+  const name = useRef<View>(null);
+  const [refreshing, setRefreshing] = useState(false);
+  useSeenComments(list);
 
-  const renderItem = useCallback(
-    ({ item }: { item: Comment }) => (
+  const loaded = query.data !== undefined;
+  const place = useMemo(
+    () => target && { ...placeOf(target, loaded), part: target.reason === "link" ? name : undefined },
+    [target, loaded],
+  );
+  const ready = headerDrawn && !query.isPending;
+  const awaitsLink = !ready && (target?.reason === "link" || target?.reason === "brokenLink");
+
+  const renderRow = useCallback(
+    (comment: Comment) => (
       <CommentRow
-        comment={item}
-        highlighted={item.id === highlightedId}
+        comment={comment}
+        highlighted={comment.id === linkedId}
+        nameRef={comment.id === linkedId ? name : undefined}
         articleAuthorId={articleAuthorId}
         onReply={onReply}
       />
     ),
-    [highlightedId, articleAuthorId, onReply],
+    [linkedId, articleAuthorId, onReply],
   );
 
-  const takeOver = Platform.OS === "web" && { onWheel: release, onPointerDown: release, onKeyDown: release };
+  function pull(): void {
+    setRefreshing(true);
+    void props.onRefresh().finally(() => setRefreshing(false));
+  }
+
   return (
-    <Box flex={1} minHeight={0} {...takeOver}>
-      <FlashList
+    <Box flex={1} minHeight={0}>
+      <AnchoredList
         ref={list}
-        data={headerDrawn ? comments : NO_COMMENTS}
-        keyExtractor={idOf}
-        renderItem={renderItem}
-        maintainVisibleContentPosition={NO_ANCHORING}
-        keyboardShouldPersistTaps="handled"
-        onContentSizeChange={hold}
-        onTouchStart={release}
-        onScrollBeginDrag={release}
-        onEndReached={() => headerDrawn && loadNextPage(query)}
-        onEndReachedThreshold={2}
-        ListHeaderComponent={
-          <NativeView onLayout={({ nativeEvent }) => headerDrawn && setHeaderHeight(nativeEvent.layout.height)}>
-            <Column padding="$gutter" paddingBottom={8} gap={16}>
-              {children}
-              {query.isFetchPreviousPageError && <FailureNotice error={query.error} />}
-              {headerDrawn && query.hasPreviousPage && (
-                <Button
-                  pill
-                  icon="arrow-up"
-                  label={t("comments.earlier")}
-                  busy={query.isFetchingPreviousPage}
-                  onPress={thread.showEarlier}
-                />
-              )}
-            </Column>
-          </NativeView>
-        }
-        ListFooterComponent={
-          <Column paddingHorizontal="$gutter" paddingBottom={12}>
-            {(query.isPending || !headerDrawn) && <Loading />}
-            {query.isLoadingError && <FailureNotice error={query.error} onRetry={query.refetch} />}
-            {headerDrawn && query.data && comments.length === 0 && <AppText kind="note">{t("comments.none")}</AppText>}
-            <NextPageState query={query} />
+        items={headerDrawn ? comments : NO_COMMENTS}
+        renderRow={renderRow}
+        guessHeight={guessHeight}
+        place={ready ? place : null}
+        hidden={awaitsLink}
+        expectsRows={query.isFetching && loaded && target !== null}
+        onNearEnd={() => loadNextPage(query)}
+        refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={pull} />}
+        header={
+          <Column padding="$gutter" paddingBottom={8} gap={16}>
+            {props.children}
+            {headerDrawn && <ThreadStart thread={thread} />}
           </Column>
         }
+        footer={!awaitsLink && <ThreadEnd thread={thread} ready={ready} />}
       />
+      {awaitsLink && (
+        <Box position="absolute" inset={0}>
+          <Loading />
+        </Box>
+      )}
     </Box>
   );
 }

@@ -3,15 +3,20 @@ import { useLayoutEffect, useRef, useState, type RefObject } from "react";
 import { Platform, type TextInput, type TextInputKeyPressEvent } from "react-native";
 
 import { textControl } from "@/components/ui/text-control";
-import { insertMention } from "@/mentions/insert-mention";
+import { appendMention, insertMention, type TextWithCaret } from "@/mentions/insert-mention";
 import { usePeopleSuggestions } from "@/queries/people";
+
+/** Safari ends a composition before it reports the Enter that confirmed it, and only this code tells. */
+const IME_KEY_CODE = 229;
 
 interface MentionInput {
   caret: number;
   people: Author[];
   activeIndex: number;
-  /** Puts the name in place of the mention being typed, or else at the end. */
-  mention: (username: string) => void;
+  /** Puts the name in place of the mention being typed. */
+  complete: (username: string) => void;
+  /** Adds the name of someone who is replied to. */
+  address: (username: string) => void;
   onCaret: (caret: number) => void;
   onKeyPress: (event: TextInputKeyPressEvent) => void;
 }
@@ -35,7 +40,6 @@ export function useMentionInput(
   // The caret is set once, with the text, and otherwise left to the platform: a controlled one jumps on phones.
   useLayoutEffect(() => {
     if (wantedCaret.current === null || !input.current) return;
-    input.current.focus();
     textControl.placeSelection(input.current, { start: wantedCaret.current, end: wantedCaret.current });
     wantedCaret.current = null;
   });
@@ -47,25 +51,39 @@ export function useMentionInput(
     setDismissedAt(null);
   }
 
-  function mention(username: string): void {
-    const inserted = insertMention(text, typed ?? { start: text.length, end: text.length }, username);
+  function write(inserted: TextWithCaret): void {
+    input.current?.focus();
+    if (inserted.text === text && inserted.caret === caret) return;
     wantedCaret.current = inserted.caret;
     setText(inserted.text);
     onCaret(inserted.caret);
+  }
+
+  function complete(username: string): void {
+    if (typed) write(insertMention(text, typed, username));
   }
 
   function onKeyPress(event: TextInputKeyPressEvent): void {
     const active = people[activeIndex];
     // A phone reports a key only after typing it, too late to give it another meaning.
     if (!active || Platform.OS !== "web") return;
-    const { key } = event.nativeEvent;
+    const { key, isComposing, keyCode } = event.nativeEvent as KeyboardEvent & typeof event.nativeEvent;
+    if (isComposing || keyCode === IME_KEY_CODE) return;
     if (key === "ArrowDown") setSteps(steps + 1);
     else if (key === "ArrowUp") setSteps(steps - 1);
-    else if (key === "Enter" || key === "Tab") mention(active.username);
+    else if (key === "Enter" || key === "Tab") complete(active.username);
     else if (key === "Escape") setDismissedAt(caret);
     else return;
     event.preventDefault();
   }
 
-  return { caret, people, activeIndex, mention, onCaret, onKeyPress };
+  return {
+    caret,
+    people,
+    activeIndex,
+    complete,
+    address: (username) => write(appendMention(text, username)),
+    onCaret,
+    onKeyPress,
+  };
 }

@@ -6,6 +6,7 @@ import { Monster } from "@/components/people/monster";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { Box } from "@/components/ui/layout";
+import { directionProps } from "@/components/ui/text-direction";
 import { Touchable } from "@/components/ui/touchable";
 import { nameOf } from "@/i18n/names";
 import { useUnreadMentions } from "@/queries/unread-mentions";
@@ -30,7 +31,7 @@ export function MentionBanner(): ReactElement | null {
       <Monster seed={from?.monsterSeed} size={48} />
       <Box flex={1}>
         <AppText kind="name">{t("mentions.count", { count: mentions.unreadCount })}</AppText>
-        <AppText color="$heading" fontSize={14} lineHeight={20} numberOfLines={2}>
+        <AppText color="$heading" fontSize={14} lineHeight={20} numberOfLines={2} {...directionProps(excerpt)}>
           <AppText kind="label" color="$heading">{`${nameOf(from)}: `}</AppText>
           {excerpt}
         </AppText>

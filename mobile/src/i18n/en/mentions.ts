@@ -12,7 +12,10 @@ export const mentions = {
   mute: "Mute {{name}}",
   muteTitle: "Mute {{name}}?",
   muteText:
-    "Their later mentions will bring no notification and no email. They are not told. You can unmute them in Settings.",
+    "Their later mentions will bring no notification and no email. They are not told. You can unmute them here or in Settings.",
   muteAction: "Mute",
+  mutedBadge: "Muted",
+  unmute: "Unmute {{name}}",
+  unmuted: "{{name}} can notify you again",
   muted: "{{name}} is muted",
 };
