@@ -66,6 +66,7 @@ const CALLS: Record<string, { expected: string[]; on?: string; query?: string; b
   "GET /notifications/live": { expected: users("200") },
   "POST /notifications/{id}/read": { expected: [NO, NO, HIDDEN, "204", HIDDEN, HIDDEN], on: "notification" },
   "POST /notifications/read": { expected: users("204") },
+  "POST /notifications/seen": { expected: users("204"), body: () => ({ commentIds: ["none"] }) },
   "PUT /mutes/{userId}": { expected: users("204"), on: "user" },
   "GET /mutes": { expected: users("200") },
   "DELETE /mutes/{userId}": { expected: users("204"), on: "user" },

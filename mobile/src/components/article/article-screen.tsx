@@ -74,7 +74,7 @@ function OpenArticle({ id, comment, from, "#": fragment }: ArticleParams): React
           <ScreenScroll>
             {known && <ArticleHeading article={known} />}
             <PendingState query={query} />
-            {session && query.isError && <UnsentComment userId={session.userId} articleId={id} maxTextHeight={240} />}
+            {session && query.isError && <UnsentComment userId={session.userId} articleId={id} maxTextHeight={228} />}
           </ScreenScroll>
         )}
       </Screen>

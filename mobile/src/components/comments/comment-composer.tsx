@@ -22,7 +22,7 @@ function BoxOrNotice(props: CommentBoxProps): ReactElement {
   if (session && bannedUntil) {
     return (
       <>
-        <UnsentComment userId={session.userId} articleId={props.articleId} maxTextHeight={72} />
+        <UnsentComment userId={session.userId} articleId={props.articleId} maxTextHeight={60} />
         <Notice text={blockedText(bannedUntil)} />
       </>
     );

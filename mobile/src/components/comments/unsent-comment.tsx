@@ -14,7 +14,8 @@ import { showToast } from "@/utils/toasts";
 interface UnsentCommentProps {
   userId: string;
   articleId: string;
-  maxTextHeight?: number;
+  /** A line that is cut in half shows that the text scrolls. */
+  maxTextHeight: number;
 }
 
 export function useUnsentComment(userId: string, articleId: string): UnsentTextControls {
