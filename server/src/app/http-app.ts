@@ -2,7 +2,7 @@ import Fastify, { type FastifyInstance, type preSerializationAsyncHookHandler } 
 
 import { findViewer } from "../accounts/sessions";
 import type { Context } from "../context";
-import { guardAccess } from "../http/access";
+import { guardAccess, type ViewerFinder } from "../http/access";
 import { API_PATH, type Api } from "../http/api";
 import { cacheAnswers } from "../http/cache";
 import { answerError, answerNotFound } from "../http/errors";
@@ -28,6 +28,12 @@ export interface AppOptions {
   log?: LogStream;
   /** Sees each answer before it becomes JSON. */
   checkAnswer?: preSerializationAsyncHookHandler;
+}
+
+/** On PostgreSQL a flood's look-ups would fill the queue for a connection, so they too take turns. */
+function viewerFinder(api: Api, context: Context): ViewerFinder {
+  if (!context.settings.databaseUrl) return (token) => findViewer(context, token);
+  return (token, request) => api.inTurn(request, token, () => findViewer(context, token));
 }
 
 /** The whole HTTP side, not yet listening. */
@@ -66,7 +72,7 @@ export function buildApp(
 
   app.register(
     async (api: Api) => {
-      guardAccess(api, (token) => findViewer(context, token));
+      guardAccess(api, viewerFinder(api, context));
       sendJson(api);
       cacheAnswers(api, context);
       await describeApi(api);

@@ -29,14 +29,16 @@ export function viewerOf(request: FastifyRequest): Viewer {
   return request.viewer;
 }
 
-export function guardAccess(api: Api, findViewer: (token: string) => Promise<Viewer | null>): void {
+export type ViewerFinder = (token: string, request: FastifyRequest) => Promise<Viewer | null>;
+
+export function guardAccess(api: Api, findViewer: ViewerFinder): void {
   api.decorateRequest("viewer", null);
 
   api.addHook("onRequest", async (request) => {
     const { access } = request.routeOptions.config;
     if (access === "anyone" || (access === "guest" && !request.headers.authorization)) return;
     const token = bearerToken(request);
-    request.viewer = token ? await api.inTurn(request, token, () => findViewer(token)) : null;
+    request.viewer = token ? await findViewer(token, request) : null;
     viewerOf(request);
   });
 

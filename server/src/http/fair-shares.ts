@@ -1,4 +1,10 @@
-import type { FastifyInstance, FastifyReply, FastifyRequest, HookHandlerDoneFunction } from "fastify";
+import type {
+  FastifyContextConfig,
+  FastifyInstance,
+  FastifyReply,
+  FastifyRequest,
+  HookHandlerDoneFunction,
+} from "fastify";
 
 import { RequestError } from "../request-error";
 import { networkOf } from "./network";
@@ -33,7 +39,7 @@ function clientOf({ ip }: FastifyRequest): string {
   return ip?.includes(":") ? networkOf({ ip }) : ip;
 }
 
-function callsAtOnce({ method, viewer, routeOptions: { config } }: FastifyRequest): number {
+function callsAtOnce({ method, viewer }: FastifyRequest, config: FastifyContextConfig): number {
   if (config.atOnce) return config.atOnce;
   if (method === "GET" || method === "HEAD") return AT_ONCE.reads;
   return viewer && config.access !== "moderator" ? AT_ONCE.accountWrites : AT_ONCE.otherWrites;
@@ -56,7 +62,6 @@ export function shareFairly(app: FastifyInstance): void {
     { kind, atOnce }: Omit<Ticket, "caller">,
     done: HookHandlerDoneFunction,
   ): void {
-    if (request.routeOptions.schema?.consumes) return done();
     turns.take({ caller: request.viewer?.id ?? clientOf(request), kind, atOnce }, (end) => {
       // A call whose client has left may never be answered.
       reply.raw.on("close", end);
@@ -75,12 +80,14 @@ export function shareFairly(app: FastifyInstance): void {
     return new Promise((resolve) => turns.take(ticket, (end) => resolve(work().finally(end))));
   });
 
-  app.addHook("preParsing", (request, reply, _payload, done) =>
-    hasLargeBody(request) ? wait(request, reply, { kind: "large body", atOnce: AT_ONCE.largeBodies }, done) : done(),
-  );
+  app.addHook("preParsing", (request, reply, _payload, done) => {
+    if (!hasLargeBody(request) || request.routeOptions.schema?.consumes) return done();
+    wait(request, reply, { kind: "large body", atOnce: AT_ONCE.largeBodies }, done);
+  });
   app.addHook("preValidation", (request, reply, done) => {
-    const kind = `${request.method} ${request.routeOptions.url}`;
-    wait(request, reply, { kind, atOnce: callsAtOnce(request) }, done);
+    const { url, schema, config } = request.routeOptions;
+    if (schema?.consumes) return done();
+    wait(request, reply, { kind: `${request.method} ${url}`, atOnce: callsAtOnce(request, config) }, done);
   });
   app.addHook("onSend", (request, _reply, _payload, done) => {
     request.endTurns?.forEach((end) => end());
