@@ -28,10 +28,12 @@ function sizeProblemOf(field: z.ZodType, size: number): FieldProblem {
 }
 
 function oversizedFields(fields: [string, z.ZodType][], input: unknown): Problem[] {
-  return fields.flatMap(([name, field]): Problem[] => {
+  const problems: Problem[] = [];
+  for (const [name, field] of fields) {
     const size = exceededSize(field, (input as Record<string, unknown> | null)?.[name]);
-    return size ? [[name, sizeProblemOf(field, size)]] : [];
-  });
+    if (size) problems.push([name, sizeProblemOf(field, size)]);
+  }
+  return problems;
 }
 
 function refusalOf(problems: Problem[]): { error: RequestError } {
