@@ -12,11 +12,13 @@ import type { Settings } from "../settings";
 import { SECOND, systemClock } from "../time";
 
 const STOP_DEADLINE = 4.5 * SECOND;
+/** Past Node's own 511, a burst would cost everyone who connects during it a second. */
+const WAITING_CONNECTIONS = 4096;
 
 async function listen(server: Server, { host, port }: Settings): Promise<string> {
   await server.app.ready();
   try {
-    return await server.app.listen({ host, port });
+    return await server.app.listen({ host, port, backlog: WAITING_CONNECTIONS });
   } catch (error) {
     await server.stop();
     if (codeOf(error) === "EADDRINUSE") throw new OperatorError(`PORT ${port} is already in use on ${host}.`);

@@ -55,6 +55,8 @@ function hasLargeBody({ headers }: FastifyRequest): boolean {
  */
 export function shareFairly(app: FastifyInstance): void {
   const turns = new Turns();
+  // Node accepts one connection a pass, so a newcomer would wait a whole round for each of a flood's connections.
+  app.server.on("connection", () => turns.holdRound());
 
   function wait(
     request: FastifyRequest,

@@ -19,7 +19,7 @@ function openTurns() {
   function call(caller: string, kind = "read") {
     turns.take({ caller, kind, atOnce: 4 }, (end) => (started.push(`${caller} ${kind}`), (time += 50), end()));
   }
-  return { turns, started, call };
+  return { turns, started, call, pass: (milliseconds) => (time += milliseconds) };
 }
 
 test("a flood gets one costly call a round, and another caller does not wait for it", async () => {
@@ -38,6 +38,20 @@ test("another kind of call from the flood's address waits only a round or two", 
   call("shared", "feed");
   while (started.length < 101) await nextRound();
   expect(started.indexOf("shared feed")).toBe(2);
+});
+
+test("a flood waits while connections are being accepted, but not for ever", async () => {
+  const { turns, call, started, pass } = openTurns();
+  for (let count = 0; count < 2; count++) call("flood");
+  for (let accepted = 0; accepted < 5; accepted++) {
+    turns.holdRound();
+    await nextRound();
+    expect(started).toHaveLength(1);
+    pass(10);
+  }
+  turns.holdRound();
+  await nextRound();
+  expect(started).toHaveLength(2);
 });
 
 test("only so many calls are under way, and only so many wait", async () => {

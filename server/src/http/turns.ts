@@ -4,6 +4,8 @@ import { RequestError } from "../request-error";
 
 /** Milliseconds of one round of the event loop, past which a caller who has had a turn in it waits for the next. */
 const ROUND_TIME = 10;
+/** Milliseconds by which a round can be kept open. */
+const LONGEST_HOLD = 50;
 const MOST_WAITING = { inLine: 1000, ofCaller: 5000 };
 
 export interface Ticket {
@@ -34,12 +36,18 @@ export class Turns {
   /** Callers and their lines go to the back after each turn. */
   private readonly backlogs = new Map<string, { lines: Set<Line>; calls: number }>();
   private round?: { end: number; served: Set<string> };
+  private isHeld = false;
 
   take({ caller, kind, atOnce }: Ticket, start: Start): void {
     const key = `${caller} ${kind}`;
     const line = this.lines.get(key) ?? { caller, kind, atOnce, key, running: 0, waiting: [] };
     if (line.waiting.length === 0 && this.mayStart(line)) this.start(line, start);
     else this.enqueue(line, start);
+  }
+
+  /** Keeps this round open for one more pass of the event loop, which is quick once the round's time is spent. */
+  holdRound(): void {
+    this.isHeld = true;
   }
 
   private mayStart({ caller, running, atOnce }: Line): boolean {
@@ -73,13 +81,20 @@ export class Turns {
   private openRound(): Set<string> {
     if (!this.round) {
       this.round = { end: performance.now() + ROUND_TIME, served: new Set() };
-      setImmediate(() => this.startWaiting());
+      setImmediate(() => this.endRound());
     }
     return this.round.served;
   }
 
-  private async startWaiting(): Promise<void> {
+  private endRound(deadline = performance.now() + LONGEST_HOLD): void {
+    const goesOn = this.isHeld && performance.now() < deadline;
+    this.isHeld = false;
+    if (goesOn) return void setImmediate(() => this.endRound(deadline));
     this.round = undefined;
+    void this.startWaiting();
+  }
+
+  private async startWaiting(): Promise<void> {
     for (const [caller, backlog] of this.backlogs) {
       const line = [...backlog.lines].find((next) => this.mayStart(next));
       const start = line?.waiting.shift();
