@@ -10,14 +10,14 @@ import { remoteClient } from "../testing/remote";
 import { Turns } from "./turns";
 
 /** Each call takes longer than a round, on a clock that nothing else moves. */
-function openTurns() {
+function openTurns(callTime = 15) {
   let time = 0;
   const clock = vi.spyOn(performance, "now").mockImplementation(() => time);
   onTestFinished(() => clock.mockRestore());
   const turns = new Turns();
   const started: string[] = [];
   function call(caller: string, kind = "read") {
-    turns.take({ caller, kind, atOnce: 4 }, (end) => (started.push(`${caller} ${kind}`), (time += 50), end()));
+    turns.take({ caller, kind, atOnce: 4 }, (end) => (started.push(`${caller} ${kind}`), (time += callTime), end()));
   }
   return { turns, started, call, pass: (milliseconds) => (time += milliseconds) };
 }
@@ -52,6 +52,16 @@ test("a flood waits while connections are being accepted, but not for ever", asy
   turns.holdRound();
   await nextRound();
   expect(started).toHaveLength(2);
+});
+
+test("a line rests after a costly call, and then goes on", async () => {
+  const { call, started } = openTurns(500);
+  for (let count = 0; count < 3; count++) call("flood");
+  await nextRound();
+  await nextRound();
+  await nextRound();
+  expect(started).toHaveLength(2);
+  await vi.waitFor(() => expect(started).toHaveLength(3), { timeout: 10_000 });
 });
 
 test("only so many calls are under way, and only so many wait", async () => {

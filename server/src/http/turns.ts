@@ -1,4 +1,4 @@
-import { setImmediate } from "node:timers";
+import { setImmediate, setTimeout } from "node:timers";
 
 import { RequestError } from "../request-error";
 
@@ -6,6 +6,8 @@ import { RequestError } from "../request-error";
 const ROUND_TIME = 10;
 /** Milliseconds by which a round can be kept open. */
 const LONGEST_HOLD = 50;
+/** A line rests after a call that took this many milliseconds. */
+const COSTLY_CALL = 20;
 const MOST_WAITING = { inLine: 1000, ofCaller: 5000 };
 
 export interface Ticket {
@@ -23,6 +25,7 @@ interface Line extends Ticket {
   key: string;
   running: number;
   waiting: Start[];
+  isResting?: boolean;
 }
 
 /** Resolves once the work that was started waits for something real, so that its time can be counted. */
@@ -50,8 +53,9 @@ export class Turns {
     this.isHeld = true;
   }
 
-  private mayStart({ caller, running, atOnce }: Line): boolean {
-    return running < atOnce && !(this.round?.served.has(caller) && performance.now() > this.round.end);
+  private mayStart({ caller, running, atOnce, isResting }: Line): boolean {
+    if (running >= atOnce || isResting) return false;
+    return !(this.round?.served.has(caller) && performance.now() > this.round.end);
   }
 
   private enqueue(line: Line, start: Start): void {
@@ -94,6 +98,15 @@ export class Turns {
     void this.startWaiting();
   }
 
+  /** Another's call needs several passes of the event loop, and would otherwise meet a costly call in each. */
+  private rest(line: Line, time: number): void {
+    line.isResting = true;
+    setTimeout(() => {
+      line.isResting = false;
+      this.openRound();
+    }, time);
+  }
+
   private async startWaiting(): Promise<void> {
     for (const [caller, backlog] of this.backlogs) {
       const line = [...backlog.lines].find((next) => this.mayStart(next));
@@ -103,8 +116,11 @@ export class Turns {
       if (line.waiting.length > 0) backlog.lines.add(line);
       this.backlogs.delete(caller);
       if (--backlog.calls > 0) this.backlogs.set(caller, backlog);
+      const startedAt = performance.now();
       this.start(line, start);
       await afterMicrotasks();
+      const time = performance.now() - startedAt;
+      if (time > COSTLY_CALL) this.rest(line, time);
     }
   }
 }
