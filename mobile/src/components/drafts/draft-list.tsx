@@ -10,6 +10,7 @@ import { Button } from "@/components/ui/button";
 import { Box, Column } from "@/components/ui/layout";
 import { EmptyState, ErrorState, Loading } from "@/components/ui/states";
 import { TapGuard } from "@/components/ui/tap-guard";
+import { InlineToasts } from "@/components/ui/toast-host";
 import { RESTORABLE_DAYS, type DeletedDraft } from "@/drafts/deleted-drafts";
 import type { Draft } from "@/drafts/draft";
 import type { UnreadableDraft } from "@/drafts/saved-drafts";
@@ -97,6 +98,10 @@ export function DraftList({ ownerId }: { ownerId: string }): ReactElement {
             </AppText>
           }
         />
+        {/* Under the list, since at the top a toast would cover the first draft. */}
+        <Box position="absolute" left={0} right={0} bottom={bottom} padding="$gutter" gap={8} pointerEvents="box-none">
+          <InlineToasts />
+        </Box>
       </Column>
     </TapGuard>
   );

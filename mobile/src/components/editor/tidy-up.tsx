@@ -25,12 +25,14 @@ function reportOf({ changes, problems }: TidiedText): string {
   return [i18n.t("editor.tidy.done", { changes: changed.join("; ") }), ...left].join("\n");
 }
 
-/** The offer while the text has something to tidy, then the report until the writer types on. */
-export function TidyUp({ open, disabled }: { open: OpenDraft; disabled: boolean }): ReactElement | null {
+/** The offer while the text has something to tidy, then the report until the writer types on or publishes. */
+export function TidyUp({ open, sending }: { open: OpenDraft; sending: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const needed = useNeedsTidying(open);
   const [done, setDone] = useState<Done>();
   const standsTidied = useDraftValue(open, ({ draft }) => done !== undefined && sameText(draft, done.text));
+
+  if (sending && done && !done.closed) setDone({ ...done, closed: true });
 
   async function tidyUp(): Promise<void> {
     const before = open.draft;
@@ -46,7 +48,7 @@ export function TidyUp({ open, disabled }: { open: OpenDraft; disabled: boolean 
       <TapGuard>
         <Notice tone={done.problems.length > 0 ? "warning" : "info"} text={reportOf(done)}>
           <Row gap={8} width="100%" justifyContent="space-between">
-            <Button pill label={t("common.undo")} disabled={disabled} onPress={() => open.replaceText(done.before)} />
+            <Button pill label={t("common.undo")} onPress={() => open.replaceText(done.before)} />
             <IconButton icon="close" label={t("common.close")} onPress={() => setDone({ ...done, closed: true })} />
           </Row>
         </Notice>
@@ -59,7 +61,7 @@ export function TidyUp({ open, disabled }: { open: OpenDraft; disabled: boolean 
       <AppText kind="meta" flex={1}>
         {t("editor.tidy.offer")}
       </AppText>
-      <Button pill look="brand" label={t("editor.tidy.action")} disabled={disabled} onPress={tidyUp} />
+      <Button pill look="brand" label={t("editor.tidy.action")} disabled={sending} onPress={tidyUp} />
     </Row>
   );
 }

@@ -123,7 +123,7 @@ export function Workspace({ open, onReload }: { open: OpenDraft; onReload: () =>
           />
           <NoticeStack>
             <InlineToasts />
-            <TidyUp open={open} disabled={publishing.sending} />
+            <TidyUp open={open} sending={publishing.sending} />
             <SaveFailureNotice open={open} />
             <OtherWindowNotice open={open} onReload={onReload} />
             <UploadNotices open={open} pictures={pictures} />

@@ -78,7 +78,7 @@ export const editor = {
 
   tidy: {
     action: "Tidy up",
-    offer: "Some of this text may not read as meant.",
+    offer: "Leftover markup or wrapped lines",
     done: "Tidied: {{changes}}.",
     changes: {
       front_matter: "front matter removed",
