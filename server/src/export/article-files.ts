@@ -1,5 +1,4 @@
 import { createReadStream } from "node:fs";
-import { setImmediate } from "node:timers/promises";
 
 import type { Context } from "../context";
 import { IS_PUBLISHED } from "../db/conditions";
@@ -8,6 +7,7 @@ import { isoTime } from "../time";
 import { picturesToExport } from "./article-pictures";
 import { inBatches } from "./batches";
 import { addressesToFiles, filesToAddresses, writeArticleFile, type Exported } from "./format";
+import { takeTurn } from "./take-turn";
 
 export interface ZipEntry {
   name: string;
@@ -28,13 +28,10 @@ async function* filesOfArticle(context: Context, article: ArticleRow, signal: Ab
   const body = (await stored.executeTakeFirst())?.body;
   if (body === undefined) return;
 
-  // Each step may parse the whole text, so other calls get their turn in between.
   const pictures = await picturesToExport(context, article, body);
   const files = pictures.map(({ file }) => file);
-  await setImmediate();
-  const withFiles = addressesToFiles(body, files);
-  await setImmediate();
-  const comesBack = filesToAddresses(withFiles, files) === body;
+  const withFiles = await takeTurn(() => addressesToFiles(body, files));
+  const comesBack = await takeTurn(() => filesToAddresses(withFiles, files) === body);
 
   const fields: Exported = {
     title: article.title,

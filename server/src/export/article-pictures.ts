@@ -10,6 +10,7 @@ import type { ArticleRow, ImageRow } from "../db/tables";
 import { isServed } from "../images/access";
 import { fileNamesOf, imageIdIn } from "../images/names";
 import { picturesOfArticle } from "../images/usage";
+import { takeTurn } from "./take-turn";
 
 export interface PictureToExport {
   /** The name by which the text knows it. The file always holds the colour original. */
@@ -24,7 +25,7 @@ export async function picturesToExport(
   article: ArticleRow,
   body: string,
 ): Promise<PictureToExport[]> {
-  const links = body.includes(MEDIA_PATH) ? listLinks(body).map((link) => link.destination) : [];
+  const links = body.includes(MEDIA_PATH) ? await takeTurn(() => listLinks(body).map((link) => link.destination)) : [];
   const files = new Set(
     links.filter((link) => link.startsWith(MEDIA_PATH)).map((link) => link.slice(MEDIA_PATH.length)),
   );
