@@ -1,12 +1,13 @@
 import { PASSWORD } from "../server/src/testing/members";
 import { button, expect, shown, signIn, tab, test } from "./support/fixtures";
 import { longArticle } from "./support/samples";
-import { unevenThread } from "./support/threads";
+import { unevenThread, words } from "./support/threads";
 
 test("a mention is read when its comment is really seen, and Home follows", async ({ page, community, phoneOf }) => {
   const { anna, boris, article, links } = await unevenThread(community, 60, {
     20: "By mail, @anna",
-    24: "Further, @anna",
+    21: words(1200),
+    22: "Further, @anna",
   });
   for (let number = 0; number < 25; number++) await boris.comment(article, "Newer, @anna");
   const home = await phoneOf(anna);
