@@ -1,4 +1,4 @@
-import type { Article, VoteValue } from "@tenvotes/contract";
+import type { Article } from "@tenvotes/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -13,40 +13,34 @@ import { useArticleVoting } from "@/queries/article-votes";
 import { useMe } from "@/queries/me";
 import { articleRoute } from "@/utils/routes";
 
-export function VotePanel({ article: { id, plus, minus } }: { article: Article }): ReactElement {
+const SIGNS = [
+  { value: 1, name: "plus", look: "brand", icon: "add" },
+  { value: -1, name: "minus", look: "danger", icon: "remove" },
+] as const;
+
+export function VotePanel({ article }: { article: Article }): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
-  const { vote, sending, error, unanswered } = useArticleVoting(id);
-
-  function press(value: VoteValue): void {
-    whenSignedIn(articleRoute(id), () => vote(value));
-  }
+  const { vote, sending, error, unanswered } = useArticleVoting(article.id);
 
   return (
     <Panel padding={16}>
       {/* A vote is final, and the tap that opened the article may have a second. */}
       <TapGuard>
         <Row gap={12}>
-          <Button
-            look="brand"
-            icon="add"
-            label={String(plus)}
-            aria-label={t("article.plus", { total: plus })}
-            flex={1}
-            busy={sending.includes(1)}
-            repeatable
-            onPress={() => press(1)}
-          />
-          <Button
-            look="danger"
-            icon="remove"
-            label={String(minus)}
-            aria-label={t("article.minus", { total: minus })}
-            flex={1}
-            busy={sending.includes(-1)}
-            repeatable
-            onPress={() => press(-1)}
-          />
+          {SIGNS.map(({ value, name, look, icon }) => (
+            <Button
+              key={name}
+              repeatable
+              flex={1}
+              look={look}
+              icon={icon}
+              label={String(article[name])}
+              aria-label={t(`article.${name}`, { total: article[name] })}
+              busy={sending.includes(value)}
+              onPress={() => whenSignedIn(articleRoute(article.id), () => vote(value))}
+            />
+          ))}
         </Row>
       </TapGuard>
       <AppText aria-live="polite" kind="meta" textAlign="center">
