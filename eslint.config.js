@@ -11,6 +11,8 @@ const tests = ["**/*.test.{ts,tsx}", "**/testing/**", "e2e/**"];
 const SERVER_LAYERS = [
   // What assembles and runs, and actions that span features
   ...["testing", "releases", "stand-in", "cli", "demo", "app", "import", "export", "actions"],
+  // Pages, feeds and the sitemap, on the features' reads
+  "pages",
   // Features
   ...[
     "moderation",

@@ -1,12 +1,24 @@
 import "tsx/cjs";
 
-import { PRODUCT_NAME } from "@tenvotes/contract";
+import { APP_LINK_PATHS, PRODUCT_NAME } from "@tenvotes/contract";
+import { colors } from "@tenvotes/contract/tokens";
 import type { ExpoConfig } from "expo/config";
 
-import { colors } from "./src/theme/tokens";
-
 const APP_ID = process.env.TENVOTES_APP_ID ?? "org.tenvotes.app";
-const SERVER_URL = process.env.TENVOTES_SERVER_URL ?? "http://localhost:8080";
+const server = new URL(process.env.TENVOTES_SERVER_URL ?? "http://localhost:8080");
+
+/** Both systems verify a domain only over https, on its usual port. */
+const hasAppLinks = server.protocol === "https:" && server.port === "";
+const linkFilter = {
+  action: "VIEW",
+  autoVerify: true,
+  category: ["BROWSABLE", "DEFAULT"],
+  data: APP_LINK_PATHS.map((path) => ({
+    scheme: "https",
+    host: server.hostname,
+    ...(path.endsWith("*") ? { pathPrefix: path.slice(0, -1) } : { path }),
+  })),
+};
 
 const config: ExpoConfig = {
   name: PRODUCT_NAME,
@@ -16,9 +28,14 @@ const config: ExpoConfig = {
   userInterfaceStyle: "dark",
   backgroundColor: colors.page,
   icon: "./assets/generated/icon.png",
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    associatedDomains: hasAppLinks ? [`applinks:${server.hostname}`] : undefined,
+  },
   android: {
     package: APP_ID,
+    intentFilters: hasAppLinks ? [linkFilter] : undefined,
     adaptiveIcon: { foregroundImage: "./assets/generated/mark.png", backgroundColor: colors.brand },
     // Expo's template asks for these. Pictures come through the system picker, which needs none.
     blockedPermissions: ["READ_EXTERNAL_STORAGE", "WRITE_EXTERNAL_STORAGE", "SYSTEM_ALERT_WINDOW", "VIBRATE"].map(
@@ -26,7 +43,7 @@ const config: ExpoConfig = {
     ),
   },
   web: { output: "single", favicon: "./assets/generated/icon.png", themeColor: colors.topBar },
-  extra: { serverOrigin: new URL(SERVER_URL).origin },
+  extra: { serverOrigin: server.origin },
   plugins: [
     ["expo-router", { sitemap: false }],
     ["expo-secure-store", { faceIDPermission: false }],

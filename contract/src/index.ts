@@ -6,6 +6,7 @@ export * from "./link-target";
 export * from "./links";
 export * from "./mentions";
 export * from "./product";
+export * from "./routes";
 export * from "./schemas/accounts";
 export * from "./schemas/articles";
 export * from "./schemas/comments";

@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 
 import * as fc from "fast-check";
+import { expect, test } from "vitest";
 
 import { drawMonster } from "./draw-monster";
 import { TRAIT_CHOICES, traitsOf } from "./traits";

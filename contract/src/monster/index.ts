@@ -1,0 +1,3 @@
+export { drawMonster } from "./draw-monster";
+export * from "./mascot";
+export { line } from "./shapes";
