@@ -46,7 +46,7 @@ export function accountRoutes(api: Api, context: Context): void {
     "/me/password",
     {
       // It has a queue of its own, and must read the current password on arrival.
-      config: { atOnce: 64 },
+      config: { atOnce: Infinity },
       schema: { summary: "Set the password and end other sessions", body: passwordChangeSchema, response: NO_CONTENT },
     },
     (request, reply) => noContent(reply, changePassword(context, viewerOf(request), request.body, networkOf(request))),

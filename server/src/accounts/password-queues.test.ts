@@ -66,7 +66,7 @@ test("simultaneous right passwords never lock the account, even when each is a c
   expect(await outcome(signIn(anna, "a new password"))).toBe("200");
 });
 
-const FLOOD = 40;
+const FLOOD = 80;
 
 test.each([
   ["right passwords of one account", 0, ({ anna, signIn }) => signIn(anna)],

@@ -35,7 +35,12 @@ export function signInRoutes(api: Api, context: Context): void {
 
   api.post(
     "/auth/login",
-    { ...limited, schema: { summary: "Sign in", body: credentialsSchema, response: { 200: signedInSchema } } },
+    {
+      ...limited,
+      // It waits in its account's queue. Waiting in its network's too would hold up other people there.
+      config: { ...limited.config, atOnce: Infinity },
+      schema: { summary: "Sign in", body: credentialsSchema, response: { 200: signedInSchema } },
+    },
     (request) => signIn(context, request.body, networkOf(request)),
   );
 
