@@ -1,5 +1,5 @@
 import type { Favorite } from "@tenvotes/contract";
-import { Suspense, type ReactElement } from "react";
+import { Suspense, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SignInInvitation } from "@/components/navigation/sign-in-gate";
@@ -8,6 +8,7 @@ import { IconButton } from "@/components/ui/button";
 import { SwipeToRemove } from "@/components/ui/gestures";
 import { PagedList } from "@/components/ui/paged-list";
 import { EmptyState } from "@/components/ui/states";
+import { TapGuard } from "@/components/ui/tap-guard";
 import { toastError } from "@/queries/actions";
 import { useFavorites, useRemoveFavorite } from "@/queries/favorites";
 import { useSession } from "@/storage/session-store";
@@ -48,17 +49,24 @@ function renderFavorite(card: Favorite): ReactElement {
 
 function FavoriteList(): ReactElement {
   const { t } = useTranslation();
+  const pages = useFavorites();
+  // A removal moves the next card's bookmark under the finger.
+  const [{ count, shifts }, setSeen] = useState({ count: 0, shifts: 0 });
+  const shown = pages.items.length;
+  if (shown !== count) setSeen({ count: shown, shifts: shown < count ? shifts + 1 : shifts });
   return (
-    <PagedList
-      pages={useFavorites()}
-      renderRow={renderFavorite}
-      header={<LargeTitle>{t("tabs.favorites")}</LargeTitle>}
-      empty={
-        <EmptyState icon="bookmark-outline" title={t("feed.favoritesEmptyTitle")} text={t("feed.favoritesEmpty")}>
-          <BrowseSectionsButton />
-        </EmptyState>
-      }
-    />
+    <TapGuard shifts={shifts}>
+      <PagedList
+        pages={pages}
+        renderRow={renderFavorite}
+        header={<LargeTitle>{t("tabs.favorites")}</LargeTitle>}
+        empty={
+          <EmptyState icon="bookmark-outline" title={t("feed.favoritesEmptyTitle")} text={t("feed.favoritesEmpty")}>
+            <BrowseSectionsButton />
+          </EmptyState>
+        }
+      />
+    </TapGuard>
   );
 }
 

@@ -142,6 +142,12 @@ describe("favorites", () => {
     ]);
   });
 
+  test("a second tap cannot remove the card that moved up", async () => {
+    await press("Remove from favorites");
+    await seeNo("Number 3");
+    for (const bookmark of screen.getAllByLabelText("Remove from favorites")) expect(bookmark).toBeDisabled();
+  });
+
   test("a short swipe removes nothing, and a refused one says why and keeps the row", async () => {
     await swipe(0, -40);
     community.faults.fail("DELETE /api/favorites");
