@@ -2,7 +2,8 @@ import type { Comment } from "@tenvotes/contract";
 import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
 import type { View } from "react-native";
 
-import { AnchoredList, type AnchoredListHandle, type ListPlace } from "@/components/ui/anchored-list/anchored-list";
+import { AnchoredList, type AnchoredListHandle } from "@/components/ui/anchored-list/anchored-list";
+import type { ListPlace } from "@/components/ui/anchored-list/list-place";
 import { Box, Column } from "@/components/ui/layout";
 import { loadNextPage } from "@/components/ui/paged-list";
 import { PullToRefresh } from "@/components/ui/pull-to-refresh";

@@ -34,7 +34,7 @@ export function NotificationRow({ notification }: { notification: Notification }
       action={from && <MuteButton person={from} muted={fromMuted} />}
       onPress={open}
     >
-      <Row flexWrap="wrap" columnGap={8}>
+      <Row flexWrap="wrap" columnGap={8} rowGap={4}>
         <AppText kind="name" numberOfLines={1}>
           {name}
         </AppText>

@@ -3,37 +3,25 @@
 import {
   useDeferredValue,
   useEffect,
-  useEffectEvent,
   useImperativeHandle,
-  useLayoutEffect,
   useMemo,
   useRef,
   useState,
   type ReactElement,
   type ReactNode,
   type Ref,
-  type RefObject,
 } from "react";
 import { View, type ScrollViewProps } from "react-native";
 
 import { Scroll } from "../native";
 import { ScrollerContext, type Scroller } from "../scroller";
 import { ListCell, type Cells } from "./list-cell";
+import { showPlace, usePlacing, type ListPlace } from "./list-place";
 import { rowAt, rowsInView } from "./row-range";
-import type { ScrollAnchor } from "./scroll-anchor";
 import { useDrawnRows } from "./use-drawn-rows";
 import { useScrollAnchor } from "./use-scroll-anchor";
 
 const ROWS_NEAR_END = 10;
-
-export interface ListPlace {
-  /** Without it, the first row. */
-  id?: string;
-  /** How much of what is before the row shows. */
-  above: number;
-  /** A part of the row that must be on the screen, even if the row's top then is not. */
-  part?: RefObject<View | null>;
-}
 
 export interface AnchoredListHandle<Item> {
   itemsInView: () => Item[];
@@ -56,12 +44,6 @@ interface AnchoredListProps<Item> extends Pick<ScrollViewProps, "refreshControl"
   onNearEnd: () => void;
   header: ReactNode;
   footer: ReactNode;
-}
-
-function showPlace(anchor: ScrollAnchor, row: View, { above, part }: ListPlace): void {
-  const depth = part?.current ? anchor.topOf(part.current) - anchor.topOf(row) : 0;
-  if (part?.current && above + depth > anchor.height() * 0.8) anchor.show(part.current, anchor.height() / 2);
-  else anchor.show(row, above);
 }
 
 /** A virtualised list under a header, which starts at any row and grows both ways without moving what is in view. */
@@ -97,23 +79,15 @@ export function AnchoredList<Item extends { id: string }>({ ref, ...props }: Anc
     setRowsShow(topAt(0) < anchor.offset() + anchor.height());
   }
 
-  const moveToPlace = useEffectEvent((wanted: ListPlace) => {
+  function moveToPlace(wanted: ListPlace): void {
     const index = Math.max(0, ids.indexOf(wanted.id ?? ""));
     const row = viewAt(index);
     if (row) showPlace(anchor, row, wanted);
     moveTo(ids[index] ?? "");
     setRowsShow(true);
-  });
+  }
 
-  useLayoutEffect(() => {
-    if (!placing) return;
-    let cancelReveal: (() => void) | undefined;
-    const cancelMove = anchor.afterMount(() => {
-      moveToPlace(placing);
-      cancelReveal = anchor.afterMount(() => setPlaced(placing));
-    });
-    return () => [cancelMove, cancelReveal].forEach((cancel) => cancel?.());
-  }, [anchor, placing]);
+  usePlacing(anchor, placing, moveToPlace, setPlaced);
 
   useEffect(() => {
     if (items.length > 0 && lastDrawn >= items.length - ROWS_NEAR_END) props.onNearEnd();
