@@ -7,15 +7,24 @@ import { brotliCompressSync, gzipSync } from "node:zlib";
 
 import { bundleServer } from "./bundle";
 import { runExpo } from "./expo";
+import { writeServiceWorker } from "./service-worker";
 
 const WEB = "dist/web";
 const WEB_STAMP = "dist/.web-sources";
 const WEB_SOURCES = [
   "package-lock.json",
   "contract/src",
-  ...["app", "src", "public", "scripts", "app.config.ts", "babel.config.js", "metro.config.js"].map(
-    (part) => `mobile/${part}`,
-  ),
+  "scripts/service-worker.ts",
+  ...[
+    "app",
+    "src",
+    "public/index.html",
+    "service-worker",
+    "scripts",
+    "app.config.ts",
+    "babel.config.js",
+    "metro.config.js",
+  ].map((part) => `mobile/${part}`),
 ];
 
 function filesUnder(place: string): string[] {
@@ -46,6 +55,7 @@ async function buildWeb(): Promise<void> {
   // Built aside, so that a failed build leaves the last good one.
   const aside = path.resolve(`mobile/.cache/web-${process.pid}`);
   await runExpo(["export", "--platform", "web", "--output-dir", aside]);
+  await writeServiceWorker(aside);
   precompress(aside);
   rmSync(WEB, { recursive: true, force: true });
   renameSync(aside, WEB);

@@ -1,7 +1,13 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 
-export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, locale: "en-GB" };
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  locale: "en-GB",
+  // Installing the worker takes time, and hides requests from `page.route`. Only offline.spec.ts allows it.
+  serviceWorkers: "block",
+} as const;
 
 /** `CHROMIUM`, or else the first Chromium or Chrome on the PATH. */
 export function chromiumPath(): string {

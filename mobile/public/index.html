@@ -8,6 +8,8 @@
     />
     <meta name="color-scheme" content="dark" />
     <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/apple-touch.png" />
     <style>
       html,
       body,
@@ -24,7 +26,7 @@
     </style>
   </head>
   <body>
-    <noscript>%WEB_TITLE% needs JavaScript.</noscript>
+    <noscript>This screen needs JavaScript.</noscript>
     <div id="root"></div>
   </body>
 </html>

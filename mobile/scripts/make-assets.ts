@@ -1,10 +1,13 @@
-// Derives the fonts and icons that the app bundles. Runs after every install and before every build.
-import { mkdir } from "node:fs/promises";
+// Derives the fonts, the icons and the web app's manifest. Runs after every install and before every build.
+import { mkdirSync } from "node:fs";
 import path from "node:path";
 
-import { drawAppIcons } from "./app-icons";
+import { drawAppIcons, drawWebIcons } from "./app-icons";
 import { subsetFonts } from "./subset-fonts";
+import { writeWebManifest } from "./web-manifest";
 
-const folder = path.join(__dirname, "../assets/generated");
+const bundled = path.join(__dirname, "../assets/generated");
+const served = path.join(__dirname, "../public");
 
-void mkdir(folder, { recursive: true }).then(() => Promise.all([subsetFonts(folder), drawAppIcons(folder)]));
+for (const folder of [bundled, path.join(served, "icons")]) mkdirSync(folder, { recursive: true });
+void Promise.all([subsetFonts(bundled), drawAppIcons(bundled), drawWebIcons(served), writeWebManifest(served)]);

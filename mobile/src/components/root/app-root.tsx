@@ -16,6 +16,7 @@ import { subscribeToEvents, restoreApp } from "@/session/start-app";
 import { tamagui } from "@/theme/tamagui";
 import { colors } from "@/theme/tokens";
 
+import { prepareOfflineStart } from "./offline-start";
 import { warmUpReading } from "./warm-up";
 
 const AFTER_FIRST_SCREEN_MS = 500;
@@ -36,6 +37,7 @@ export function AppRoot(): ReactElement | null {
     void restoreApp().then(() => {
       setRestored(true);
       SplashScreen.hide();
+      prepareOfflineStart();
     });
     return subscribeToEvents();
   }, []);

@@ -1,0 +1,2 @@
+/** A phone's app has all its files already. */
+export function prepareOfflineStart(): void {}
