@@ -14,19 +14,17 @@ interface InstallEvent extends ExtendableEvent {
   addRoutes?(rules: { condition: { urlPattern: string }; source: "network" }[]): Promise<void>;
 }
 
-const DATA_FOLDERS = ["api", "media"];
-
 const NOT_SCREENS = [
-  new RegExp(`^/(${DATA_FOLDERS.join("|")})([/?]|$)`),
-  // The community's feed, robots.txt, .well-known and the like. Further down, `/tag/node.js` is a screen.
-  /^\/[^/?]*\./,
-  /^\/sitemap/,
-  /^\/(u|tag)\/[^/?]+\/feed\.xml/,
+  /^\/(api|media)([/?]|$)/,
+  // A file of the community, a person or a tag, such as a feed or a sitemap. `/tag/node.js` is a screen.
+  /^(\/(u|tag)\/[^/?]+)?\/[^/?]*\./,
 ];
 
-// Where the browser can, calls and pictures do not even wake the worker.
+/** Where the browser can, these do not even wake the worker. */
+const BYPASSING = ["/api/*", "/media/*", "/feed.xml", "/*/*/feed.xml", "/sitemap*"];
+
 self.addEventListener("install", (event: InstallEvent) => {
-  void event.addRoutes?.(DATA_FOLDERS.map((name) => ({ condition: { urlPattern: `/${name}/*` }, source: "network" })));
+  void event.addRoutes?.(BYPASSING.map((urlPattern) => ({ condition: { urlPattern }, source: "network" })));
 });
 
 precache(RELEASE_FILES);
