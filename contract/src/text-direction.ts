@@ -3,7 +3,8 @@ export type Direction = "ltr" | "rtl";
 /** The blocks of Hebrew, Arabic and the other right-to-left scripts, and the right-to-left mark. */
 const RIGHT_TO_LEFT = /[\u0590-\u08FF\u200F\uFB1D-\uFDFF\uFE70-\uFEFC]|[\uD802\uD803\uD83A\uD83B][\uDC00-\uDFFF]/;
 /** A reply begins with a Latin name, and many texts with an address. Neither says what language follows. */
-const NAME_OR_ADDRESS_OR_LETTER = /@\w+|https?:\/\/\S*|([\p{L}\u061C\u200E\u200F])/gu;
+const NAME_OR_ADDRESS = /@\w+|https?:\/\/\S*/g;
+const LETTER = /[\p{L}\u061C\u200E\u200F]/u;
 const DIRECTION_CONTROL = /[\u202A-\u202E\u2066-\u2069]/;
 const ISOLATE_MARK = /[\u2066-\u2069]/g;
 /** What ends a paragraph ends every isolate in it. */
@@ -18,10 +19,9 @@ export function hasRightToLeft(text: string): boolean {
 
 /** The direction of a text's first letter, if it has one. */
 export function firstDirection(text: string): Direction | undefined {
-  for (const [, letter] of text.matchAll(NAME_OR_ADDRESS_OR_LETTER)) {
-    if (letter) return hasRightToLeft(letter) ? "rtl" : "ltr";
-  }
-  return undefined;
+  const letter = LETTER.exec(text.replace(NAME_OR_ADDRESS, ""))?.[0];
+  if (!letter) return undefined;
+  return hasRightToLeft(letter) ? "rtl" : "ltr";
 }
 
 /** The direction of a title, comment or excerpt that stands on its own lines. */

@@ -19,7 +19,9 @@ const TAB_SIZE = 4;
 /** A mode's patterns are super-linear within a line, so a longer one stays plain. */
 const LONGEST_LINE = 240;
 /** For a whole article. Enough for 50,000 characters of real code. */
-const MOST = { tokens: 22_000, spans: 9_000 };
+const MOST = { work: 30_000, spans: 9_000 };
+/** A token is one piece of work, and one more for each this many characters after it, which patterns may scan. */
+const CHARACTERS_A_WORK = 50;
 /** Some modes slow down with the depth of nesting, so they start afresh: between statements, or at last anywhere. */
 const RESTART_AFTER_TOKENS = { atMargin: 600, anywhere: 1_500 };
 
@@ -47,7 +49,8 @@ export function createHighlighter(): Highlighter {
       if (index > 0) append(spans, "\n", null);
       if (line === "") mode.blankLine?.(state, TAB_SIZE);
       const stream = new StringStream(line, TAB_SIZE, TAB_SIZE);
-      while (line.length <= LONGEST_LINE && !stream.eol() && left.tokens-- > 0 && spans.length < left.spans) {
+      while (line.length <= LONGEST_LINE && !stream.eol() && left.work > 0 && spans.length < left.spans) {
+        left.work -= 1 + (line.length - stream.pos) / CHARACTERS_A_WORK;
         const kind = kindOf(mode.token(stream, state));
         append(spans, stream.current(), kind);
         stream.start = stream.pos;

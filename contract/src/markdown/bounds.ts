@@ -9,7 +9,7 @@ import { metering } from "./metering";
 export const UNPARSED_REST = "unparsed_rest";
 
 // Prose of 50,000 characters spends a tenth of these. 4,000 cells, 4,000 paragraphs or 1,000 links still fit.
-const BUDGETS = { blocks: 160_000, inlines: 220_000, wwwLinks: 120_000 };
+const BUDGETS = { blocks: 140_000, inlines: 220_000, wwwLinks: 120_000 };
 /** markdown-it's own limit on the characters of addresses that references repeat. */
 const REFERENCE_CHARACTERS = 100_000;
 

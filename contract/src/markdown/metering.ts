@@ -57,7 +57,7 @@ function meterLinks(parser: MarkdownIt): void {
     parseLinkLabel(state, start, disableNested) {
       const end = parseLinkLabel(state, start, disableNested);
       // The label may then have its case folded, to be looked up as a reference.
-      spend(COST.step + Math.max(end - start, 0) * COST.convertedCharacter);
+      spend(COST.token + Math.max(end - start, 0) * COST.convertedCharacter);
       return end;
     },
     parseLinkDestination(text, start, end) {

@@ -1,9 +1,9 @@
 /** Upper bounds in ems on the letters of Inter Bold, of code and of the system's fallbacks. The first match counts. */
 const LETTER_WIDTHS: [RegExp, number][] = [
   [/[ !'(),.:;Iijlfrt]/, 0.62],
-  [/[\u0900-\u1CFF\u2600-\u{10FFFF}]/u, 1.3],
-  [/[MWmwÆŒæœЖМФШЩЫЮЉЊжмфшщыюљњ@%№…—←-⇿\u0633-\u0636]/, 1.1],
-  [/[a-zà-ÿа-яё\d\u0590-\u06FF]/, 0.68],
+  [/[\u0633-\u0638\u0641\u0900-\u1CFF\u2600-\u{10FFFF}]/u, 1.3],
+  [/[MWmwÆŒæœЖМФШЩЫЮЉЊжмфшщыюљњ@%№…—←-⇿]/, 1.1],
+  [/[a-zà-ÿа-яё\d]/, 0.7],
 ];
 const OTHER_LETTER = 0.84;
 /** Real text is this much narrower than its upper bound. */
