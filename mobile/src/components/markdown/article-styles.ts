@@ -62,7 +62,7 @@ export const articleStyles = StyleSheet.create({
     fontSize: 14,
     lineHeight: 22,
     color: colors.text,
-    ...Platform.select({ web: { whiteSpace: "pre" } }),
+    ...Platform.select({ web: { whiteSpace: "pre", tabSize: "4" } }),
   },
   table: { flexGrow: 1 },
   tableRow: { flexDirection: "row", borderTopWidth: 1, borderColor: colors.border },
