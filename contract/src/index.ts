@@ -17,6 +17,7 @@ export * from "./schemas/notifications";
 export * from "./schemas/parts";
 export * from "./schemas/people";
 export * from "./schemas/votes";
+export * from "./served-page";
 export * from "./tags";
 export * from "./text";
 export * from "./text-direction";

@@ -21,6 +21,9 @@ test.each([
   ["MAIL_FROM", "nobody"],
   ["TRUST_PROXY", "10.0.0.0/8, yes"],
   ["AUTH_CALLS_PER_MINUTE", "0"],
+  ["APPLE_APP_ID", "org.example.blog"],
+  ["ANDROID_APP_ID", "blog"],
+  ["ANDROID_CERT_FINGERPRINTS", "14:6D:E9"],
 ])("a wrong %s is named in one sentence that does not repeat it", (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name} must be (?!.*secret).*\\.$`));
 });

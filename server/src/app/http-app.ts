@@ -13,8 +13,9 @@ import { logOptions, type LogStream } from "../http/log";
 import { describeApi } from "../http/openapi";
 import { secure } from "../http/security";
 import { boundUnreadAnswers } from "../http/unread-answers";
-import { serveWeb } from "../http/web";
 import { mediaRoutes } from "../images/media-routes";
+import { SCRIPT_SOURCES } from "../pages/html/scripts";
+import { pageRoutes } from "../pages/routes";
 import { MINUTE } from "../time";
 import type { WatchedClock } from "./clock-watch";
 import { API_ROUTES } from "./routes";
@@ -68,7 +69,7 @@ export function buildApp(
   shareFairly(app);
   boundUnreadAnswers(app);
   readInput(app);
-  secure(app, context.settings);
+  secure(app, context.settings, SCRIPT_SOURCES);
 
   app.register(
     async (api: Api) => {
@@ -81,8 +82,6 @@ export function buildApp(
     { prefix: API_PATH },
   );
   app.register(async (scope) => mediaRoutes(scope, context));
-
-  if (webRoot) app.register(serveWeb, { root: webRoot, prefix: "/" });
-  else app.setNotFoundHandler(answerNotFound);
+  app.register((scope: Api) => pageRoutes(scope, context, webRoot), { prefix: "/" });
   return app;
 }

@@ -6,7 +6,8 @@ import type { Settings } from "../settings";
 
 const SELF = "'self'";
 
-export function secure(app: FastifyInstance, { publicUrl }: Settings): void {
+/** `scriptSources` are the digests of the inline scripts that may run. */
+export function secure(app: FastifyInstance, { publicUrl }: Settings, scriptSources: string[]): void {
   // Not through Fastify's plugin, which reads these options anew for every request.
   const setHeaders = helmet({
     contentSecurityPolicy: {
@@ -14,6 +15,7 @@ export function secure(app: FastifyInstance, { publicUrl }: Settings): void {
       useDefaults: false,
       directives: {
         defaultSrc: [SELF],
+        scriptSrc: [SELF, ...scriptSources],
         // react-native-web writes its styles inline.
         styleSrc: [SELF, "'unsafe-inline'"],
         // A picked picture is read from memory before it is uploaded.

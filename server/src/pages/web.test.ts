@@ -1,44 +1,59 @@
-import { mkdir, writeFile } from "node:fs/promises";
-import { dirname, join } from "node:path";
-import { brotliCompressSync, brotliDecompressSync } from "node:zlib";
+import { readdirSync } from "node:fs";
+import { brotliDecompressSync } from "node:zlib";
 
 import { expect, test } from "vitest";
 
 import { outcome } from "../testing/client";
 import { openCommunity } from "../testing/community";
-import { scratchFolder } from "../testing/storage";
-
-const PAGE = "<!doctype html><title>App</title>";
-const SCRIPT = "/_expo/static/js/web/[id]-1a2b.js";
+import { APP_PAGE, APP_SCRIPT, fakeWebBuild, openPage } from "../testing/pages";
 
 async function openWithWeb() {
-  const webRoot = await scratchFolder();
-  for (const [path, text] of [
-    ["index.html", PAGE],
-    [SCRIPT, "start()"],
-  ]) {
-    await mkdir(dirname(join(webRoot, path)), { recursive: true });
-    await writeFile(join(webRoot, path), text);
-    await writeFile(join(webRoot, `${path}.br`), brotliCompressSync(text));
-  }
-  return (await openCommunity({ webRoot })).guest;
+  return (await openCommunity({ webRoot: await fakeWebBuild() })).guest;
 }
 
-test("every screen's address gets the app's page, which is never cached unchecked", async () => {
+test("every screen of the app has an address that starts it", async () => {
   const guest = await openWithWeb();
-  const tags = ["node.js", ".net", "c%23", "a..b", encodeURIComponent("чай")];
-  for (const path of ["/", "/link?token=a", "/article/1/", "/apiary", ...tags.map((tag) => `/tag/${tag}`)]) {
+  const screens = readdirSync("mobile/app", { recursive: true, encoding: "utf8" })
+    .filter((file) => file.endsWith(".tsx") && !/[_+[]/.test(file))
+    .map((file) => `/${file.replace(/\(tabs\).|(index)?\.tsx/g, "")}`);
+  expect(screens).toContain("/sign-in");
+  for (const path of screens) {
+    const { status, body } = await guest.send("GET", path);
+    expect(status, `${path} belongs in APP_ONLY_SCREENS`).toBe(200);
+    expect(body).toContain(APP_SCRIPT);
+  }
+});
+
+test("a screen of an account or a mailed link is the app's empty page, which is not indexed or cached unchecked", async () => {
+  const guest = await openWithWeb();
+  for (const path of ["/link?token=a", "/settings/", "/index.html"]) {
     expect(await guest.send("GET", path), path).toMatchObject({
       status: 200,
-      body: PAGE,
-      headers: { "cache-control": "no-cache" },
+      body: APP_PAGE,
+      headers: { "cache-control": "no-cache", "x-robots-tag": "noindex" },
     });
+  }
+});
+
+test("pages take the build's links and fonts, and an unknown address starts the app too", async () => {
+  const guest = await openWithWeb();
+  for (const [path, status] of [
+    ["/", 200],
+    ["/apiary", 404],
+  ]) {
+    const page = await openPage(guest, path);
+    expect(page.status).toBe(status);
+    expect(page.values("script", "src")).toContain(APP_SCRIPT);
+    expect(page.values("link", "rel")).toContain("manifest");
+    expect(page.body).toContain("font-family:InterBold;src:url(/assets/fonts/Inter-Bold.1a2b.woff2)");
   }
 });
 
 test("a hashed file is sent compressed and cached for good", async () => {
   const guest = await openWithWeb();
-  const { headers, bytes } = await guest.send("GET", encodeURI(SCRIPT), undefined, { "accept-encoding": "gzip, br" });
+  const { headers, bytes } = await guest.send("GET", encodeURI(APP_SCRIPT), undefined, {
+    "accept-encoding": "gzip, br",
+  });
   expect(headers).toMatchObject({ "content-encoding": "br", "cache-control": "public, max-age=31536000, immutable" });
   expect(headers["content-type"]).toContain("javascript");
   expect(brotliDecompressSync(bytes).toString()).toBe("start()");
@@ -51,6 +66,7 @@ test("a missing file, call or picture is not found", async () => {
     "/assets/old.png",
     "/api/none",
     "/api",
+    "/.well-known/none",
     "/media/none.jpg",
     "/media/..%2Ftenvotes.sqlite",
   ]) {
@@ -63,6 +79,7 @@ test("the content policy names no other origin and does not force https", async 
   const { headers } = await (await openWithWeb()).send("GET", "/");
   expect(headers["content-security-policy"]).toContain("default-src 'self'");
   expect(headers["content-security-policy"]).not.toMatch(/https?:|\*|unsafe-eval|upgrade-insecure/);
+  expect(headers["content-security-policy"]).toMatch(/script-src 'self'( 'sha256-[^']+')+;/);
   expect(headers).not.toHaveProperty("strict-transport-security");
 });
 

@@ -1,0 +1,67 @@
+import { SECTIONS, type Language, type Profile, type Section } from "@tenvotes/contract";
+
+import { namesOf, type List } from "../lists";
+import { markup, type Markup } from "../markup";
+import { dateText, TEXTS } from "../texts";
+import type { PageParts } from "./layout";
+import { backBar, cardHtml, icon, iconLink, monster, wordmarkBar } from "./parts";
+
+function routeWith(route: string, section: Section | undefined, cursor?: string): string {
+  const query = new URLSearchParams({ ...(section && section !== "mid" && { section }), ...(cursor && { cursor }) });
+  return query.size > 0 ? `${route}?${query}` : route;
+}
+
+function sectionTabs(chosen: Section, language: Language): Markup {
+  const { sections } = TEXTS[language];
+  const tabs = SECTIONS.map(
+    (section) =>
+      markup`<a href="${routeWith("/sections", section)}" aria-current="${String(section === chosen)}">${icon(section, 20)}${section}</a>`,
+  );
+  return markup`<h1 class="unseen">${sections}</h1><nav class="segments" aria-label="${sections}"><div>${tabs}</div></nav>`;
+}
+
+function profileHeader(profile: Profile, language: Language): Markup {
+  const texts = TEXTS[language];
+  const followers = texts.followers[new Intl.PluralRules(language).select(profile.followerCount)];
+  return markup`<div class="profile">
+<div class="portrait">${monster(profile, 104)}</div>
+<h1>${profile.username}</h1>
+<div class="statistics"><p><b>${profile.followerCount}</b> ${followers}</p><p><b>${dateText(profile.createdAt, language)}</b> ${texts.joined}</p></div>
+<h2 class="section">${texts.articles}</h2>
+</div>`;
+}
+
+/** `isHome` for `/`, which is the sections only for a guest. */
+export function listPage(list: List, isHome: boolean): PageParts {
+  const { profile, filter, cursor, page } = list;
+  const { section } = filter;
+  const { language, title, description, route, feedRoute } = namesOf(list, page.items);
+  const texts = TEXTS[language];
+  const isEmpty = page.items.length === 0;
+  const next = page.nextCursor && routeWith(route, section, page.nextCursor);
+  const cards = markup`${profile && profileHeader(profile, language)}${section && sectionTabs(section, language)}
+<div class="cards">
+${isEmpty ? markup`<p class="empty section">${texts.empty}</p>` : page.items.map((card) => cardHtml(card, language))}
+${next && markup`<a class="button" rel="next" href="${next}">${section && section !== "mid" ? texts.more : texts.older}</a>`}
+</div>`;
+  const forMembers = markup`<p class="members empty"><a class="button" href="/sections">${texts.toSections}</a></p>`;
+
+  return {
+    preview: {
+      language,
+      title: section && !isHome ? `${texts.sections}: ${section}` : title,
+      description,
+      // Any word is a tag, so an unused one is no page to find.
+      route: list.tag && isEmpty ? undefined : routeWith(route, section, cursor),
+      type: profile && "profile",
+      author: profile,
+      feed: section ? undefined : { title, route: feedRoute },
+    },
+    // The app's lists begin at the newest, so it would lose the place of one who reads older pages.
+    data: cursor ? undefined : { profile, list: { filter, page } },
+    bar: section
+      ? wordmarkBar(language)
+      : [backBar(profile ? title : markup`<h1>${title}</h1>`, language), iconLink("feed", texts.feed, feedRoute)],
+    main: isHome && !cursor ? markup`<div class="guests">${cards}</div>${forMembers}` : cards,
+  };
+}

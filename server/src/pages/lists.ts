@@ -1,0 +1,75 @@
+import {
+  atomRoute,
+  feedQuerySchema,
+  PRODUCT_NAME,
+  profileRoute,
+  SECTIONS,
+  tagRoute,
+  usernameSchema,
+  type Card,
+  type FeedQuery,
+  type Language,
+  type Page,
+  type Profile,
+} from "@tenvotes/contract";
+import type { FastifyRequest } from "fastify";
+
+import { listArticles } from "../articles/feed";
+import type { Context } from "../context";
+import type { Cacheable } from "../http/cache";
+import { readProfile } from "../people/profile";
+import { orNotFound, RequestError } from "../request-error";
+import { languageOfText, TEXTS } from "./texts";
+
+/** Whose articles a page or feed lists: a person's, a tag's or the whole community's. */
+export interface Subject {
+  profile?: Profile;
+  tag?: string;
+}
+
+export interface List extends Subject {
+  filter: Omit<FeedQuery, "cursor">;
+  cursor?: string;
+  page: Page<Card>;
+}
+
+export async function findSubject(context: Context, { params }: FastifyRequest): Promise<Subject> {
+  const { username, tag } = params as { username?: string; tag?: string };
+  if (tag !== undefined) return { tag: orNotFound(feedQuerySchema.safeParse({ tag }).data?.tag) };
+  if (username === undefined) return {};
+  return { profile: await readProfile(context, null, orNotFound(usernameSchema.safeParse(username).data)) };
+}
+
+export async function readList(context: Context, subject: Subject, query: FeedQuery = {}): Promise<Cacheable<List>> {
+  const filter = { section: query.section, tag: subject.tag, authorId: subject.profile?.id };
+  const { answer, changesAt } = await listArticles(context, { ...filter, cursor: query.cursor });
+  return { answer: { ...subject, filter, cursor: query.cursor, page: answer }, changesAt };
+}
+
+/** The list of a page's address. As in the app, an unknown section is mid. */
+export async function readListAt(context: Context, request: FastifyRequest): Promise<Cacheable<List>> {
+  const { section, cursor } = request.query as Record<string, unknown>;
+  if (cursor !== undefined && typeof cursor !== "string") throw new RequestError("not_found");
+  const subject = await findSubject(context, request);
+  const chosen = subject.profile || subject.tag ? undefined : (SECTIONS.find((known) => known === section) ?? "mid");
+  return readList(context, subject, { section: chosen, cursor: cursor || undefined });
+}
+
+export interface ListNames {
+  language: Language;
+  title: string;
+  description: string;
+  route: string;
+  feedRoute: string;
+}
+
+export function namesOf({ profile, tag }: Subject, cards: Card[]): ListNames {
+  const language = languageOfText([tag, ...cards.map(({ title }) => title)].join(" "));
+  const texts = TEXTS[language];
+  const [title, description, route] = profile
+    ? [profile.username, texts.aboutPerson(profile.username), profileRoute(profile.username)]
+    : tag
+      ? [`#${tag}`, texts.aboutTag(tag), tagRoute(tag)]
+      : [PRODUCT_NAME, texts.about];
+  return { language, title, description, route: route ?? "/sections", feedRoute: atomRoute(route) };
+}
