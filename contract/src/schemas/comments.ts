@@ -29,3 +29,13 @@ export type Comment = z.infer<typeof commentSchema>;
 
 export const threadPageSchema = pageSchema(commentSchema).extend({ prevCursor: z.string().nullable() });
 export type ThreadPage = z.infer<typeof threadPageSchema>;
+
+export const commentedArticleSchema = z.object({
+  articleId: idSchema,
+  articleTitle: z.string(),
+  newCount: z.int(),
+  firstNewId: idSchema,
+});
+export type CommentedArticle = z.infer<typeof commentedArticleSchema>;
+
+export const lastSeenCommentSchema = z.strictObject({ commentId: idSchema });

@@ -25,6 +25,7 @@ function personalRows(user: UserRow, { tokenHash }: Viewer): [keyof Tables, Cond
     ["mailed_tokens", isMailed],
     ["mutes", isOwn.or("muted_id", "=", user.id)],
     ["favorites", isOwn],
+    ["unseen_comments", isOwn],
     ["idempotency_keys", isOwn],
     ["imported_posts", isOwn],
     // The mail about a mention goes with its notification.

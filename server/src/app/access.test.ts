@@ -56,6 +56,12 @@ const CALLS: Record<string, { expected: string[]; on?: string; query?: string; b
   "POST /images": { expected: posters("201"), body: () => formWith(picture) },
   "POST /comments": { expected: posters("201"), body: (ids) => ({ articleId: ids.article, text: "C" }) },
   "POST /comments/{id}/vote": { expected: VOTERS, on: "comment", body: () => ({ value: 1 }) },
+  "GET /home/comments": { expected: users("200") },
+  "POST /articles/{id}/comments/seen": {
+    expected: [NO, NO, FORBIDDEN, "204", FORBIDDEN, FORBIDDEN],
+    on: "article",
+    body: (ids) => ({ commentId: ids.comment }),
+  },
   "PUT /follows/{authorId}": { expected: users("204"), on: "user" },
   "GET /home/follows": { expected: users("200") },
   "DELETE /follows/{authorId}": { expected: users("204"), on: "user" },

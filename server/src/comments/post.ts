@@ -11,6 +11,7 @@ import { orNotFound } from "../request-error";
 import { startCommentCooldown } from "../writes/cooldowns";
 import { idempotentWrite, type Caller } from "../writes/idempotency";
 import { commentOf, findComment, withMentions } from "./read";
+import { recordUnseen } from "./unseen";
 
 const insertComment = preparedInsert("comments");
 
@@ -31,7 +32,7 @@ export function postComment(context: Context, caller: Caller, { articleId, text 
     },
     async perform(write) {
       const { db, user, now } = write;
-      await lockVisibleArticle(db, articleId);
+      const article = await lockVisibleArticle(db, articleId);
       const mentioned = await findMentioned(write, text);
       await startCommentCooldown(write);
 
@@ -47,6 +48,7 @@ export function postComment(context: Context, caller: Caller, { articleId, text 
       await insertComment.run(db, comment);
       await changeCommentCount.run(db, { articleId, by: 1 });
       await joinArticlePeople(write, articleId);
+      await recordUnseen(db, comment, article.author_id);
       await recordMentions(write, comment, mentioned);
 
       const shown = { ...comment, username: user.username, monster_seed: user.monster_seed };

@@ -18,6 +18,10 @@ export function selectComments(db: Db): SelectQueryBuilder<Tables, "comments" | 
     .select(AUTHOR_COLUMNS);
 }
 
+export const selectComment = prepared((db, param: Params<{ id: string }>) =>
+  db.selectFrom("comments").selectAll().where("id", "=", param("id")),
+);
+
 const selectOne = prepared((db, param: Params<{ id: string }>) =>
   selectComments(db).where("comments.id", "=", param("id")),
 );

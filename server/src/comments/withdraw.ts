@@ -1,6 +1,5 @@
 import { lockVisibleArticle } from "../articles/lookup";
 import type { Context } from "../context";
-import { prepared, type Params } from "../db/prepared";
 import type { CommentRow } from "../db/tables";
 import { withdrawNotifications } from "../mentions/withdraw";
 import { orNotFound, RequestError } from "../request-error";
@@ -8,10 +7,8 @@ import type { Viewer } from "../viewer";
 import type { Write } from "../writes/transaction";
 import { writeAs } from "../writes/write-as";
 import { changeCommentCount } from "./post";
-
-export const selectComment = prepared((db, param: Params<{ id: string }>) =>
-  db.selectFrom("comments").selectAll().where("id", "=", param("id")),
-);
+import { selectComment } from "./read";
+import { withdrawUnseen } from "./unseen";
 
 /** Erases the text and leaves its place in the thread, whose article is locked. One that is gone stays as it is. */
 export async function withdrawComment(
@@ -29,6 +26,7 @@ export async function withdrawComment(
   if (!numUpdatedRows) return;
   await changeCommentCount.run(db, { articleId: article_id, by: -1 });
   await db.deleteFrom("comment_mentions").where("article_id", "=", article_id).where("comment_id", "=", id).execute();
+  await withdrawUnseen(db, article_id, id);
   await withdrawNotifications(write, "comment_id", id);
 }
 

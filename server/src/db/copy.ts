@@ -23,6 +23,7 @@ export const PRIMARY_KEYS: { [Name in keyof Tables]: (keyof Tables[Name] & strin
   comments: ["id"],
   comment_mentions: ["article_id", "comment_id", "position"],
   article_people: ["article_id", "username_key"],
+  unseen_comments: ["user_id", "article_id", "comment_id"],
   notifications: ["id"],
   inboxes: ["user_id"],
   mutes: ["user_id", "muted_id"],

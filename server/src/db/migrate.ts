@@ -12,6 +12,7 @@ import { shownUsers } from "./migrations/007-shown-users";
 import { authorTagSections } from "./migrations/008-author-tag-sections";
 import { pictureHistory } from "./migrations/009-picture-history";
 import { importedPosts } from "./migrations/010-imported-posts";
+import { unseenComments } from "./migrations/011-unseen-comments";
 import type { Db } from "./tables";
 
 /** Forward only: a released step never changes. Each gives SQL statements, with semicolons between them. */
@@ -26,6 +27,7 @@ const STEPS: Record<string, (words: SchemaWords) => string> = {
   "008-author-tag-sections": authorTagSections,
   "009-picture-history": pictureHistory,
   "010-imported-posts": importedPosts,
+  "011-unseen-comments": unseenComments,
 };
 
 function migrationOf(script: string): Migration {

@@ -148,6 +148,8 @@ export interface Tables {
   comment_mentions: { article_id: string; comment_id: string; position: number; user_id: string };
   /** The author and the commenters of each article, for suggesting names. */
   article_people: { article_id: string; username_key: string };
+  /** Comments by others that `user_id`, the article's author, has not seen. */
+  unseen_comments: { user_id: string; article_id: string; comment_id: string; from_user_id: string };
   notifications: NotificationRow;
   inboxes: { user_id: string; version: number };
   mutes: { user_id: string; muted_id: string; id: string };

@@ -3,7 +3,8 @@ import { BAN_HOURS, type Ban, type BanEnd, type Removal } from "@tenvotes/contra
 import { findExistingUser, updateUser } from "../accounts/users";
 import { lockArticle, selectArticle } from "../articles/lookup";
 import { withdrawArticle } from "../articles/withdraw";
-import { selectComment, withdrawComment } from "../comments/withdraw";
+import { selectComment } from "../comments/read";
+import { withdrawComment } from "../comments/withdraw";
 import type { Context } from "../context";
 import { inSteps } from "../db/batches";
 import { prepared, type Params } from "../db/prepared";

@@ -50,6 +50,7 @@ test.each(VERSIONS)("the data of release %s opens whole", async (version) => {
 
   for (const [path, answer] of Object.entries(record.answers))
     expect(await member.read(path), path).toMatchObject(answer);
+  if (version === "0.1.0") expect((await member.read("/home/comments")).items).toEqual([]);
   for (const [name, content] of Object.entries(record.pictures)) {
     expect((await member.send("GET", `/media/${name}`)).bytes.toString("base64")).toBe(content);
   }

@@ -13,6 +13,7 @@ const WRONG_COUNTS = [
   sql`select id from articles a
     where comment_count != (select count(*) from comments where article_id = a.id and status = 'visible')`,
   sql`select id from comments c where score != (select coalesce(sum(value), 0) from votes where target_id = c.id)`,
+  sql`select id from unseen_comments, comments where id = comment_id and status != 'visible'`,
   sql`select n.id from notifications n, comments c, articles a
     where c.id = n.comment_id and a.id = n.article_id and (c.status != 'visible' or a.status != 'published')`,
 ];
@@ -57,6 +58,7 @@ const ACTIONS = [
   ({ actor, other }) => actor.post(`/articles/${other.article.id}/vote`, { value: 1 }),
   ({ actor, other }) => actor.post(`/comments/${other.remark.id}/vote`, { value: 1 }),
   ({ actor, other }) => actor.post("/reports", { targetType: "article", targetId: other.article.id, reason: "No" }),
+  ({ actor, other }) => actor.post(`/articles/${actor.article.id}/comments/seen`, { commentId: other.remark.id }),
   ({ actor }) => actor.post("/notifications/read"),
   ({ actor }) => actor.patch("/me", { email: "another@example.org" }),
   ({ actor }) => actor.post("/auth/link/redeem", { token: actor.link }),

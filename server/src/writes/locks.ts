@@ -7,7 +7,7 @@ import type { Db } from "../db/tables";
  *
  *   1. users, by id, all at the start: the actor, and anyone else whose row it will change
  *   2. one article, then one comment
- *   3. what belongs to a user: sessions, tokens, throttles, follows, mutes, favorites, keys
+ *   3. what belongs to a user: sessions, tokens, throttles, follows, mutes, favorites, unseen comments, keys
  *   4. notifications, then waiting mail, then inboxes
  *   5. the actor's pictures, then reports
  *
