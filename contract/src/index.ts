@@ -16,6 +16,7 @@ export * from "./schemas/moderation";
 export * from "./schemas/notifications";
 export * from "./schemas/parts";
 export * from "./schemas/people";
+export * from "./schemas/search";
 export * from "./schemas/votes";
 export * from "./served-page";
 export * from "./tags";

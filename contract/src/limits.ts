@@ -7,6 +7,8 @@ export const LIMITS = {
   address: 254,
   title: 150,
   body: 50_000,
+  excerpt: 200,
+  searchQuery: 200,
   tags: 5,
   tagMin: 2,
   tagMax: 30,
@@ -36,6 +38,8 @@ export const LARGE_PICTURE = { width: 1000, bytes: 300 * 1024 } as const;
 export const PAGE_SIZE = 20;
 export const COMMENT_PAGE_SIZE = 50;
 export const SUGGESTED_PEOPLE = 8;
+/** The most people, and the most tags, above a search's articles. */
+export const SEARCH_SUGGESTIONS = 5;
 
 /** Below the idle time-out of common proxies. */
 export const LIVE_WAIT_SECONDS = 25;

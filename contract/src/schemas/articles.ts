@@ -43,6 +43,8 @@ export type FeedQuery = z.infer<typeof feedQuerySchema>;
 export const cardSchema = z.object({
   id: idSchema,
   title: z.string(),
+  excerpt: z.string().describe("The opening, as plain text"),
+  minutes: z.int().describe("The time that it takes to read"),
   author: authorSchema.nullable(),
   tags: z.array(z.string()),
   plus: z.int(),

@@ -42,6 +42,8 @@ const CALLS: Record<string, { expected: string[]; on?: string; query?: string; b
   "PATCH /me": { expected: users("200"), body: () => ({ language: "ru" }) },
   "GET /users": { expected: users("200") },
   "GET /users/{username}": { expected: guests("200"), on: "username" },
+  "GET /search": { expected: guests("200"), query: "?q=words" },
+  "GET /tags": { expected: guests("200") },
   "GET /articles": { expected: guests("200") },
   "GET /articles/{id}": { expected: guests("200"), on: "article" },
   "GET /articles/{id}/comments": { expected: guests("200"), on: "article" },

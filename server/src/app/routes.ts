@@ -11,6 +11,7 @@ import { uploadRoutes } from "../images/upload-routes";
 import { mentionRoutes } from "../mentions/routes";
 import { moderationRoutes } from "../moderation/routes";
 import { peopleRoutes } from "../people/routes";
+import { searchRoutes } from "../search/routes";
 import { voteRoutes } from "../votes/routes";
 
 /** Every call under `/api`. */
@@ -20,6 +21,7 @@ export const API_ROUTES = [
   accountRoutes,
   peopleRoutes,
   articleRoutes,
+  searchRoutes,
   uploadRoutes,
   commentRoutes,
   mentionRoutes,

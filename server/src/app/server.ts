@@ -1,6 +1,7 @@
 import type { FastifyInstance } from "fastify";
 
 import { linkMail, verificationMail } from "../accounts/mail";
+import { startBackfill } from "../articles/backfill";
 import type { Context } from "../context";
 import { prepareDataDir } from "../data-dir";
 import { openDatabase } from "../db/open";
@@ -69,6 +70,7 @@ export async function assembleServer({
   }
   await pruneNow();
   const pruning = setInterval(pruneNow, HOUR).unref();
+  const stopBackfill = startBackfill(context, (error) => app.log.error({ err: error }, "Indexing failed"));
 
   return {
     app,
@@ -76,7 +78,7 @@ export async function assembleServer({
     mailSender,
     async stop() {
       clearInterval(pruning);
-      await Promise.all([closeHttp(app), mailSender.stop()]);
+      await Promise.all([closeHttp(app), mailSender.stop(), stopBackfill()]);
       await clock.correction();
       await engine.close();
     },

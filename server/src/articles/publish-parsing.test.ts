@@ -1,8 +1,8 @@
 import { expect, onTestFinished, test, vi } from "vitest";
 
-import * as names from "../images/names";
 import { bodyOf } from "../testing/client";
 import { openWithArticle } from "../testing/community";
+import * as parser from "./parse-body";
 
 test("publishing and editing parse the body once, outside the transaction", async () => {
   const { anna, context } = await openWithArticle();
@@ -12,9 +12,10 @@ test("publishing and editing parse the body once, outside the transaction", asyn
     steps.push("transaction");
     return atomically(work);
   };
-  const parsing = vi.spyOn(names, "pictureNamesIn").mockImplementation(() => {
+  const { parseBody } = parser;
+  const parsing = vi.spyOn(parser, "parseBody").mockImplementation((body) => {
     steps.push("parse");
-    return [];
+    return parseBody(body);
   });
   onTestFinished(() => parsing.mockRestore());
 

@@ -25,6 +25,8 @@ test("a guest reads what was published", async () => {
     commentCount: 0,
     createdAt: isoTime(clock.now()),
     editedAt: null,
+    excerpt: "code Ёж 😀",
+    minutes: 1,
     images: [],
     revision: 1,
     favorited: false,

@@ -2,6 +2,7 @@ import type { Context } from "../context";
 import { inSteps } from "../db/batches";
 import type { ArticleRow } from "../db/tables";
 import { withdrawNotifications } from "../mentions/withdraw";
+import { removeFromIndex } from "../search-index/entries";
 import type { Viewer } from "../viewer";
 import type { Write } from "../writes/transaction";
 import { writeAs } from "../writes/write-as";
@@ -20,9 +21,14 @@ export async function withdrawArticle(
 ): Promise<boolean> {
   const { db } = write;
   if (!(await withdrawNotifications(write, "article_id", article.id))) return false;
-  await db.updateTable("articles").set({ status, title: "", tags: "[]" }).where("id", "=", article.id).execute();
+  await db
+    .updateTable("articles")
+    .set({ status, title: "", excerpt: "", tags: "[]" })
+    .where("id", "=", article.id)
+    .execute();
   await db.deleteFrom("article_bodies").where("article_id", "=", article.id).execute();
   await replaceTags(db, article, []);
+  await removeFromIndex(db, article.id);
   await refreshLatestArticle.run(db, { authorId: article.author_id });
   return true;
 }

@@ -5,7 +5,7 @@ import { expect, test } from "vitest";
 
 import { countRows } from "../db/copy";
 import { readSettings } from "../settings";
-import { clientOf } from "../testing/client";
+import { clientOf, idsOf } from "../testing/client";
 import { openCommunity, openWithArticle } from "../testing/community";
 import { expectKept, startLoad } from "../testing/load";
 import { runProgram, startServer } from "../testing/program";
@@ -34,6 +34,8 @@ test.runIf(POSTGRES_URL)("a community moves to PostgreSQL once its server has st
   const { app, guest, db } = await openCommunity({ env: onPostgres });
   expect(await countRows(db)).toEqual(counts);
   await expectKept({ guest, as: ({ token }) => clientOf(app, token) }, load.receipts);
+  const [{ id, title }] = (await guest.read("/articles")).items;
+  expect(idsOf(await guest.readAll(`/search?q=${encodeURIComponent(title)}`))).toContain(id);
 });
 
 test.runIf(POSTGRES_URL)("after a move no command uses SQLite in its folder, and a backup still restores", async () => {
@@ -64,6 +66,7 @@ test.runIf(POSTGRES_URL)("after a move no command uses SQLite in its folder, and
   await expect(move(readSettings(restored), [DATABASE_URL])).rejects.toThrow("already holds a community");
   const { guest } = await openCommunity({ env: restored });
   expect(await guest.readAll("/articles")).toMatchObject([{ id: before.article.id }]);
+  expect(await guest.readAll("/search?q=title+word")).toMatchObject([{ id: before.article.id }]);
 });
 
 test("a move needs a PostgreSQL URL and an SQLite database", async () => {

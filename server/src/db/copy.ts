@@ -16,6 +16,9 @@ export const PRIMARY_KEYS: { [Name in keyof Tables]: (keyof Tables[Name] & strin
   articles: ["id"],
   article_bodies: ["article_id"],
   article_tags: ["tag", "article_id"],
+  search_entries: ["position"],
+  search_texts: ["article_id"],
+  search_backfill: ["before_id"],
   images: ["id"],
   barred_pictures: ["digest"],
   article_images: ["article_id", "position"],
@@ -35,6 +38,11 @@ export const PRIMARY_KEYS: { [Name in keyof Tables]: (keyof Tables[Name] & strin
   imported_posts: ["article_id"],
 };
 
+/** FTS5's own tables. Triggers fill them from `search_entries`, so they are never copied. */
+export function isTextIndex(table: string): boolean {
+  return table.startsWith("search_index");
+}
+
 /** Keeps a batch of the widest table under SQLite's 32,766 parameters, and one of the longest bodies in memory. */
 const BATCH_ROWS = 500;
 
@@ -43,7 +51,7 @@ export async function countRows(db: Db): Promise<RowCounts> {
   const counts: RowCounts = {};
   for (const { name, schema, isView } of await db.introspection.getTables()) {
     // Extensions and other programs may keep tables of their own in PostgreSQL.
-    if (isView || (schema && !(name in PRIMARY_KEYS))) continue;
+    if (isView || isTextIndex(name) || (schema && !(name in PRIMARY_KEYS))) continue;
     const { rows } = await sql<{ count: number }>`select count(*) as count from ${sql.table(name)}`.execute(db);
     counts[name] = rows[0]?.count ?? 0;
   }

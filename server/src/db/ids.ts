@@ -24,3 +24,8 @@ export function newId(now: number): string {
   latestTime = now;
   return firstIdAt(now) + digits(madeAtLatestTime, 4) + digits(randomInt(RADIX ** 7), 7);
 }
+
+/** How many ids the same process had made in that millisecond before this one. */
+export function orderInMillisecond(id: string): number {
+  return parseInt(id.slice(-11, -7), RADIX);
+}

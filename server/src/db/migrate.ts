@@ -2,6 +2,7 @@ import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Migration } from "kysely";
 
 import { OperatorError, reasonOf } from "../operator-error";
 import type { Engine, SchemaWords } from "./engine";
+import { engineNameOf, type EngineName } from "./engine-name";
 import { accounts } from "./migrations/001-accounts";
 import { articles } from "./migrations/002-articles";
 import { comments } from "./migrations/003-comments";
@@ -13,10 +14,11 @@ import { authorTagSections } from "./migrations/008-author-tag-sections";
 import { pictureHistory } from "./migrations/009-picture-history";
 import { importedPosts } from "./migrations/010-imported-posts";
 import { unseenComments } from "./migrations/011-unseen-comments";
+import { search } from "./migrations/012-search";
 import type { Db } from "./tables";
 
-/** Forward only: a released step never changes. Each gives SQL statements, with semicolons between them. */
-const STEPS: Record<string, (words: SchemaWords) => string> = {
+/** Forward only: a released step never changes. Each gives SQL statements, and a semicolon that ends a line ends one. */
+const STEPS: Record<string, (words: SchemaWords, engine: EngineName) => string> = {
   "001-accounts": accounts,
   "002-articles": articles,
   "003-comments": comments,
@@ -28,12 +30,13 @@ const STEPS: Record<string, (words: SchemaWords) => string> = {
   "009-picture-history": pictureHistory,
   "010-imported-posts": importedPosts,
   "011-unseen-comments": unseenComments,
+  "012-search": search,
 };
 
 function migrationOf(script: string): Migration {
   return {
     async up(db) {
-      for (const statement of script.split(";")) {
+      for (const statement of script.split(/;$/m)) {
         if (statement.trim()) await sql.raw(statement).execute(db);
       }
     },
@@ -63,7 +66,7 @@ export async function refuseUnlessMigrated(db: Db): Promise<void> {
 /** Runs in one transaction under a lock, so processes that start together migrate once. */
 export async function migrate({ db, schemaWords }: Engine): Promise<void> {
   const migrations = Object.fromEntries(
-    Object.entries(STEPS).map(([name, step]) => [name, migrationOf(step(schemaWords))]),
+    Object.entries(STEPS).map(([name, step]) => [name, migrationOf(step(schemaWords, engineNameOf(db)))]),
   );
   const { error } = await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
   if (!error) return;

@@ -39,6 +39,9 @@ export interface ArticleRow {
   title: string;
   /** A JSON array, in the author's order. */
   tags: string;
+  excerpt: string;
+  /** 0 until the backfill has reached an article of release 0.1.0. */
+  minutes: number;
   plus: number;
   minus: number;
   comment_count: number;
@@ -138,6 +141,11 @@ export interface Tables {
   article_bodies: { article_id: string; body: string };
   /** Only of visible articles. The tallies are copies, exact from the figure that enters a section. */
   article_tags: { tag: string; article_id: string; author_id: string; plus: number; minus: number };
+  /** Only of visible articles. A row is never updated, since SQLite's index follows inserts and deletes alone. */
+  search_entries: { position: number; article_id: string; terms: string };
+  search_texts: { article_id: string; text: string; offsets: string };
+  /** Has a row only while the articles below that id may still lack their cards and entries. */
+  search_backfill: { before_id: string };
   images: ImageRow;
   /** The bars of release 0.1.0. Later ones follow from `picture_history`. */
   barred_pictures: { digest: string };

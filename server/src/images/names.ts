@@ -1,7 +1,7 @@
 import { randomBytes } from "node:crypto";
 
 import { MEDIA_PATH, type Picture } from "@tenvotes/contract";
-import { picturePathsIn } from "@tenvotes/contract/markdown";
+import { picturePathsIn, type Block } from "@tenvotes/contract/markdown";
 
 import type { ImageRow } from "../db/tables";
 
@@ -23,9 +23,9 @@ export function imageIdIn(fileName: string): string {
   return fileName.slice(0, ID_LENGTH);
 }
 
-/** The files that a body shows. It parses the body, so call it before a transaction, never inside one. */
-export function pictureNamesIn(body: string): string[] {
-  return picturePathsIn(body).map((path) => path.slice(MEDIA_PATH.length));
+/** The files that a body shows. */
+export function pictureNamesIn(blocks: readonly Block[]): string[] {
+  return picturePathsIn(blocks).map((path) => path.slice(MEDIA_PATH.length));
 }
 
 export function pictureOf(image: ImageRow): Picture {

@@ -1,9 +1,9 @@
 import { selectArticle } from "../articles/lookup";
+import { parseBody } from "../articles/parse-body";
 import { insertArticle, type ArticleToInsert } from "../articles/publish";
 import type { Db, ImageRow } from "../db/tables";
 import { acceptPictures } from "../images/access";
 import { deletePictureFiles } from "../images/files";
-import { pictureNamesIn } from "../images/names";
 import { insertImage } from "../images/upload";
 import { composeArticle, type Addresses } from "./compose";
 import { writeAsAuthor, type Job } from "./job";
@@ -22,17 +22,17 @@ export interface Publication extends Pick<Addresses, "linkTo"> {
 /** An article and its pictures are one transaction, so a kill leaves all of it or none. False if it is there already. */
 async function store(
   job: Job,
-  article: Omit<ArticleToInsert, "imageIds"> & { id: string },
+  article: Omit<ArticleToInsert, "parsed" | "imageIds"> & { id: string },
   staged: ImageRow[],
 ): Promise<boolean> {
   const { settings, db } = job.context;
-  const pictureNames = pictureNamesIn(article.body);
+  const parsed = await parseBody(article.body);
   try {
     return await writeAsAuthor(job, async (write) => {
       if (await selectArticle.first(write.db, { id: article.id })) return false;
       const images = await notStored(write.db, staged);
       for (const image of images) await insertImage.run(write.db, image);
-      await insertArticle(write, { ...article, imageIds: await acceptPictures(write, pictureNames) });
+      await insertArticle(write, { ...article, parsed, imageIds: await acceptPictures(write, parsed.pictureNames) });
       // Last, and under the author's lock: no other run can be showing these files, and only the commit can still fail.
       await moveStaged(settings, images);
       return true;

@@ -9,7 +9,7 @@ import { withDatabase } from "../cli/with-database";
 import { mediaDir, prepareDataDir, sqliteFile } from "../data-dir";
 import { countRows } from "../db/copy";
 import { readSettings } from "../settings";
-import { clientOf, outcome } from "../testing/client";
+import { clientOf, idsOf, outcome } from "../testing/client";
 import { lastingStorage } from "../testing/storage";
 import { createFixedClock } from "../time";
 import { releaseFile, RELEASES_FOLDER, serverAt, type ReleaseRecord } from "./record";
@@ -51,6 +51,13 @@ test.each(VERSIONS)("the data of release %s opens whole", async (version) => {
   for (const [path, answer] of Object.entries(record.answers))
     expect(await member.read(path), path).toMatchObject(answer);
   if (version === "0.1.0") expect((await member.read("/home/comments")).items).toEqual([]);
+  const articles = await member.readAll("/articles");
+  await vi.waitFor(async () => {
+    for (const { id, title, excerpt } of articles) {
+      const found = await member.readAll(`/search?${new URLSearchParams({ q: `${title} ${excerpt.split(" ")[0]}` })}`);
+      expect(idsOf(found), title).toContain(id);
+    }
+  }, 10_000);
   for (const [name, content] of Object.entries(record.pictures)) {
     expect((await member.send("GET", `/media/${name}`)).bytes.toString("base64")).toBe(content);
   }

@@ -15,6 +15,7 @@ const HALF_DONE = [
   sql`select id from articles a where plus + minus != (select count(*) from votes where target_id = a.id)`,
   sql`select id from articles a where comment_count != (select count(*) from comments where article_id = a.id)`,
   sql`select id from articles where id not in (select article_id from article_bodies)`,
+  sql`select id from articles where id not in (select article_id from search_entries)`,
   sql`select id from users u where follower_count != (select count(*) from follows where author_id = u.id)`,
   sql`select id from users where id not in (select user_id from sessions)`,
   sql`select comment_id from comment_mentions where comment_id not in (select comment_id from notifications)`,
