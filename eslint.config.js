@@ -43,7 +43,7 @@ const COMPONENT_LAYERS = [
   "root",
   // Features
   ...["home", "profile", "settings", "notifications", "editor", "drafts", "article", "comments"],
-  ...["account", "moderation", "feed", "markdown", "people"],
+  ...["account", "moderation", "search", "feed", "markdown", "people"],
   // The frame of a screen, and the parts that know no feature
   ...["navigation", "ui"],
 ];

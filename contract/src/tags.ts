@@ -29,7 +29,10 @@ export function hasTagCharacters(tag: string): boolean {
   return !/[^\p{L}\p{M}\p{N}\-_.+#]/u.test(tag.replace(JOINER_BETWEEN_LETTERS, "")) && /[\p{L}\p{N}]/u.test(tag);
 }
 
-/** Reads the editor's tags field, where a comma or a spaced `#` begins a tag, and a spare comma means nothing. */
+/** In the editor's tags field, a comma or a spaced `#` begins a tag. */
+export const TAG_SEPARATOR = /[,،，]|\s(?=#\S)/;
+
+/** A spare comma means nothing. */
 export function splitTagsField(field: string): string[] {
-  return normalizeTags(field.split(/[,،，]|\s(?=#\S)/).filter((part) => part.trim() !== ""));
+  return normalizeTags(field.split(TAG_SEPARATOR).filter((part) => part.trim() !== ""));
 }

@@ -37,6 +37,7 @@ export const feedQuerySchema = pageQuerySchema.extend({
       .refine(hasTagCharacters, problem("tag_characters")),
   ),
   authorId: queryValue(idSchema),
+  before: queryValue(idSchema).describe("Only articles older than this one; not for top or btm"),
 });
 export type FeedQuery = z.infer<typeof feedQuerySchema>;
 

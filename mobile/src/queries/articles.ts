@@ -27,8 +27,8 @@ export const cardListsKey = ["cards"];
 /** Shows what the server has just said of some articles wherever else they are. */
 export function updateCards(client: QueryClient, cards: Card[]): void {
   const changes = new Map<string, Partial<Card>>();
-  for (const { id, title, tags, author, editedAt, plus, minus, commentCount } of cards) {
-    changes.set(id, { title, tags, author, editedAt, plus, minus, commentCount });
+  for (const { id, title, excerpt, minutes, tags, author, editedAt, plus, minus, commentCount } of cards) {
+    changes.set(id, { title, excerpt, minutes, tags, author, editedAt, plus, minus, commentCount });
     // Only the figures: a new title must not stand above an old text.
     editArticle(client, id, () => ({ plus, minus, commentCount }));
   }

@@ -5,7 +5,7 @@ import { useState } from "react";
 import { articleCalls, type FeedFilter } from "@/services/articles";
 
 import { cardListsKey, updateCards } from "./articles";
-import { idOf, usePages, type Pages } from "./pages";
+import { idOf, usePages, type Pages, type PagesOptions } from "./pages";
 
 export type { FeedFilter };
 
@@ -13,7 +13,7 @@ export type { FeedFilter };
 export function useCardList<Item extends Card>(
   key: QueryKey,
   loadPage: (cursor?: string) => Promise<Page<Item>>,
-  hidden?: boolean,
+  options?: PagesOptions,
 ): Pages<Item> {
   const client = useQueryClient();
 
@@ -23,11 +23,11 @@ export function useCardList<Item extends Card>(
     return page;
   }
 
-  return usePages([...cardListsKey, ...key], loadAndShare, idOf, hidden);
+  return usePages([...cardListsKey, ...key], loadAndShare, idOf, options);
 }
 
 export function useFeed(filter: FeedFilter, hidden?: boolean): Pages<Card> {
-  return useCardList(["feed", filter], (cursor) => articleCalls.feed(filter, cursor), hidden);
+  return useCardList(["feed", filter], (cursor) => articleCalls.feed(filter, cursor), { hidden });
 }
 
 /** What a list already knew of an article, to show while the rest loads. */

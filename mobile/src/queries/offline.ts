@@ -6,6 +6,7 @@ import { meKey } from "./me";
 import { notificationsKey } from "./notifications";
 import { slicePages } from "./page-edits";
 import { profileKeys } from "./profiles";
+import { isSearchKey } from "./search";
 import { openingPages, threadKeys } from "./threads";
 import { unreadMentionsKey } from "./unread-mentions";
 
@@ -25,7 +26,8 @@ const STORED: [QueryKey, (data: never, queryKey: QueryKey) => unknown][] = [
   [articleKeys.all, whole],
   [profileKeys.all, whole],
   [unreadMentionsKey, whole],
-  [cardListsKey, firstPages],
+  // Each pause in typing is a search, and those would push out the articles that were read.
+  [cardListsKey, (list, queryKey) => (isSearchKey(queryKey) ? undefined : firstPages(list))],
   [followsKey, firstPages],
   [notificationsKey, firstPages],
   [threadKeys.all, (window, queryKey) => openingPages(window, queryKey, STORED_PAGES)],

@@ -1,4 +1,5 @@
 import {
+  keepPreviousData,
   useInfiniteQuery,
   useQueryClient,
   type InfiniteData,
@@ -20,6 +21,13 @@ export interface Pages<Item> {
   refresh: () => Promise<unknown>;
 }
 
+export interface PagesOptions {
+  /** A hidden list is brought up to date when it is shown again. */
+  hidden?: boolean;
+  /** When the key changes, the items stay until the new ones come. */
+  keepsPrevious?: boolean;
+}
+
 function isShort(list: InfiniteData<unknown> | undefined): boolean {
   return (list?.pages.length ?? 0) <= MOST_PAGES_RELOADED;
 }
@@ -37,13 +45,13 @@ export function usePages<Item>(
   queryKey: QueryKey,
   loadPage: (cursor?: string) => Promise<Page<Item>>,
   keyOf: (item: Item) => string,
-  /** A hidden list is brought up to date when it is shown again. */
-  hidden = false,
+  { hidden, keepsPrevious }: PagesOptions = {},
 ): Pages<Item> {
   const client = useQueryClient();
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => loadPage(pageParam || undefined),
+    placeholderData: keepsPrevious ? keepPreviousData : undefined,
     initialPageParam: "",
     getNextPageParam: (page) => page.nextCursor,
     refetchOnWindowFocus: ({ state }) => isShort(state.data),

@@ -40,6 +40,7 @@ export const ICON_NAMES = [
   "refresh",
   "remove",
   "reorder-three",
+  "search",
   "settings-outline",
   "share-social-outline",
   "shield-outline",

@@ -73,3 +73,11 @@ test("a composed and a decomposed й make one tag with one feed", async () => {
   for (const tag of spellings)
     expect(idsOf(await guest.readAll(`/articles?tag=${encodeURIComponent(tag)}`))).toEqual([id]);
 });
+
+test("`before` goes on from an article, on every page, even after that one is deleted", async () => {
+  const { guest, anna, article } = await openWithArticle();
+  const ids = [article.id];
+  for (let count = 0; count < 24; count++) ids.unshift((await anna.publish()).id);
+  await anna.delete(`/articles/${ids[1]}`);
+  expect(idsOf(await guest.readAll(`/articles?before=${ids[1]}`))).toEqual(ids.slice(2));
+});

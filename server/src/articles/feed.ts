@@ -65,10 +65,10 @@ function feedOf(kind: FeedKind): Statement<FeedArgs, CardRow> {
 }
 
 export async function listArticles({ db, clock }: Context, query: FeedQuery): Promise<Cacheable<Page<Card>>> {
-  const { section, tag = "", authorId = "", cursor } = query;
+  const { section, tag = "", authorId = "", before = PAST_EVERY_KEY, cursor } = query;
   const tally = section ? TALLY_OF_SECTION[section] : null;
   const list = tally ?? "newest";
-  const [beforeTally, beforeId] = readCursor(list, feedPosition, cursor) ?? [PAST_EVERY_TALLY, PAST_EVERY_KEY];
+  const [beforeTally, beforeId] = readCursor(list, feedPosition, cursor) ?? [PAST_EVERY_TALLY, before];
   const oldestId = section === "mid" ? firstIdAt(clock.now() - MID_LIFE + 1) : "";
 
   const feed = feedOf({ tally, byTag: tag !== "", byAuthor: authorId !== "" });

@@ -12,6 +12,7 @@ import { textControl } from "@/components/ui/text-control";
 import { fonts } from "@/theme/fonts";
 
 import { Hideable } from "./hideable";
+import { TagSuggestions } from "./tag-suggestions";
 import { useFieldProblem, type FieldProps } from "./use-field-problem";
 import { WritingInput } from "./writing-input";
 
@@ -99,6 +100,9 @@ export function HeadingFields({ hidden, onDone, ...field }: HeadingFieldsProps):
           />
           <Counter used={splitTagsField(tags.value).length} limit={LIMITS.tags} />
         </Row>
+        {typingTags && !readOnly && (
+          <TagSuggestions field={tags.value} onChange={(typed) => open.type({ tags: typed })} />
+        )}
         {tagsProblem && (
           <Box paddingBottom={6}>
             <FieldError error={tagsProblem} />

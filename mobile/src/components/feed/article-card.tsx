@@ -18,14 +18,16 @@ import { TagChips } from "./tag-chips";
 
 interface ArticleCardProps {
   card: Card;
+  /** The excerpt with its matches marked. */
+  markedExcerpt?: ReactNode;
   /** A button at the top right. */
   action?: ReactNode;
 }
 
-export function ArticleCard({ card, action }: ArticleCardProps): ReactElement {
+export function ArticleCard({ card, markedExcerpt, action }: ArticleCardProps): ReactElement {
   const { t } = useTranslation();
   const prefetchArticle = usePrefetchArticle();
-  const { id, plus, minus, commentCount } = card;
+  const { id, excerpt, minutes, plus, minus, commentCount } = card;
 
   function open(): void {
     prefetchArticle(id);
@@ -39,22 +41,30 @@ export function ArticleCard({ card, action }: ArticleCardProps): ReactElement {
       role={undefined}
       tabIndex={-1}
       paddingHorizontal={16}
-      paddingTop={10}
+      paddingTop={4}
       borderRadius="$cardCorner"
       backgroundColor="$card"
       pressStyle={{ backgroundColor: "$border" }}
       onPress={open}
     >
       <Row justifyContent="space-between" gap={8}>
-        <Byline author={card.author} detail={ageText(card.createdAt)} />
+        <Byline author={card.author} detail={t("feed.ageAndMinutes", { age: ageText(card.createdAt), minutes })} />
         {action}
       </Row>
-      <Touchable role="link" paddingTop={4} onPress={open}>
-        <AppText kind="name" fontSize={19} lineHeight={25} {...directionProps(card.title)}>
+      <Touchable role="link" onPress={open}>
+        <AppText kind="name" fontSize={19} lineHeight={24} {...directionProps(card.title)}>
           {card.title}
         </AppText>
       </Touchable>
-      <TagChips tags={card.tags} />
+      {excerpt ? (
+        <AppText kind="note" fontSize={14} lineHeight={20} numberOfLines={2} {...directionProps(excerpt)}>
+          {markedExcerpt ?? excerpt}
+        </AppText>
+      ) : null}
+      {/* The chips' touch targets reach over the texts around them, so that three cards fit a phone's screen. */}
+      <NativeView marginVertical={-4} minHeight={16} zIndex={1}>
+        <TagChips tags={card.tags} />
+      </NativeView>
       <NativeView
         accessible
         role="img"
@@ -62,7 +72,7 @@ export function ArticleCard({ card, action }: ArticleCardProps): ReactElement {
         flexDirection="row"
         alignItems="center"
         gap={16}
-        paddingVertical={9}
+        paddingVertical={4}
         borderTopWidth={1}
         borderColor="$cardRule"
       >

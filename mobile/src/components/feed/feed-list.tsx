@@ -17,6 +17,8 @@ interface FeedListProps {
   filter: FeedFilter;
   header?: ReactNode;
   empty: ReactNode;
+  /** Follows the last card of the last page. */
+  renderEnd?: (last: Card) => ReactNode;
   hidden?: boolean;
   onRefresh?: () => Promise<unknown>;
 }

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { openSignIn } from "@/components/navigation/sign-in-route";
 import { TabScreen } from "@/components/navigation/tab-screen";
-import { Button } from "@/components/ui/button";
+import { Button, IconButton } from "@/components/ui/button";
 import { Layer } from "@/components/ui/layer";
 import { Box, Column } from "@/components/ui/layout";
 import { Segments } from "@/components/ui/segments";
@@ -13,6 +13,7 @@ import { EmptyState } from "@/components/ui/states";
 import { useSession } from "@/storage/session-store";
 import type { IconName } from "@/theme/icon-names";
 
+import { EarlierButton } from "./earlier-screen";
 import { FeedList } from "./feed-list";
 
 /** Ξ, ∧ and ∨, which the text font lacks. */
@@ -29,12 +30,15 @@ function SectionList({ section, hidden }: { section: Section; hidden: boolean })
       <FeedList
         filter={{ section }}
         hidden={hidden}
+        renderEnd={section === "mid" ? (last) => <EarlierButton lastId={last.id} /> : undefined}
         empty={
           <EmptyState
             icon={SIGNS[section]}
             title={t(`feed.${section}EmptyTitle`)}
             text={t(`feed.${section}Empty`, { hours: MID_HOURS, votes: SECTION_VOTES })}
-          />
+          >
+            {section === "mid" && <EarlierButton />}
+          </EmptyState>
         }
       />
     </Layer>
@@ -50,14 +54,24 @@ export function SectionsScreen(): ReactElement {
   );
   return (
     <TabScreen title={t("tabs.sections")} action={signIn}>
-      <Column paddingHorizontal="$gutter" paddingTop={12} paddingBottom={2}>
-        <Segments
-          role="tab"
-          label={t("tabs.sections")}
-          options={SECTIONS.map((value) => ({ value, label: t(`feed.${value}`), icon: SIGNS[value] }))}
-          value={section}
-          onChange={(chosen) => router.setParams({ section: chosen })}
-        />
+      <Column
+        flexDirection="row"
+        alignItems="center"
+        gap={8}
+        paddingHorizontal="$gutter"
+        paddingTop={12}
+        paddingBottom={2}
+      >
+        <Box flex={1}>
+          <Segments
+            role="tab"
+            label={t("tabs.sections")}
+            options={SECTIONS.map((value) => ({ value, label: t(`feed.${value}`), icon: SIGNS[value] }))}
+            value={section}
+            onChange={(chosen) => router.setParams({ section: chosen })}
+          />
+        </Box>
+        <IconButton icon="search" label={t("search.title")} onPress={() => router.navigate("/search")} />
       </Column>
       <Box flex={1}>
         {SECTIONS.map((each) => (

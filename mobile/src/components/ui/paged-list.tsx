@@ -19,6 +19,8 @@ interface PagedListProps<Item> {
   renderRow: (item: Item) => ReactElement;
   header?: ReactNode;
   empty: ReactNode;
+  /** Follows the last item of the last page. */
+  renderEnd?: (last: Item) => ReactNode;
   /** Refreshes what the header shows, at a pull. */
   onRefresh?: () => Promise<unknown>;
 }
@@ -33,8 +35,16 @@ export function NextPageState({ query }: { query: Pages<unknown>["query"] }): Re
 }
 
 /** A virtualised list with paging, pull to refresh, and its loading, empty and error states. */
-export function PagedList<Item>({ pages, renderRow, header, empty, onRefresh }: PagedListProps<Item>): ReactElement {
+export function PagedList<Item>({
+  pages,
+  renderRow,
+  header,
+  empty,
+  renderEnd,
+  onRefresh,
+}: PagedListProps<Item>): ReactElement {
   const { query, items, keyOf, refresh } = pages;
+  const last = items.at(-1);
   const { bottom } = useSafeAreaInsets();
   const [refreshing, setRefreshing] = useState(false);
 
@@ -74,6 +84,7 @@ export function PagedList<Item>({ pages, renderRow, header, empty, onRefresh }: 
             {query.isPending && <Loading />}
             {query.isLoadingError && <ErrorState error={query.error} onRetry={query.refetch} />}
             {query.data && items.length === 0 && empty}
+            {last && !query.hasNextPage && renderEnd?.(last)}
             <NextPageState query={query} />
           </Column>
         }

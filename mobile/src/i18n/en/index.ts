@@ -11,6 +11,7 @@ import { mentions } from "./mentions";
 import { moderation } from "./moderation";
 import { profile } from "./profile";
 import { rules } from "./rules";
+import { search } from "./search";
 import { settings } from "./settings";
 import { tabs } from "./tabs";
 
@@ -28,6 +29,7 @@ export const en = {
   moderation,
   profile,
   rules,
+  search,
   settings,
   tabs,
 };
