@@ -1,7 +1,6 @@
 import type { FastifyInstance } from "fastify";
 
 import { linkMail, verificationMail } from "../accounts/mail";
-import { startBackfill } from "../articles/backfill";
 import type { Context } from "../context";
 import { prepareDataDir } from "../data-dir";
 import { openDatabase } from "../db/open";
@@ -13,6 +12,7 @@ import { HOUR, SECOND, type Clock } from "../time";
 import { watchClock, type WatchedClock } from "./clock-watch";
 import { pullBackFutureTimes } from "./future-times";
 import { buildApp, type AppOptions } from "./http-app";
+import { startIndexUpkeep } from "./index-upkeep";
 import { prune } from "./prune";
 
 /** How long open calls get to finish when the server stops. */
@@ -70,7 +70,7 @@ export async function assembleServer({
   }
   await pruneNow();
   const pruning = setInterval(pruneNow, HOUR).unref();
-  const stopBackfill = startBackfill(context, (error) => app.log.error({ err: error }, "Indexing failed"));
+  const stopIndexUpkeep = startIndexUpkeep(context, (error) => app.log.error({ err: error }, "Indexing failed"));
 
   return {
     app,
@@ -78,7 +78,7 @@ export async function assembleServer({
     mailSender,
     async stop() {
       clearInterval(pruning);
-      await Promise.all([closeHttp(app), mailSender.stop(), stopBackfill()]);
+      await Promise.all([closeHttp(app), mailSender.stop(), stopIndexUpkeep()]);
       await clock.correction();
       await engine.close();
     },

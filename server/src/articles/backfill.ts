@@ -1,18 +1,16 @@
-import { setImmediate, setTimeout as sleep } from "node:timers/promises";
+import { setImmediate } from "node:timers/promises";
 
 import { sql } from "kysely";
 
 import type { Context } from "../context";
 import type { Db } from "../db/tables";
 import { addToIndex } from "../search-index/entries";
-import { SECOND } from "../time";
 import { transact } from "../writes/transaction";
 import { lockArticle } from "./lookup";
 import { parseBody, type ParsedBody } from "./parse-body";
 
 /** A step ends at either figure, so its transaction is about as long as that of one long article. */
 const LARGEST_STEP = { articles: 20, characters: 30_000 };
-const PAUSE_AFTER_FAULT = 10 * SECOND;
 
 async function store(db: Db, bodies: Map<string, ParsedBody>): Promise<void> {
   const locked = [];
@@ -54,23 +52,4 @@ export async function backfillStep(context: Context): Promise<boolean> {
     return write.db.updateTable("search_backfill").set("before_id", reached).where("before_id", ">", reached).execute();
   });
   return !reached;
-}
-
-/** Runs the steps in the background, resting as long as each took. Gives the function that stops it. */
-export function startBackfill(context: Context, onFault: (error: unknown) => void): () => Promise<void> {
-  const stopping = new AbortController();
-  const { signal } = stopping;
-
-  async function run(): Promise<void> {
-    while (!signal.aborted) {
-      const start = performance.now();
-      const isDone = await backfillStep(context).catch(onFault);
-      if (isDone) return;
-      const pause = isDone === false ? performance.now() - start : PAUSE_AFTER_FAULT;
-      await sleep(pause, undefined, { signal }).catch(() => {});
-    }
-  }
-
-  const running = run();
-  return () => (stopping.abort(), running);
 }

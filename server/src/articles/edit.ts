@@ -34,7 +34,7 @@ export async function editArticle(context: Context, viewer: Viewer, id: string, 
     await replaceTags(db, article, tags);
     // There is none where the backfill is still to come, which then takes the new title and tags.
     const searchText = parsed?.searchText ?? (await selectSearchText.first(db, { id }));
-    await removeFromIndex(db, id);
+    await removeFromIndex(write, id);
     if (searchText) await addToIndex(db, { ...article, ...changes }, searchText);
     if (imageIds) await attachPictures(db, id, imageIds);
     return readArticle(db, user.id, id);

@@ -28,7 +28,7 @@ export async function withdrawArticle(
     .execute();
   await db.deleteFrom("article_bodies").where("article_id", "=", article.id).execute();
   await replaceTags(db, article, []);
-  await removeFromIndex(db, article.id);
+  await removeFromIndex(write, article.id);
   await refreshLatestArticle.run(db, { authorId: article.author_id });
   return true;
 }

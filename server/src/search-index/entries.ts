@@ -1,8 +1,11 @@
 import { prepared, preparedInsert, preparedInsertIfNew, type Params } from "../db/prepared";
 import type { ArticleRow, Db, Tables } from "../db/tables";
+import type { Write } from "../writes/transaction";
 import { periodTermsOf, positionOf } from "./periods";
 import { termsOfLine } from "./terms";
 import { termsOfText, type SearchText } from "./text";
+
+export const REMOVAL_TOPIC = "removed from index";
 
 type Indexed = Pick<ArticleRow, "id" | "title" | "tags" | "created_at">;
 
@@ -32,8 +35,8 @@ export function entryOf(article: Indexed, text: SearchText, position = positionO
   return { position, article_id: article.id, terms: terms.join(" ") };
 }
 
-export async function removeFromIndex(db: Db, id: string): Promise<void> {
-  await deleteEntry.run(db, { id });
+export async function removeFromIndex({ db, announce }: Write, id: string): Promise<void> {
+  if ((await deleteEntry.run(db, { id })) > 0) announce(REMOVAL_TOPIC);
   await deleteText.run(db, { id });
 }
 

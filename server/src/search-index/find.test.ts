@@ -2,7 +2,8 @@ import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 
 import fc from "fast-check";
-import { expect, test } from "vitest";
+import { sql } from "kysely";
+import { expect, test, vi } from "vitest";
 
 import { parseBody } from "../articles/parse-body";
 import { insertArticle } from "../articles/publish";
@@ -52,18 +53,25 @@ test("articles that arrive in any order of dates are found in the order of the f
     await transact(context, (write) => insertArticle({ ...write, user }, article));
   }
   const feed = (await guest.readAll("/articles")).filter(({ title }) => title === "Old");
-  expect(idsOf(await guest.readAll("/search?q=tea"))).toEqual(idsOf(feed));
+  expect(idsOf(await guest.readAll("/search?q=tea+old"))).toEqual(idsOf(feed));
   expect(idsOf(await guest.readAll("/search?q=old"))).toEqual(idsOf(feed));
 });
 
 test("no term of a deleted or edited text stays in SQLite's file", async () => {
   const DATA_DIR = await scratchFolder();
-  const { join: signUp, close } = await openCommunity({ env: { DATA_DIR } });
+  const { join: signUp, close, db } = await openCommunity({ env: { DATA_DIR } });
   const anna = await signUp("anna");
   const [deleted, edited] = [await anna.publish({ body: "xquokka" }), await anna.publish({ body: "ywombat" })];
-  for (let count = 0; count < 20; count++) await anna.publish({ body: "zkoala" });
+  // Enough for several steps of compaction.
+  for (let count = 0; count < 10; count++)
+    await anna.publish({
+      body: `zkoala ${Array.from({ length: 8000 }, (_, index) => count * 8000 + index).join(" ")}`,
+    });
   await bodyOf(anna.delete(`/articles/${deleted.id}`));
   await bodyOf(anna.patch(`/articles/${edited.id}`, { body: "Other words." }));
+  const waiting = sql`select * from search_index_deletions`;
+  await vi.waitFor(async () => expect((await waiting.execute(db)).rows).toEqual([]), 20_000);
+  await sql`insert into search_index (search_index, rank) values ('integrity-check', 1)`.execute(db);
   await close();
   const file = await readFile(join(DATA_DIR, "tenvotes.sqlite"));
   expect(["quokka", "wombat", "koala"].filter((word) => file.includes(word))).toEqual(["koala"]);

@@ -2,6 +2,7 @@ import { setImmediate } from "node:timers/promises";
 
 import { PAGE_SIZE } from "@tenvotes/contract";
 
+import { engineNameOf } from "../db/engine-name";
 import type { Db } from "../db/tables";
 import { inHeading } from "./entries";
 import { matchEntries, type Clauses, type Match } from "./match";
@@ -23,7 +24,8 @@ function groupsOf(terms: string[]): Clauses[] {
 /** The matches that follow a place: a page, and more if there are more. Nothing is scored. */
 export async function findMatches(db: Db, terms: string[], after?: Place): Promise<GroupedMatch[]> {
   const [firstGroup, firstBefore] = after ?? [0, PAST_EVERY_POSITION];
-  const spread = await readSpread(db);
+  // FTS5 walks one term newest first and stops at the limit, so it needs no stretches for that.
+  const spread = terms.length === 1 && engineNameOf(db) === "sqlite" ? [] : await readSpread(db);
   const found: GroupedMatch[] = [];
   for (const [group, clauses] of groupsOf(terms).entries()) {
     if (group < firstGroup) continue;

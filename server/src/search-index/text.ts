@@ -6,7 +6,7 @@ import { termsOfWord } from "./terms";
 import { wordsIn } from "./words";
 
 /** A few milliseconds of cutting and stemming, after which other calls get their turn. */
-const WORDS_A_TURN = 1500;
+const CHARACTERS_A_TURN = 5000;
 
 /** What a reader sees of a body, ready for the index. */
 export interface SearchText {
@@ -31,8 +31,10 @@ export async function analyseText(text: string): Promise<SearchText & { wordCoun
   const seen = new Set<string>();
   const firstOffsets = new Map<string, number>();
   let wordCount = 0;
+  let turnStart = 0;
   for (const { word, start } of wordsIn(withoutAddresses(text))) {
-    if (++wordCount % WORDS_A_TURN === 0) await setImmediate();
+    if (start - turnStart > CHARACTERS_A_TURN) turnStart = await setImmediate(start);
+    wordCount++;
     if (seen.has(word)) continue;
     seen.add(word);
     for (const term of termsOfWord(word)) if (!firstOffsets.has(term)) firstOffsets.set(term, start);

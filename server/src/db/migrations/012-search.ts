@@ -5,17 +5,18 @@ import type { EngineName } from "../engine-name";
 const TERMS_TYPE = { sqlite: "text", postgres: "tsvector" };
 
 const TEXT_INDEX = {
-  // Without secure-delete, the terms of a deleted text would stay in the file until some later merge.
   sqlite: `
     create virtual table search_index using fts5 (
       terms, content = search_entries, content_rowid = position, detail = none, columnsize = 0,
       tokenize = "ascii tokenchars '+#^@-'"
     );
-    insert into search_index (search_index, rank) values ('secure-delete', 1);
+    create table search_index_deletions (number integer primary key);
     create trigger search_entry_added after insert on search_entries begin
       insert into search_index (rowid, terms) values (new.position, new.terms); end;
     create trigger search_entry_deleted after delete on search_entries begin
       insert into search_index (search_index, rowid, terms) values ('delete', old.position, old.terms); end;
+    create trigger search_deletion_counted after delete on search_entries begin
+      insert into search_index_deletions values (null); end;
   `,
   // With fastupdate, every query would also read through up to 4 MB of unsorted terms.
   postgres: "create index search_index on search_entries using gin (terms) with (fastupdate = off);",
