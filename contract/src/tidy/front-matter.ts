@@ -44,7 +44,13 @@ export function readFrontMatter(file: string): { frontMatter: FrontMatter; body:
     if (typeof (fields ?? {}) !== "object" || Array.isArray(fields)) return broken(1, "not a list of keys and values");
     return { frontMatter: { status: "read", fields: fields ?? {} }, body: text.slice(end) };
   } catch (error) {
-    if (error instanceof YAMLException) return broken(error.mark.line + 1, error.reason);
+    if (error instanceof YAMLException) return broken(error.mark.line + 1, yamlReason(error, source));
     return broken(error instanceof TomlError ? error.line : 1, (error as Error).message.split("\n")[0] ?? "");
   }
+}
+
+/** The parser calls the commonest slip, `title: Tea: a story`, bad indentation. */
+function yamlReason({ mark, reason }: YAMLException, source: string): string {
+  const line = source.split("\n")[mark.line] ?? "";
+  return /^\w+: [^"'[{].*: /.test(line) ? "a value with a colon in it needs quotes" : reason;
 }

@@ -1,8 +1,8 @@
 const MARKUP = [
   // HTML and components. A bare `<T>` is neither.
   /<\/[a-z]|\/>|<!|<(?:[bh]r|wbr|p|li|t[dhr])\b|<[a-z][^<>=]*=|^[ \t>*+\-\d.)]*<[a-z]/im,
-  // Template tags, attributes, Zola's links.
-  /\{[{%:/]|\{ ?(?:[.#]|[\w-]+=)|[( "]@\//,
+  // Template tags, attributes, Zola's links, Obsidian's pictures.
+  /\{[{%:/]|\{ ?(?:[.#]|[\w-]+=)|[( "]@\/|!\[\[/,
   // Imports, admonitions, tables of contents.
   /^(?:(?:im|ex)port |[ \t]*(?:!!! |\?\?\?\+? |>[ \t]*\[!)|\[\[?_?toc)|:::/im,
 ];

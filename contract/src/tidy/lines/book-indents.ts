@@ -8,6 +8,8 @@ const CODE_MARKS =
   /[{}<>=$\\|#@`]|\w[(_]\w|\(\)|\/\/|--\w|::|\S {3,}\S|^[A-Z]{3,}[ :]|^\w*(?:Error|Exception|Warning):/g;
 /** The shortest text that is sure to be a paragraph, and not a line of verse or of a program's output. */
 const PARAGRAPH_WIDTH = 55;
+/** Shorter ones count where they are most of the text. */
+const SENTENCE_WIDTH = 20;
 
 /** The lines from one indent to the next. */
 type Piece = { start: number; indent: number; text: string; afterLine: boolean };
@@ -31,7 +33,8 @@ export function convertBookIndents(body: string, report: Report): string {
   const widths = pieces.filter(isWhole).map((piece) => widthOf(piece.text));
   const others = groups.length - candidates.length;
   const isBook =
-    (others === 0 && groups.length > 1 && widths.length > 1) ||
+    (others === 0 && widths.length > 1) ||
+    widths.filter((width) => width >= SENTENCE_WIDTH).length > Math.max(1, others) ||
     (widths.length >= others && widths.some((width) => width >= PARAGRAPH_WIDTH)) ||
     widths.filter((width) => width >= PARAGRAPH_WIDTH * 2).length > 1;
   if (!isBook) return body;

@@ -55,6 +55,13 @@ test.each(["    ", "\t", "  ", "\u2003", "\u00A0\u00A0\u00A0"])("paragraphs inde
   expect(tidyBody(`${indent}${wrap(PROSE, 72)}\n${indent}${wrap(RUSSIAN, 72)}`)).toBe(`${PROSE}\n\n${RUSSIAN}`);
 });
 
+test.each(["\n", "\n\n"])("short indented paragraphs, parted by %j, become plain", (gap) => {
+  const paragraphs = ["Утром шёл мелкий дождь.", "Мы остались дома и пили чай.", "— Ещё?"];
+  const indented = paragraphs.map((text) => `\t${text}`).join(gap);
+  expect(tidyBody(indented)).toBe(paragraphs.join("\n\n"));
+  expect(tidyBody(`Глава первая\n\n${indented}`)).toBe(`Глава первая\n\n${paragraphs.join("\n\n")}`);
+});
+
 test.each([
   "    const total = sum(prices);\n    return total;",
   "    SELECT name FROM people WHERE age IS NOT NULL ORDER BY name DESC.",

@@ -9,6 +9,8 @@ export type Context = {
   frontMatter: FrontMatter;
   /** Whether the text is a site generator's file, in which anything that looks like markup is. */
   generated: boolean;
+  /** Whether the writer used HTML, as against that which other markup becomes on its way. */
+  hasHtml: boolean;
   /** The paths of what an MDX file imports, by name. */
   imports: Map<string, string>;
 };

@@ -1,9 +1,13 @@
 import { mayHaveMarkup } from "../signs";
 import { type Context, reportMarkup } from "./context";
 import { dedentElements } from "./dedent";
+import { isHtmlElement } from "./element-names";
 import { convertExtensions } from "./extensions";
+import { findTags } from "./find-tags";
 import { redirectHeadingLinks } from "./heading-links";
 import { convertHtml } from "./html";
+import { convertHtmlFootnotes } from "./html-footnotes";
+import { convertInnerHtml } from "./inner-html";
 import { layOut } from "./lay-out";
 import { Mask, RESERVED, TABLE_ROW } from "./mask";
 import { convertComponents, removeImports } from "./mdx";
@@ -16,12 +20,14 @@ import { fillInValues } from "./template-values";
 const STEPS = [
   protectCode,
   convertRawSections,
+  convertInnerHtml,
   fillInValues,
   redirectHeadingLinks,
   convertTemplateTags,
   removeImports,
   convertComponents,
   convertExtensions,
+  convertHtmlFootnotes,
   convertHtml,
 ];
 
@@ -32,7 +38,8 @@ const UNCONVERTED = /(?:<!--|\{%|\{\{[<%]|<[a-z][\w.-]* [\w-]+=["'{])[^\n\uFDD0-
 export function convertMarkup(body: string, source: Pick<Context, "report" | "frontMatter" | "generated">): string {
   if (!mayHaveMarkup(body) || RESERVED.test(body)) return body;
   const mask = new Mask();
-  const context = { ...source, mask, imports: new Map<string, string>() };
+  const hasHtml = findTags(body).some(({ name }) => isHtmlElement(name.toLowerCase()));
+  const context = { ...source, mask, hasHtml, imports: new Map<string, string>() };
   const before = source.report.total();
   const converted = STEPS.reduce((text, step) => step(text, context), dedentElements(body));
   for (const [left] of converted.matchAll(UNCONVERTED)) reportMarkup(context, "kept_markup", left);

@@ -1,3 +1,4 @@
+import { writeDestination } from "../rewrite-links";
 import type { Context } from "./context";
 import { INDENTED_ADMONITION } from "./dedent";
 import { LINE_BREAK, REMOVED } from "./mask";
@@ -20,9 +21,11 @@ const LITTER = [
 
 const FENCED_ADMONITION = /^([ \t>*+-]*):{3,}(?: ?\{?\.?([a-z]+)\}?(?:\[(.*)\]| (.*))?)?[ \t]*$/gim;
 const DEEPEST_ADMONITION = 8;
+/** Obsidian's way to show a picture. */
+const WIKI_PICTURE = /!\[\[([^[\]|"\n]{1,200}\.(?:png|jpe?g|gif|webp|svg))(?:\|([^[\]\n]{0,200}))?\]\]/gi;
 const ALERT = /^([ \t]*>[ \t]*)\[!([a-z]+)\][+-]?(.*)/gim;
 
-/** Converts what other kinds of markdown add: attributes, tables of contents and admonitions. */
+/** Converts what other kinds of markdown add: attributes, tables of contents, pictures and admonitions. */
 export function convertExtensions(text: string, { report }: Context): string {
   function converted(result: string): string {
     report.change("template_tags");
@@ -30,6 +33,9 @@ export function convertExtensions(text: string, { report }: Context): string {
   }
   let open = 0;
   return LITTER.reduce((rest, pattern) => rest.replace(pattern, () => converted(REMOVED)), text)
+    .replace(WIKI_PICTURE, (_, file: string, sizeOrAlt = "") =>
+      converted(`![${sizeOrAlt.replace(/^\d+(?:x\d+)?$/, "")}](${writeDestination(file)})`),
+    )
     .replace(INDENTED_ADMONITION, (_, indent: string, kind: string, title?: string) =>
       converted(`${indent}<summary>${label(kind, title)}</summary>`),
     )

@@ -18,10 +18,14 @@ const VALUE = `"[^"]*"|'[^']*'|${BRACES}|[^\\s"'<>{][^\\s<>]*`;
 const ATTRIBUTE = `(?:\\s+|(?<=["'])[,;"]?\\s*)[\\w:@][\\w:.-]*(?![\\w:.-])(?:\\s*=\\s*(?:${VALUE}))?`;
 const TAG = new RegExp(`<(/?)([a-z][a-z\\d.-]*(?::[a-z]+)?)((?:${ATTRIBUTE}){0,30})(?:(?<=["'])[,;"])?\\s*(/?)>`, "gi");
 
+/** A sentence that names both tags: "between <p> and </p>". An `<a>` with no values is never markup there. */
+const NAMED_PAIR = /(?<=\p{L} )(?:<(\w+)>(?: (?:and|or|и|или) | ?(?:…|\.\.\.) ?)<\/\1>|<a>[ ,][^<>\n]{0,200} <\/a>)/gu;
+
 /** Everything that is shaped like a tag. Prose has such things too: `Vec<T>`, `<your name>`. */
 export const findTags = rememberLast((text): readonly Tag[] => {
   const open = new Map<string, Tag[]>();
-  return [...text.matchAll(TAG)].map(({ 0: source, 1: slash, 2: name = "", 3: attributes = "", index: start }) => {
+  const shaped = text.replace(NAMED_PAIR, (pair) => pair.replaceAll("<", " "));
+  return [...shaped.matchAll(TAG)].map(({ 0: source, 1: slash, 2: name = "", 3: attributes = "", index: start }) => {
     const selfClosing = source.endsWith("/>");
     const tag = {
       start,

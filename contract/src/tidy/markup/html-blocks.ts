@@ -30,16 +30,18 @@ export function quote(element: HtmlElement, render: Render, mask: Mask): string 
 
 export function list(element: HtmlElement, render: Render, mask: Mask): string {
   // What lies between the items, such as a nested list, belongs to the item before it.
-  const items: HtmlNode[][] = [[]];
+  const items: { nodes: HtmlNode[]; footnote?: string }[] = [{ nodes: [] }];
   for (const child of element.children) {
-    if (isElement(child, /^li$/)) items.push([...child.children]);
-    else items.at(-1)?.push(child);
+    if (isElement(child, /^li$/))
+      items.push({ nodes: [...child.children], footnote: child.attributes["data-footnote"] });
+    else items.at(-1)?.nodes.push(child);
   }
   const first = Number(/^\d{1,6}$/.exec(element.attributes.start ?? "")?.[0] ?? 1);
   const lines = items
-    .map((nodes) => content(nodes, element, render, mask))
-    .filter(Boolean)
-    .map((text, index) => {
+    .map(({ nodes, footnote }) => ({ text: content(nodes, element, render, mask), footnote }))
+    .filter(({ text }) => text !== "")
+    .map(({ text, footnote }, index) => {
+      if (footnote) return `[^${footnote}]: ${text.replace(/\n(?=.)/g, "\n    ")}`;
       const marker = element.name === "ol" ? `${first + index}. ` : "- ";
       return marker + text.replace(/\n\n(?=- |1\. )/g, "\n").replace(/\n(?=.)/g, `\n${" ".repeat(marker.length)}`);
     });

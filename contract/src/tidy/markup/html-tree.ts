@@ -24,7 +24,7 @@ export type HtmlElement = {
 const DEEPEST = 24;
 
 /** Only the tags go through the HTML parser, which closes what they leave open. The text between them stays as it is. */
-export function parseHtml(text: string, { report }: Context): HtmlNode[] {
+export function parseHtml(text: string, { report, hasHtml }: Context): HtmlNode[] {
   const root: HtmlNode[] = [];
   const open: HtmlElement[] = [];
   const add = (node: HtmlNode): number => (open.at(-1)?.children ?? root).push(node);
@@ -36,7 +36,8 @@ export function parseHtml(text: string, { report }: Context): HtmlNode[] {
         const own = BLOCK_ELEMENTS.has(name) ? prefixBefore(text, start) : undefined;
         const prefix = own === undefined ? (open.at(-1)?.prefix ?? "") : continuation(own);
         const element = { name, attributes, children: [], prefix, before: text.charAt(start - 1), after: "" };
-        report.change(/^(?:iframe|embed|video|audio)$/.test(name) ? "embeds" : "html");
+        if (/^(?:iframe|embed|video|audio)$/.test(name)) report.change("embeds");
+        else if (hasHtml) report.change("html");
         add(element);
         open.push(element);
       },

@@ -45,8 +45,31 @@ test.each([
   ["- item\n\n<!-- -->\n\n    make all", "- item\n\n```\nmake all\n```"],
   ["<p>1986. A year</p><p># of cups</p><b>1. Boil</b>", "1986\\. A year\n\n\\# of cups\n\n**1. Boil**"],
   ['Go!<a href="a">b</a> <kbd>c</kbd><kbd>d</kbd>', "Go\\![b](a) `c` `d`"],
+  ['a\n\n<svg width="1"><svg><g/></svg><path d="M0"/></svg>\n\nb', "a\n\nb"],
+  ["<div dangerouslySetInnerHTML={{ __html: '<p>It\\'s <b>a|b</b></p>' }} />", "It's **a|b**"],
+  ["<p dangerouslySetInnerHTML={{__html: `<i>so</i>`}}></p>", "*so*"],
+  ['import X from "./x"\nimport Q from "./q"\n\nSo <X>one</X> <Q>two</Q>', "So one two"],
+  ["A ![[my cat.png|300]] ![[b.jpg|A dog]] [[1]]", "A ![](my%20cat.png) ![A dog](b.jpg) [[1]]"],
+  ["[a]({{< baseurl >}}/tea/)", "[a](/tea/)"],
+  [
+    'Tea<sup id="r1"><a href="#fn:1" class="footnote">1</a></sup>.\n\n<div class="footnotes"><ol>\n' +
+      '<li id="fn:1"><p>Green. <a href="#r1">&#8617;</a></p><p>Or black.</p></li>\n</ol></div>',
+    "Tea[^fn:1].\n\n[^fn:1]: Green.\n\n    Or black.",
+  ],
+  [
+    'Tea<sup id="a1">[1](#f1)</sup> and [2](#two).\n\n<b id="f1">1</b> Green. [↩](#a1)',
+    "Tea[^f1] and [2](#two).\n\n[^f1]: Green.",
+  ],
 ])("%j", (source, tidied) => {
   expect(tidyBody(source)).toBe(tidied);
+});
+
+test.each([
+  "A link opens with <a> and then, after its text, ends with </a>.",
+  "Put the text between <p> and </p>",
+  "Оберните слово в <b>…</b>, и всё.",
+])("tags that a sentence names stay: %j", (body) => {
+  expect(tidyBody(`${body}\n\nIt is <b> so</b> and <b>and</b>`)).toBe(`${body}\n\nIt is **so** and **and**`);
 });
 
 test("the report counts what changed, and quotes what was dropped or kept", () => {
@@ -58,4 +81,9 @@ test("the report counts what changed, and quotes what was dropped or kept", () =
       { kind: "kept_markup", count: 1, samples: ['<x y="1">'] },
     ],
   });
+});
+
+test("a shortcode is not reported as HTML", () => {
+  const { changes } = tidy({ title: "T", body: '{{< figure src="a.png" title="A cat" >}}', tags: [] });
+  expect(changes).toEqual([{ kind: "template_tags", count: 1 }]);
 });

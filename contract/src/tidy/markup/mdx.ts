@@ -34,7 +34,7 @@ export function convertComponents(text: string, context: Context): string {
   for (const tag of findTags(text)) {
     const { start, end, name, attributes, paired } = tag;
     const source = text.slice(start, end);
-    if (!isComponent(tag, context.generated)) {
+    if (!isComponent(tag, context)) {
       if (!isHtmlElement(name) || !attributes.includes("={")) continue;
       const plain = source.replace(JSX_VALUE, (_, value) => `="${escapeAttribute(readValue(value, context.imports))}"`);
       edits.push({ start, end, text: plain });
@@ -61,8 +61,8 @@ export function convertComponents(text: string, context: Context): string {
 }
 
 /** Typed by hand, `<sarcasm>…</sarcasm>` is part of the text. */
-function isComponent({ name, paired, selfClosing }: Tag, generated: boolean): boolean {
+function isComponent({ name, paired, selfClosing }: Tag, { generated, imports }: Context): boolean {
   if (!paired && !selfClosing) return false;
-  if (/^[A-Z].*[a-z]/.test(name)) return true;
+  if (/^[A-Z].*[a-z]/.test(name) || (/^[A-Z]/.test(name) && imports.has(name))) return true;
   return !isHtmlElement(name.toLowerCase()) && (generated || name.includes("-"));
 }

@@ -6,6 +6,7 @@ import { REMOVED } from "./mask";
 const OUTPUT = /\{\{(?![<%])([^{}]{1,500})\}\}/g;
 const JEKYLL_LINK = /\{%-?\s*(post_url|link)\s+["']?([^\s"'{}%]+)["']?\s*-?%\}/g;
 const HUGO_LINK = /\{\{[<%]\s*(?:rel)?ref\s+(?:path=)?(?:"([^"]*)"|([^\s"{}]+))[^{}]{0,100}?[>%]\}\}/g;
+const HUGO_ROOT = /\{\{[<%]\s*(?:base_?url|siteurl)\s*[>%]\}\}/gi;
 const ZOLA_LINK = /(\]\(|\]: |href=")@\//g;
 const SITE_ROOT = /^(?:(?:site|config)\.(?:github\.)?(?:base_?url|url)|base_path|root_url|\.Site\.BaseURL)$/i;
 
@@ -22,6 +23,7 @@ export function fillInValues(text: string, context: Context): string {
       return /^(?!https?:).*\.\w+$/.test(path) ? filled(fromRoot(path)) : source;
     })
     .replace(HUGO_LINK, (_, quoted?: string, bare?: string) => filled(writeDestination(quoted ?? bare ?? "")))
+    .replace(HUGO_ROOT, () => filled(""))
     .replace(ZOLA_LINK, (_, before: string) => filled(`${before}/`))
     .replace(OUTPUT, (source, expression: string) => {
       const value = evaluate(expression.replace(/^-|-$/g, "").trim(), source, context);

@@ -29,7 +29,7 @@ const RULES: Rule[] = [
   liquid("comment", hidden),
   element("style", hidden),
   element("script", script),
-  element("svg", drawing),
+  { ...element("svg", drawing), closing: /(?<nested><svg(?:\s[^<>]*)?(?<!\/)>)|<\/svg\s*>/gi },
   element("pre", (found, context) => htmlCode(found, true, context)),
   element("code", (found, context) => htmlCode(found, /^\s*\n|\n\s*\n/.test(found.inner), context)),
   liquid("highlight|codeblock|code|katex|mermaid", templateCode),
@@ -52,8 +52,8 @@ export function findVerbatim(texts: { body: string; forStarts: string; forEnds: 
   const edits: Edit[] = [];
   for (const { rule, match } of openings.sort((one, other) => one.match.index - other.match.index)) {
     if (match.index < (edits.at(-1)?.end ?? 0) || unclosed.has(rule)) continue;
-    const innerStart = (rule.closing.lastIndex = match.index + match[0].length);
-    const closing = rule.closing.exec(forEnds);
+    const innerStart = match.index + match[0].length;
+    const closing = findClosing(rule, forEnds, innerStart);
     if (!closing) {
       unclosed.add(rule);
       continue;
@@ -63,6 +63,15 @@ export function findVerbatim(texts: { body: string; forStarts: string; forEnds: 
     edits.push({ start: match.index, end: closing.index + closing[0].length, text: rule.convert(found, context) });
   }
   return edits;
+}
+
+function findClosing({ closing }: Rule, text: string, from: number): RegExpExecArray | null {
+  closing.lastIndex = from;
+  for (let depth = 1; ;) {
+    const match = closing.exec(text);
+    depth += match?.groups?.nested ? 1 : -1;
+    if (!match || depth === 0) return match;
+  }
 }
 
 function hidden(_: Found, { report }: Context): string {
