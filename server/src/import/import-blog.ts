@@ -1,11 +1,11 @@
 import type { Context } from "../context";
 import { OperatorError } from "../operator-error";
 import { assertMayPublish, type Job } from "./job";
-import { findSiteAddress } from "./links/site-address";
 import { clearStaging } from "./pictures/staging";
 import { findPostFiles } from "./posts/find-posts";
 import { Report } from "./report";
 import { runImport } from "./run";
+import { readSiteSettings } from "./site-settings";
 import { openSource } from "./source/open";
 
 export interface ImportOptions {
@@ -31,8 +31,9 @@ export async function importBlog(context: Context, options: ImportOptions): Prom
     const report = new Report();
     const found = await findPostFiles(source, report);
     if (found.files.length + report.skipped.size === 0) throw new OperatorError(`${from} holds no markdown files.`);
-    const site = options.site ?? (await findSiteAddress(source, found.siteRoots));
-    await runImport({ context, userId: user.id, source, site, isDryRun, report, onProgress }, found);
+    const { address, timeZone } = await readSiteSettings(source, found.siteRoots);
+    const site = options.site ?? address;
+    await runImport({ context, userId: user.id, source, site, timeZone, isDryRun, report, onProgress }, found);
     return report;
   } finally {
     source.close();

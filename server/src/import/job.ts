@@ -15,6 +15,7 @@ export interface Job {
   source: Source;
   /** Where the blog was published, if known. */
   site: URL | undefined;
+  timeZone: string;
   isDryRun: boolean;
   report: Report;
   onProgress?: (step: string, done: number, total: number) => void;

@@ -37,7 +37,8 @@ function reportEarlier({ report }: Job, post: Post, { status, traits }: Reservat
 }
 
 export async function runImport(job: Job, found: Found): Promise<void> {
-  const reading = { source: job.source, pageCheck: pageCheckFor(found), now: job.context.clock.now() };
+  const { source, timeZone, context } = job;
+  const reading = { source, timeZone, pageCheck: pageCheckFor(found), now: context.clock.now() };
   const read = await eachFile(job, "Reading", found.files, (file) => readPost(reading, file));
   const posts = await inOrderOfDates(job, withoutRepeats(job, [...read.values()]));
   const rewriteLink = linkRewriterFor(posts, job.site);

@@ -11,12 +11,18 @@ export type ArticleIds = (post: Post) => string | undefined;
 
 const ARTICLE_PATH = "/article/";
 
+/** A site in a folder of its host has its root there, and Tidy up has taken out the tags that said so. */
+function underBasePath({ pathname }: URL, path: string): string {
+  const base = pathname.replace(/\/$/, "");
+  return path.startsWith("/") && !path.startsWith(`${base}/`) ? base + path : path;
+}
+
 function onOldSite(site: URL, from: Post, destination: string): string | undefined {
   const [page] = ["path", "permalink", "url"].flatMap((key) => fieldValues(from.frontMatter, key));
   // Only the front matter can say what a relative address was relative to.
   if ((!page && !destination.startsWith("/")) || /\.mdx?(?:#|$)/.test(destination)) return undefined;
-  const base = URL.parse(page?.replace(/(?<!\/|\.html)$/, "/") ?? "", site.href);
-  return URL.parse(destination, base?.href)?.href;
+  const base = URL.parse(underBasePath(site, page?.replace(/(?<!\/|\.html)$/, "/") ?? ""), site.href);
+  return URL.parse(underBasePath(site, destination), base?.href)?.href;
 }
 
 /** `posts` has those too that are past a limit, so that a link to one does not lead to its namesake. */

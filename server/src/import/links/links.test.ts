@@ -72,3 +72,14 @@ test("a link to anything else goes to the old site, or leaves its text if that i
   expect(destinationsIn(unknown.titled.Tea)).toEqual(["- x", "- x", "- x", ...kept, "/tea"]);
   expect(unknown.changed["tea.md"]).toContain("link to /long/ left as its text");
 });
+
+test.each([
+  ["_config.yml", 'url: "https://ann.example"\nbaseurl: "/blog" # a folder'],
+  ["hugo.toml", "baseURL = 'https://ann.example/blog/'"],
+])("links to the old site keep the folder that %s gives it", async (name, settings) => {
+  const { titled } = await openWithBlog({
+    [name]: settings,
+    "_posts/2020-01-05-a.md": post("title: A", linking(["{{ site.baseurl }}/cv.pdf", "/blog/cv.pdf"])),
+  });
+  expect(destinationsIn(titled.A)).toEqual(["https://ann.example/blog/cv.pdf", "https://ann.example/blog/cv.pdf"]);
+});

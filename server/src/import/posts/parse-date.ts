@@ -2,6 +2,7 @@ import * as english from "chrono-node/en";
 import * as russian from "chrono-node/ru";
 
 import { HOUR, MINUTE, SECOND } from "../../time";
+import { timeInZone } from "./time-zone";
 
 const YEAR_LAST = /^\d\d?([./-])\d\d?\1\d{2,4}\b/;
 
@@ -23,7 +24,7 @@ function parsersFor(text: string): english.Chrono[] {
   return separator === "." ? [english.GB] : [english.strict, english.GB];
 }
 
-function readWith(parser: english.Chrono, text: string): number[] {
+function readWith(parser: english.Chrono, text: string, timeZone: string): number[] {
   const [found] = parser.parse(text, { timezone: 0 });
   if (found?.text !== text || found.end) return [];
   const { start } = found;
@@ -32,21 +33,22 @@ function readWith(parser: english.Chrono, text: string): number[] {
   const part = (name: english.Component): number => (start.isCertain(name) ? (start.get(name) ?? 0) : 0);
   const day = new Date(0).setUTCFullYear(part("year"), part("month") - 1, part("day"));
   const minutes = part("minute") - part("timezoneOffset");
-  return [day + part("hour") * HOUR + minutes * MINUTE + part("second") * SECOND + part("millisecond")];
+  const time = day + part("hour") * HOUR + minutes * MINUTE + part("second") * SECOND + part("millisecond");
+  return [start.isCertain("timezoneOffset") ? time : timeInZone(time, timeZone)];
 }
 
-/** Every time that a written date can mean: none, one, or two for `01/02/2024`. With no zone, it is in UTC. */
-export function parseDate(written: string): number[] {
+/** Every time that a written date can mean: none, one, or two for `01/02/2024`. `timeZone` is for one that names none. */
+export function parseDate(written: string, timeZone = "UTC"): number[] {
   if (written.length > 100) return [];
   const text = respelled(written);
-  return [...new Set(parsersFor(text).flatMap((parser) => readWith(parser, text)))];
+  return [...new Set(parsersFor(text).flatMap((parser) => readWith(parser, text, timeZone)))];
 }
 
 const DAY_IN_PATH = /(?<!\d)((?:19|20)\d\d)(?:[-_./](\d\d?)[-_./](\d\d?)|(\d\d)(\d\d))(?!\d)/g;
 
 /** The last whole date in a path or an address. */
-export function dateInPath(path: string): number | undefined {
+export function dateInPath(path: string, timeZone = "UTC"): number | undefined {
   return [...path.matchAll(DAY_IN_PATH)]
-    .flatMap(([, year, ...rest]) => parseDate([year, ...rest.filter(Boolean)].join("-")))
+    .flatMap(([, year, ...rest]) => parseDate([year, ...rest.filter(Boolean)].join("-"), timeZone))
     .at(-1);
 }

@@ -1,6 +1,6 @@
 import { fieldValues, type FrontMatter } from "@tenvotes/contract/tidy";
 
-import { startOfUtcDay } from "../../time";
+import { DAY } from "../../time";
 import { Skip } from "../skip";
 import { parentOf } from "../source/source";
 import { dateInPath, parseDate } from "./parse-date";
@@ -15,7 +15,12 @@ const DATE_FIELDS = ["date", "datetime", "publishDate", "pubDate", "pub_date", "
   "created_at",
   "extra.date",
 );
-const EDIT_FIELDS = ["updated", "lastmod", "last_modified_at", "modified", "updated_at", "updatedDate", "date_updated"];
+const OTHER_DATES = {
+  edit: ["updated", "lastmod", "last_modified_at", "modified", "updated_at", "updatedDate", "date_updated"],
+  // Hugo shows a post only between these two, whatever its own date.
+  release: ["publishDate"],
+  expiry: ["expiryDate", "unpublishDate"],
+};
 export const ADDRESS_FIELDS = ["path", "permalink", "url", "slug", "aliases", "redirect_from"];
 
 /** `published` may be a flag, and Hugo writes the year 1 for no date. */
@@ -26,22 +31,28 @@ function firstDate(frontMatter: FrontMatter, keys: string[]): string | undefined
 }
 
 /** A date further up, as in `backup-2024-01-05/`, is not the post's. */
-function dateOfFile(path: string): number | undefined {
+function dateOfFile(path: string, timeZone: string): number | undefined {
   const { name, isBundle } = postNameOf(path);
   const folder = parentOf(isBundle ? parentOf(path) : path);
   const datedFolders = /(?:^|\/)\d{4}(?:(?:[-/]\d\d?){1,2}(?:-[^/]*)?)?$/.exec(folder)?.[0] ?? "";
-  return dateInPath(name) ?? dateInPath(`${datedFolders}/${name}`);
+  return dateInPath(name, timeZone) ?? dateInPath(`${datedFolders}/${name}`, timeZone);
 }
 
 /** The date that the front matter or else the path gives. One that is unreadable or ambiguous is never guessed. */
-export function dateOfPost(path: string, frontMatter: FrontMatter, notes: string[]): number | undefined {
+export function dateOfPost(
+  path: string,
+  frontMatter: FrontMatter,
+  timeZone: string,
+  notes: string[],
+): number | undefined {
   const addresses = ADDRESS_FIELDS.flatMap((key) => fieldValues(frontMatter, key));
-  const ofPath = dateOfFile(path) ?? addresses.map(dateInPath).find((time) => time !== undefined);
+  const ofPath = dateOfFile(path, timeZone) ?? addresses.flatMap((address) => dateInPath(address, timeZone) ?? [])[0];
   const written = firstDate(frontMatter, DATE_FIELDS);
   if (written === undefined) return ofPath;
 
-  const readings = parseDate(written);
-  const meant = readings.length === 1 ? readings[0] : readings.find((time) => startOfUtcDay(time) === ofPath);
+  const readings = parseDate(written, timeZone);
+  const fitsPath = (time: number): boolean => ofPath !== undefined && time >= ofPath && time < ofPath + DAY;
+  const meant = readings.length === 1 ? readings[0] : readings.find(fitsPath);
   if (meant !== undefined) return meant;
   const fault = `its date "${written.slice(0, 60)}" ${readings.length > 1 ? "is ambiguous" : "cannot be read"}`;
   if (ofPath === undefined) throw new Skip(`${fault}; write it as year-month-day`);
@@ -49,16 +60,12 @@ export function dateOfPost(path: string, frontMatter: FrontMatter, notes: string
   return ofPath;
 }
 
-function unambiguousDate(frontMatter: FrontMatter, keys: string[]): number | undefined {
-  const readings = parseDate(firstDate(frontMatter, keys) ?? "");
+/** One of a post's other dates, if it is given and unambiguous. */
+export function otherDate(
+  kind: keyof typeof OTHER_DATES,
+  frontMatter: FrontMatter,
+  timeZone: string,
+): number | undefined {
+  const readings = parseDate(firstDate(frontMatter, OTHER_DATES[kind]) ?? "", timeZone);
   return readings.length === 1 ? readings[0] : undefined;
-}
-
-export function dateOfEdit(frontMatter: FrontMatter): number | undefined {
-  return unambiguousDate(frontMatter, EDIT_FIELDS);
-}
-
-/** Hugo holds a post back until this date, whatever its own. */
-export function dateOfRelease(frontMatter: FrontMatter): number | undefined {
-  return unambiguousDate(frontMatter, ["publishDate"]);
 }

@@ -146,3 +146,53 @@ test("of a whole Jekyll repository only the posts are taken, those in HTML too",
     { title: "Old", body: expect.stringContaining("Some **bold** words.") },
   ]);
 });
+
+test.each([
+  ["_config.yml", "timezone: America/New_York # home"],
+  ["hugo.toml", "timeZone = 'America/New_York'"],
+])("a date with no zone is in that of %s", async (name, settings) => {
+  const { articles } = await openWithBlog({
+    [name]: settings,
+    "_posts/2020-01-05-winter.md": post("title: Winter"),
+    "_posts/2020-02-01-settled.md": post("title: Settled\ndate: 01/02/2020 23:00"),
+    "_posts/summer.md": "+++\ndate = 2020-07-01T10:00:00\n+++\nWords.",
+    "_posts/zoned.md": post("date: 2020-08-01T10:00:00Z"),
+  });
+  expect(articles.map(({ createdAt }) => createdAt.slice(5, 13))).toEqual([
+    "01-05T05",
+    "02-02T04",
+    "07-01T14",
+    "08-01T10",
+  ]);
+});
+
+test("a zone that does not exist is passed over", async () => {
+  const { articles } = await openWithBlog({ "_config.yml": "timezone: null", "a.md": dated("A") });
+  expect(articles[0].createdAt).toBe("2020-01-05T00:00:00.000Z");
+});
+
+test("JSON and fenceless front matter is read, and what the old site hid stays hidden", async () => {
+  const { articles, skipped } = await openWithBlog({
+    "json.md": '{\r\n  "title": "Json",\r\n  "date": "2020-01-05",\r\n  "tags": ["tea"]\r\n}\r\n\r\nWords.',
+    "bare.md": "Title: Tea: a story\nDate: 2020-01-06 10:20\nTags: tea, roofs\n\nWords.",
+    "json-draft.md": '{"title": "A", "draft": true}\nWords.',
+    "json-broken.md": '{\n  "draft": true,\n}\nWords.',
+    "bare-draft.md": "Title: B\nStatus: draft\n\nWords.",
+    "expired.md": dated("C", "expiryDate: 2021-01-01"),
+  });
+  expect(articles).toMatchObject([
+    { title: "Json", body: "Words.", tags: ["tea"], createdAt: "2020-01-05T00:00:00.000Z" },
+    { title: "Tea: a story", body: "Words.", tags: ["tea", "roofs"], createdAt: "2020-01-06T10:20:00.000Z" },
+  ]);
+  expect(skipped).toEqual({
+    "json-draft.md": "it is a draft",
+    "json-broken.md": expect.stringContaining("its front matter cannot be read"),
+    "bare-draft.md": "it is a draft",
+    "expired.md": "it expired at 2021-01-01T00:00:00.000Z",
+  });
+});
+
+test("a colon in an unquoted title is named as the cause", async () => {
+  const { skipped } = await openWithBlog({ "a.md": dated("Tea: a story") });
+  expect(skipped["a.md"]).toMatch(/line 2: a value with a colon in it needs quotes/);
+});

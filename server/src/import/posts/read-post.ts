@@ -4,15 +4,17 @@ import { isoTime } from "../../time";
 import { Skip } from "../skip";
 import { readText, type Entry, type Source } from "../source/source";
 import { traitsOf } from "../traits";
+import { withYamlFrontMatter } from "./other-front-matter";
 import type { PageCheck } from "./pages";
 import type { Post } from "./post";
-import { dateOfEdit, dateOfPost, dateOfRelease } from "./post-date";
+import { dateOfPost, otherDate } from "./post-date";
 import { postNameOf } from "./post-name";
 import { isExported, readExported } from "./read-exported";
 import { tidyNotes } from "./tidy-notes";
 
 export interface Reading {
   source: Source;
+  timeZone: string;
   pageCheck: PageCheck;
   now: number;
 }
@@ -28,11 +30,11 @@ function isDraft(path: string, frontMatter: FrontMatter): boolean {
   return isMarked || /(?:^|\/)_?drafts\//i.test(path);
 }
 
-function readBlogPost({ source, pageCheck, now }: Reading, { path, modifiedAt }: Entry, text: string): Post {
+function readBlogPost({ source, timeZone, pageCheck, now }: Reading, { path, modifiedAt }: Entry, text: string): Post {
   const { frontMatter, body: writtenBody } = readFrontMatter(text);
   if (isDraft(path, frontMatter)) throw new Skip("it is a draft");
   const notes: string[] = [];
-  const date = dateOfPost(path, frontMatter, notes);
+  const date = dateOfPost(path, frontMatter, timeZone, notes);
   const page = pageCheck(path, frontMatter, date !== undefined);
   if (page) throw new Skip(page);
   if (date === undefined) notes.push("it has no date, so its file's time is used");
@@ -46,7 +48,7 @@ function readBlogPost({ source, pageCheck, now }: Reading, { path, modifiedAt }:
   if (!tidied.title) notes.push("it has no title, so its file's name is used");
 
   const createdAt = date ?? Math.min(modifiedAt, now);
-  const edited = dateOfEdit(frontMatter) ?? createdAt;
+  const edited = otherDate("edit", frontMatter, timeZone) ?? createdAt;
   return {
     path,
     frontMatter,
@@ -62,7 +64,7 @@ function readBlogPost({ source, pageCheck, now }: Reading, { path, modifiedAt }:
 
 /** Throws `Skip` for a file that is not to be published. */
 export async function readPost(reading: Reading, entry: Entry): Promise<Post> {
-  const text = await readText(reading.source, entry);
+  const text = withYamlFrontMatter(await readText(reading.source, entry));
   const { frontMatter, body } = readFrontMatter(text);
   if (frontMatter.status === "broken") {
     throw new Skip(`its front matter cannot be read at line ${frontMatter.line}: ${frontMatter.reason}`);
@@ -71,7 +73,9 @@ export async function readPost(reading: Reading, entry: Entry): Promise<Post> {
   const post = isExported(frontMatter)
     ? readExported(entry.path, frontMatter, body)
     : readBlogPost(reading, entry, text);
-  const due = Math.max(post.createdAt, dateOfRelease(frontMatter) ?? post.createdAt);
+  const due = Math.max(post.createdAt, otherDate("release", frontMatter, reading.timeZone) ?? post.createdAt);
   if (due > reading.now) throw new Skip(`its date, ${isoTime(due)}, is in the future`);
+  const expiry = otherDate("expiry", frontMatter, reading.timeZone) ?? Infinity;
+  if (expiry <= reading.now) throw new Skip(`it expired at ${isoTime(expiry)}`);
   return post;
 }
