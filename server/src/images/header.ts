@@ -28,7 +28,7 @@ export async function openPicture(file: Buffer): Promise<Sharp> {
 }
 
 /** Judged here because sharp would also open SVG, GIF and TIFF. */
-export function formatOf(file: Buffer): Format {
+function formatOf(file: Buffer): Format {
   const head = file.toString("latin1", 0, 12);
   if (head.startsWith("\xFF\xD8\xFF")) return "jpeg";
   if (head.startsWith("\x89PNG\r\n\x1A\n")) return "png";

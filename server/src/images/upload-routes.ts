@@ -5,9 +5,9 @@ import * as z from "zod";
 import type { Context } from "../context";
 import { viewerOf } from "../http/access";
 import type { Api } from "../http/api";
+import { queueForEachKey } from "../writes/queues";
 import { refuseIfBanned } from "../writes/write-as";
 import { discardUnread, fileChunksOf, FORM_LIMITS, refuseIfDeclaredTooLarge } from "./form";
-import { queueForEachUser } from "./queues";
 import { Spool } from "./spool";
 import { storePicture } from "./upload";
 
@@ -16,7 +16,7 @@ const SPOOL_BYTES = 1000 * 1024 * 1024;
 export function uploadRoutes(api: Api, context: Context): void {
   const spool = new Spool(context.settings.dataDir, SPOOL_BYTES);
   // So that one person cannot fill the spool. Their further uploads wait unread on their sockets.
-  const receiving = queueForEachUser(LIMITS.picturesPerArticle);
+  const receiving = queueForEachKey(LIMITS.picturesPerArticle);
   api.register(multipart, { limits: FORM_LIMITS });
 
   api.post(

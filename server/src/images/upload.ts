@@ -8,17 +8,17 @@ import { rateLimited, RequestError } from "../request-error";
 import { DAY, startOfUtcDay } from "../time";
 import type { Viewer } from "../viewer";
 import { uploadBudget } from "../writes/daily-budgets";
+import { queueForEachKey } from "../writes/queues";
 import { refuseIfBanned, writeAs } from "../writes/write-as";
 import { convertPicture, type ConvertedPicture } from "./convert";
 import { deletePictureFiles, savePictureFiles } from "./files";
 import { inspectUpload, type ReadUpload, type Upload } from "./inspect";
 import { newImageId, pictureOf } from "./names";
-import { queueForEachUser } from "./queues";
 
 export const insertImage = preparedInsert("images");
 
 /** A person has one picture in line for conversion, so nobody waits for more than one of theirs. */
-const inTurn = queueForEachUser(1);
+const inTurn = queueForEachKey(1);
 
 export interface PreparedPicture {
   image: ImageRow;

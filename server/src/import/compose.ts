@@ -7,8 +7,7 @@ import {
 } from "@tenvotes/contract";
 import { rewriteLinks } from "@tenvotes/contract/tidy";
 
-import type { Pictures } from "./pictures/survey";
-import { linkKey } from "./pictures/survey";
+import { linkKey, type Pictures } from "./pictures/survey";
 import type { Post } from "./posts/post";
 import { Skip } from "./skip";
 

@@ -10,11 +10,14 @@ function section(heading: string, lines: Lines): string[] {
   return lines.size === 0 ? [] : [heading, ...sorted.map(([path, why]) => printable(`  ${path}: ${why}`)), ""];
 }
 
+const NO_SITE = "The blog's old address is not known. If it had one, --site=<address> keeps the links that use it.";
+
 /** What became of each file. */
 export class Report {
   imported = 0;
   /** Imported by an earlier run, and as they were then. */
   present = 0;
+  lacksSite = false;
   readonly changed: Lines = new Map();
   readonly skipped: Lines = new Map();
 
@@ -30,6 +33,7 @@ export class Report {
   toString(): string {
     const { imported, present, changed, skipped } = this;
     const totals = `${imported} imported (${changed.size} changed), ${present} already there, ${skipped.size} skipped.`;
-    return [...section("Changed:", changed), ...section("Skipped:", skipped), totals].join("\n");
+    const hint = this.lacksSite ? [NO_SITE] : [];
+    return [...section("Changed:", changed), ...section("Skipped:", skipped), ...hint, totals].join("\n");
   }
 }

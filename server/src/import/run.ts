@@ -41,6 +41,7 @@ export async function runImport(job: Job, found: Found): Promise<void> {
   const reading = { source, timeZone, pageCheck: pageCheckFor(found), now: context.clock.now() };
   const read = await eachFile(job, "Reading", found.files, (file) => readPost(reading, file));
   const posts = await inOrderOfDates(job, withoutRepeats(job, [...read.values()]));
+  job.report.lacksSite = !job.site && posts.some((post) => !post.exported);
   const rewriteLink = linkRewriterFor(posts, job.site);
   const pictures = await eachFile(job, "Checking", posts, (post) => checkPost(job, post, rewriteLink));
   const reservations = await reserve(job, [...pictures.keys()]);

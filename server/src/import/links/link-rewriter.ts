@@ -1,4 +1,4 @@
-import { classifyLink } from "@tenvotes/contract";
+import { articleRoute, classifyLink } from "@tenvotes/contract";
 import { fieldValues } from "@tenvotes/contract/tidy";
 
 import type { Post } from "../posts/post";
@@ -8,8 +8,6 @@ import { postFinderFor } from "./post-finder";
 /** A link's new destination, `null` if only its text can stay, or `undefined` if it is right as it is. */
 export type LinkRewriter = (from: Post, destination: string, idOf: ArticleIds) => string | null | undefined;
 export type ArticleIds = (post: Post) => string | undefined;
-
-const ARTICLE_PATH = "/article/";
 
 /** A site in a folder of its host has its root there, and Tidy up has taken out the tags that said so. */
 function underBasePath({ pathname }: URL, path: string): string {
@@ -28,15 +26,15 @@ function onOldSite(site: URL, from: Post, destination: string): string | undefin
 /** `posts` has those too that are past a limit, so that a link to one does not lead to its namesake. */
 export function linkRewriterFor(posts: Post[], site: URL | undefined): LinkRewriter {
   const findPost = postFinderFor(posts);
-  const exported = new Map(posts.flatMap((post) => (post.exported ? [[ARTICLE_PATH + post.exported.id, post]] : [])));
+  const exported = new Map(posts.flatMap((post) => (post.exported ? [[articleRoute(post.exported.id), post]] : [])));
 
   return (from, destination, idOf) => {
     const local = localPathOf(destination, site);
     if (!local || local.path === "") return undefined;
     const target = from.exported ? exported.get(local.path) : findPost(from, local.path);
     const id = target && idOf(target);
-    if (id && from.exported) return id === target.exported?.id ? undefined : ARTICLE_PATH + id + local.fragment;
-    if (id) return ARTICLE_PATH + id + local.fragment;
+    if (id && from.exported) return id === target.exported?.id ? undefined : articleRoute(id) + local.fragment;
+    if (id) return articleRoute(id) + local.fragment;
     if (from.exported || hasHost(destination) || classifyLink(destination, "").kind === "outside") return undefined;
     return (site && onOldSite(site, from, destination)) ?? null;
   };

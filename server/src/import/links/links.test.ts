@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { openWithBlog, post } from "../../testing/blog";
+import { openWithBlog, post, writeFiles } from "../../testing/blog";
 
 function linking(destinations: string[]) {
   return destinations.map((destination) => `- [x](${destination})`).join("\n");
@@ -82,4 +82,11 @@ test.each([
     "_posts/2020-01-05-a.md": post("title: A", linking(["{{ site.baseurl }}/cv.pdf", "/blog/cv.pdf"])),
   });
   expect(destinationsIn(titled.A)).toEqual(["https://ann.example/blog/cv.pdf", "https://ann.example/blog/cv.pdf"]);
+});
+
+test("the report says so when the blog's old address is not known", async () => {
+  const { again, folder } = await openWithBlog({ "a.md": post("title: A") });
+  expect(String(await again())).toContain("--site=");
+  await writeFiles({ CNAME: "ann.example" }, folder);
+  expect(String(await again())).not.toContain("--site=");
 });

@@ -62,7 +62,7 @@ test("a zip of a repository is read as the repository is, but for its symbolic l
   ]);
   const { report, articles } = await importInto(await saveZip(Buffer.from(await new Response(zip).arrayBuffer())));
   expect(articles).toMatchObject([{ title: "A", images: [{ width: 4 }] }]);
-  expect(report).toMatch(/link\.md: it is a symbolic link\n\n1 imported/);
+  expect(report).toMatch(/link\.md: it is a symbolic link\n\n.*\n1 imported/);
 });
 
 /** A good post, and after it a file whose record in the zip's directory has these fields changed. */
