@@ -1,6 +1,7 @@
 import type { InfiniteData, QueryKey } from "@tanstack/react-query";
 
 import { articleKeys, cardListsKey } from "./articles";
+import { commentedArticlesKey } from "./commented-articles";
 import { followsKey } from "./follows";
 import { meKey } from "./me";
 import { notificationsKey } from "./notifications";
@@ -29,6 +30,7 @@ const STORED: [QueryKey, (data: never, queryKey: QueryKey) => unknown][] = [
   // Each pause in typing is a search, and those would push out the articles that were read.
   [cardListsKey, (list, queryKey) => (isSearchKey(queryKey) ? undefined : firstPages(list))],
   [followsKey, firstPages],
+  [commentedArticlesKey, firstPages],
   [notificationsKey, firstPages],
   [threadKeys.all, (window, queryKey) => openingPages(window, queryKey, STORED_PAGES)],
 ];

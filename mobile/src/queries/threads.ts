@@ -2,6 +2,7 @@ import {
   useInfiniteQuery,
   useQueryClient,
   type InfiniteData,
+  type QueryClient,
   type QueryKey,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
@@ -52,6 +53,13 @@ export function useThreadPages(articleId: string, around: string | undefined): T
   }
 
   return { query, comments, storeSent };
+}
+
+/** From every window onto the thread that is at hand, oldest first. */
+export function cachedComments(client: QueryClient, articleId: string): Comment[] {
+  const windows = client.getQueriesData<ThreadWindow>({ queryKey: threadKeys.of(articleId) });
+  const pages = windows.flatMap(([, window]) => window?.pages ?? []);
+  return uniqueItems(pages, idOf).sort((one, other) => (one.id < other.id ? -1 : 1));
 }
 
 /** Some pages of a window, from the one with the comment that it was opened around. A refetch starts there too. */

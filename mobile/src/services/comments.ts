@@ -1,4 +1,12 @@
-import type { Comment, CommentTally, NewComment, ThreadPage, ThreadQuery } from "@tenvotes/contract";
+import type {
+  Comment,
+  CommentedArticle,
+  CommentTally,
+  NewComment,
+  Page,
+  ThreadPage,
+  ThreadQuery,
+} from "@tenvotes/contract";
 
 import { call, path } from "@/api/http";
 
@@ -11,6 +19,12 @@ export const commentCalls = {
   },
   voteUp(id: string, idempotencyKey: string): Promise<CommentTally> {
     return call("POST", path`/comments/${id}/vote`, { data: { value: 1 }, idempotencyKey });
+  },
+  commentedArticles(cursor?: string): Promise<Page<CommentedArticle>> {
+    return call("GET", "/home/comments", { params: { cursor } });
+  },
+  markSeen(articleId: string, commentId: string): Promise<void> {
+    return call("POST", path`/articles/${articleId}/comments/seen`, { data: { commentId } });
   },
   delete(id: string): Promise<void> {
     return call("DELETE", path`/comments/${id}`);

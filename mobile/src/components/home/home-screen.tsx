@@ -10,10 +10,12 @@ import { LargeTitle, TabScreen } from "@/components/navigation/tab-screen";
 import { IconButton } from "@/components/ui/button";
 import { Box } from "@/components/ui/layout";
 import { PagedList } from "@/components/ui/paged-list";
-import { EmptyState } from "@/components/ui/states";
+import { EmptyState, FailureNotice } from "@/components/ui/states";
+import { useCommentedArticles } from "@/queries/commented-articles";
 import { useFollowedAuthors } from "@/queries/follows";
 import { useSession } from "@/storage/session-store";
 
+import { CommentedArticles } from "./commented-articles";
 import { FollowedRow } from "./followed-row";
 import { MentionBanner } from "./mention-banner";
 
@@ -23,18 +25,27 @@ function renderFollowed(followed: FollowedAuthor): ReactElement {
 
 function FollowedList(): ReactElement {
   const { t } = useTranslation();
+  const followed = useFollowedAuthors();
+  const commented = useCommentedArticles();
   return (
     <PagedList
-      pages={useFollowedAuthors()}
+      pages={followed}
+      onRefresh={commented.refresh}
       renderRow={renderFollowed}
       header={
-        <Box>
-          <LargeTitle>{t("tabs.home")}</LargeTitle>
-          {/* Phones announce an arrival on any screen. A browser can only read out a change of the page. */}
-          <Box aria-live={Platform.OS === "web" ? "polite" : undefined}>
-            <MentionBanner />
+        <>
+          <Box>
+            <LargeTitle>{t("tabs.home")}</LargeTitle>
+            {/* Phones announce an arrival on any screen. A browser can only read out a change of the page. */}
+            <Box aria-live={Platform.OS === "web" ? "polite" : undefined}>
+              <MentionBanner />
+            </Box>
           </Box>
-        </Box>
+          <CommentedArticles pages={commented} />
+          {commented.query.isLoadingError && followed.query.isSuccess && (
+            <FailureNotice error={commented.query.error} onRetry={commented.query.refetch} />
+          )}
+        </>
       }
       empty={
         <EmptyState icon="people-outline" title={t("home.emptyTitle")} text={t("home.empty")}>

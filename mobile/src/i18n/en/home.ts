@@ -6,4 +6,7 @@ export const home = {
   unread_other: "{{count}} unread",
   latest: "Latest: {{age}}",
   nothingYet: "No articles yet",
+  newComments_one: "{{count}} new comment",
+  newComments_other: "{{count}} new comments",
+  moreCommented: "More articles with new comments",
 };

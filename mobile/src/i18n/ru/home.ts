@@ -8,4 +8,9 @@ export const home = {
   unread_other: "{{count}} новые",
   latest: "Последняя: {{age}}",
   nothingYet: "Статей пока нет",
+  newComments_one: "{{count}} новый комментарий",
+  newComments_few: "{{count}} новых комментария",
+  newComments_many: "{{count}} новых комментариев",
+  newComments_other: "{{count}} нового комментария",
+  moreCommented: "Ещё статьи с комментариями",
 };
