@@ -6,6 +6,7 @@ import { i18n } from "@/i18n";
 import type { Write } from "@/queries/actions";
 import { accountCalls } from "@/services/accounts";
 import { forgetDeletion, readAskedDeletions, rememberDeletion } from "@/storage/asked-deletions";
+import { ReadingLog } from "@/storage/reading-log";
 import { currentSession, type Session } from "@/storage/session-store";
 import { showToast } from "@/utils/toasts";
 
@@ -18,6 +19,7 @@ async function eraseAccount(userId: string): Promise<Outcome> {
   const session = currentSession.get();
   if (session?.userId === userId) await endSession(session);
   await eraseDraftsOf(userId);
+  await new ReadingLog(userId).erase();
   await forgetDeletion(userId);
   showToast({ tone: "success", text: i18n.t("settings.deleted") });
   return "deleted";

@@ -6,6 +6,7 @@ import { adoptAccountLanguage, i18n } from "@/i18n";
 import { accountCache, createAccountCache } from "@/queries/account-cache";
 import { storeMe } from "@/queries/me";
 import { offlinePart } from "@/queries/offline";
+import { ReadingLog, readingLog } from "@/storage/reading-log";
 import { currentSession, readStoredSession, storeSession, type Session } from "@/storage/session-store";
 import { forgetSignInIntent } from "@/storage/sign-in-intent";
 import { storeQueries } from "@/storage/stored-queries";
@@ -20,10 +21,13 @@ let stopStoring: (() => void) | undefined;
 async function activate(session: Session | null, carryOver: boolean): Promise<void> {
   const cache = carryOver ? accountCache.get() : createAccountCache();
   stopStoring?.();
-  stopStoring = await storeQueries(cache.client, session?.userId ?? "guest", offlinePart);
+  const owner = session?.userId ?? "guest";
+  stopStoring = await storeQueries(cache.client, owner, offlinePart);
+  const log = await new ReadingLog(owner).load();
   // A guest's answer that is still on its way must not pass for the account's.
   await cache.client.cancelQueries();
   if (!carryOver) toasts.set([]);
+  readingLog.set(log);
   accountCache.set(cache);
   currentSession.set(session);
   void cache.client.invalidateQueries();

@@ -1,5 +1,6 @@
 /** Every key that shares the device's store with the drafts starts with one of these. */
 export const QUERY_KEYS = "query:";
+export const READING_KEYS = "reading:";
 export const VERSION_KEYS = "version:";
 export const DELETED_DRAFT_KEYS = "deleted-draft:";
 const DRAFT_KEYS = "draft:";

@@ -4,14 +4,16 @@ import {
   isFromConflict,
   leastValuableFirst,
   QUERY_KEYS,
+  READING_KEYS,
   VERSION_KEYS,
   versionKeysOf,
   versionLabelOf,
 } from "./device-store-keys";
 
 /**
- * What a full store gives up for `forKey`, step by step: the query cache, routine versions, deleted drafts, then the
- * other versions. Nothing gives way to what matters less. Drafts, conflicts' texts and unsent comments never do.
+ * What a full store gives up for `forKey`, step by step: the query cache, reading places, routine versions, deleted
+ * drafts, then the other versions. Nothing gives way to what matters less. Drafts, conflicts' texts and unsent comments
+ * never do.
  */
 export function expendableKeys(keys: readonly string[], forKey: string): string[][] {
   const startingWith = (prefix: string): string[] => keys.filter((key) => key.startsWith(prefix));
@@ -22,6 +24,7 @@ export function expendableKeys(keys: readonly string[], forKey: string): string[
 
   const steps = [
     startingWith(QUERY_KEYS),
+    startingWith(READING_KEYS),
     ...versions.filter(({ reason }) => reason === "routine").map(({ key }) => [key]),
   ];
   if (forKey.startsWith(VERSION_KEYS) && versionLabelOf(forKey).reason === "routine") return steps;

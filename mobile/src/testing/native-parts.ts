@@ -2,10 +2,11 @@
 import "react-native-gesture-handler/jestSetup";
 
 import { timeoutManager } from "@tanstack/react-query";
-import { TextInput } from "react-native";
+import { Text, TextInput, View } from "react-native";
 
-// A real input has this method; the preset's stand-in leaves it out.
+// Real views have these methods; the preset's stand-ins leave them out.
 TextInput.prototype.setSelection = jest.fn();
+for (const Host of [Text, View]) Host.prototype.getBoundingClientRect = () => ({ top: 0, height: 100 });
 
 // A cache collects its entries minutes later, which must not keep Jest from ending.
 timeoutManager.setTimeoutProvider({

@@ -4,22 +4,23 @@ import { useTranslation } from "react-i18next";
 
 import { TagChips } from "@/components/feed/tag-chips";
 import { ArticleBody } from "@/components/markdown/article-body";
+import type { Position } from "@/components/markdown/block-positions";
 import { ReportButton } from "@/components/moderation/report-button";
 import { Heading } from "@/components/ui/app-text";
 import { Box } from "@/components/ui/layout";
 import { articleRoute } from "@/utils/routes";
 
 import { NextUnreadButton } from "./next-unread-button";
+import type { Opening } from "./opening";
 import { VotePanel } from "./vote-panel";
 
 interface ArticleContentProps {
   article: Article;
   /** Reached from Home, where an author is read in order. */
   inOrder: boolean;
-  /** Reached by a link to one of its comments. */
-  forComment: boolean;
-  /** The heading or footnote that the address names. */
-  fragment: string | undefined;
+  /** Keep it the same between renders. */
+  opening: Opening;
+  onRest: (position: Position) => void;
   /** What follows the text waits for its end, or it would slide down the screen. */
   drawn: boolean;
   onDrawn: () => void;
@@ -28,8 +29,8 @@ interface ArticleContentProps {
 export const ArticleContent = memo(function ArticleContent({
   article,
   inOrder,
-  forComment,
-  fragment,
+  opening,
+  onRest,
   drawn,
   onDrawn,
 }: ArticleContentProps): ReactElement {
@@ -40,8 +41,9 @@ export const ArticleContent = memo(function ArticleContent({
       <ArticleBody
         body={article.body}
         pictures={article.images}
-        startFolded={forComment}
-        openAt={forComment ? undefined : fragment}
+        startFolded={opening.commentId !== undefined}
+        openAt={opening.inText}
+        onRest={onRest}
         onComplete={onDrawn}
       />
       {drawn && (

@@ -1,5 +1,6 @@
+import type { Comment } from "@tenvotes/contract";
 import { useLocalSearchParams } from "expo-router";
-import { useCallback, useState, type ReactElement } from "react";
+import { useCallback, useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { failedWith } from "@/api/call-failure";
@@ -9,9 +10,11 @@ import { UnsentComment } from "@/components/comments/unsent-comment";
 import { useThread } from "@/components/comments/use-thread";
 import { Screen, ScreenScroll } from "@/components/navigation/screen";
 import { BackBar } from "@/components/navigation/top-bar";
+import type { AnchoredListHandle } from "@/components/ui/anchored-list/anchored-list";
 import { AboveKeyboard } from "@/components/ui/keyboard";
 import { PendingState, StaleNotice } from "@/components/ui/states";
 import { useArticle } from "@/queries/articles";
+import { useMarkCommentsSeen } from "@/queries/commented-articles";
 import { useListedCard } from "@/queries/feeds";
 import { useMarkRead } from "@/queries/follows";
 import { useSession } from "@/storage/session-store";
@@ -20,13 +23,19 @@ import { observable } from "@/utils/observable";
 import { ArticleActions } from "./article-actions";
 import { ArticleContent } from "./article-content";
 import { ArticleHeading } from "./article-heading";
+import { openingOf } from "./opening";
+import { ResumedBar } from "./resumed-bar";
+import { useReading, useSavedPlace } from "./use-reading-place";
 
 type ArticleParams = { id: string; comment?: string; from?: string; "#"?: string };
 
 function OpenArticle({ id, comment, from, "#": fragment }: ArticleParams): ReactElement {
   const { t } = useTranslation();
   const query = useArticle(id);
-  const thread = useThread(id, comment);
+  const saved = useSavedPlace(id);
+  const opening = useMemo(() => openingOf({ commentId: comment, fragment, saved }), [comment, fragment, saved]);
+  const thread = useThread(id, opening.commentId);
+  const list = useRef<AnchoredListHandle<Comment>>(null);
   const session = useSession();
   const card = useListedCard(id);
   const [replyTo] = useState(() => observable(""));
@@ -35,7 +44,9 @@ function OpenArticle({ id, comment, from, "#": fragment }: ArticleParams): React
   const gone = failedWith(query.error, "not_found");
   const article = gone ? undefined : query.data;
   const known = article ?? (gone ? undefined : card);
+  const { nearSaved, onRest } = useReading(id, article !== undefined, saved, thread.target);
   useMarkRead(article);
+  useMarkCommentsSeen(article);
 
   const staleError = query.error ?? (thread.query.isRefetchError ? thread.query.error : null);
 
@@ -50,6 +61,7 @@ function OpenArticle({ id, comment, from, "#": fragment }: ArticleParams): React
         {article ? (
           <>
             <ThreadList
+              list={list}
               thread={thread}
               articleAuthorId={article.author?.id}
               headerDrawn={drawn}
@@ -60,13 +72,14 @@ function OpenArticle({ id, comment, from, "#": fragment }: ArticleParams): React
               <ArticleContent
                 article={article}
                 inOrder={from === "home"}
-                forComment={Boolean(comment)}
-                fragment={fragment}
+                opening={opening}
+                onRest={onRest}
                 drawn={drawn}
                 onDrawn={markDrawn}
               />
             </ThreadList>
             {/* Under the list, where its arrival moves nothing that is being read. */}
+            {nearSaved && opening.inText === saved && <ResumedBar onShowTop={() => list.current?.showTop()} />}
             {staleError && <StaleNotice error={staleError} onRetry={refresh} />}
             <CommentComposer articleId={id} replyTo={replyTo} onSent={thread.showSent} />
           </>

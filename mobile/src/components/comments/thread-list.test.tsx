@@ -37,7 +37,7 @@ async function openLink(comment) {
   await openApp(`/article/${article.id}?comment=${comment.id}`, anna);
   await see(/^Comments · /);
   expect(isPainted()).toBe(false);
-  list().props.innerViewRef.current = {};
+  list().props.innerViewRef({});
   fireEvent(list(), "layout", { nativeEvent: { layout: { height: 600 } } });
   const moves = [];
   ScrollView.prototype.scrollTo.mockImplementation((move) => moves.push({ ...move, painted: isPainted() }));

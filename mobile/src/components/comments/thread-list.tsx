@@ -1,5 +1,5 @@
 import type { Comment } from "@tenvotes/contract";
-import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode, type RefObject } from "react";
 import type { View } from "react-native";
 
 import { AnchoredList, type AnchoredListHandle } from "@/components/ui/anchored-list/anchored-list";
@@ -30,6 +30,7 @@ function placeOf(target: ThreadTarget, loaded: boolean): ListPlace {
 }
 
 interface ThreadListProps {
+  list: RefObject<AnchoredListHandle<Comment> | null>;
   thread: Thread;
   articleAuthorId: string | undefined;
   /** The comments wait until the article above them has its full height. */
@@ -41,9 +42,8 @@ interface ThreadListProps {
 }
 
 export function ThreadList(props: ThreadListProps): ReactElement {
-  const { thread, articleAuthorId, headerDrawn, onReply } = props;
+  const { list, thread, articleAuthorId, headerDrawn, onReply } = props;
   const { query, comments, linkedId, target } = thread;
-  const list = useRef<AnchoredListHandle<Comment>>(null);
   const name = useRef<View>(null);
   const [refreshing, setRefreshing] = useState(false);
   useSeenComments(list);

@@ -14,6 +14,7 @@ const BOLD = {
 };
 
 export const articleStyles = StyleSheet.create({
+  block: { gap: 16 },
   blocks: { gap: 16, ...Platform.select({ web: { containIntrinsicHeight: "auto 0px" } }) },
   // A browser otherwise lays out the whole text again for each comment that scrolls into view under it.
   skippedOffScreen: Platform.select({ web: { contentVisibility: "auto" } as ViewStyle, default: {} }),

@@ -9,6 +9,7 @@ import { Notice } from "@/components/ui/notice";
 
 import { ArticlePicture } from "./article-picture";
 import { articleStyles as styles } from "./article-styles";
+import type { BlockViews } from "./block-positions";
 
 function AsTyped({ block, pictures }: { block: TypedBlock; pictures: readonly Picture[] }): ReactElement {
   const { t } = useTranslation();
@@ -28,16 +29,27 @@ function AsTyped({ block, pictures }: { block: TypedBlock; pictures: readonly Pi
 
 interface BlockViewProps {
   block: Block;
+  index: number;
+  views: BlockViews;
   renderer: AstRenderer;
   pictures: readonly Picture[];
 }
 
-export const BlockView = memo(function BlockView({ block, renderer, pictures }: BlockViewProps): ReactElement {
-  if ("source" in block) return <AsTyped block={block} pictures={pictures} />;
+export const BlockView = memo(function BlockView({
+  block,
+  index,
+  views,
+  renderer,
+  pictures,
+}: BlockViewProps): ReactElement {
   return (
-    <>
+    <View ref={(view) => void (view ? views.set(index, view) : views.delete(index))} style={styles.block}>
       {block.footnote === 1 && <View role="separator" style={styles.rule} />}
-      {tokensToAST(block.tokens).map((node) => renderer.renderNode(node, []))}
-    </>
+      {"source" in block ? (
+        <AsTyped block={block} pictures={pictures} />
+      ) : (
+        tokensToAST(block.tokens).map((node) => renderer.renderNode(node, []))
+      )}
+    </View>
   );
 });

@@ -19,6 +19,7 @@ export function BodyScroll(props: Omit<ComponentProps<typeof Scroll>, "ref">): R
       show: (view, above = 0) =>
         scroll.current?.scrollTo({ y: distance(view, scroll.current.getInnerViewRef()) - above, animated: false }),
       distanceTo: (view) => distance(view, scroll.current),
+      height: () => scroll.current?.getBoundingClientRect().height ?? 0,
     }),
     [],
   );

@@ -1,7 +1,6 @@
 import { TamaguiProvider } from "@tamagui/core";
 import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
-import { Text, View } from "react-native";
 
 import { ScrollerContext } from "@/components/ui/scroller";
 import "@/i18n";
@@ -14,7 +13,6 @@ import { ArticleBody } from "./article-body";
 const NO_PICTURES = [];
 const FILLER = "Some words in between.\n\n".repeat(300);
 const scroller = { show: jest.fn(), distanceTo: () => 0 };
-for (const Host of [Text, View]) Host.prototype.getBoundingClientRect = () => ({ top: 0, height: 28 });
 
 function draw(body, props = {}) {
   scroller.show.mockClear();

@@ -1,7 +1,9 @@
 import { findBlockWithId, splitIntoBlocks, type Block } from "@tenvotes/contract/markdown";
-import { useCallback, useEffect, useMemo, useState } from "react";
+import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useMemo, useState } from "react";
 
-import { hasSeparateOpening, openingBlocks, showMoreBlocks } from "@/markdown/steps";
+import { findPlace } from "@/markdown/block-place";
+import { hasSeparateOpening, OPENING_LENGTH, openingBlocks, showMoreBlocks } from "@/markdown/steps";
+import type { ReadingPlace } from "@/storage/reading-log";
 
 const FIRST_SCREEN_WEIGHT = 12;
 const STEP_WEIGHT = 50;
@@ -16,36 +18,50 @@ function afterPaint(work: () => void): () => void {
   };
 }
 
+/** The id of a heading or footnote, or a place between the text's ends. */
+export type Destination = string | ReadingPlace;
+
 interface DrawnBlocks {
   /** A block's index here is its index in `splitIntoBlocks`, at every step. */
   blocks: Block[];
   shown: number;
   allShown: boolean;
+  /** It is long, and has been painted whole, so a browser knows its height and may skip it off the screen. */
+  skippable: boolean;
   folded: boolean;
   unfold: () => void;
-  /** Draws as far as the heading or footnote with this id, folded or not, and then calls `onReached`. */
-  goTo: (id: string) => void;
+  /** Draws as far as this, folded or not, and then calls `onReached`. */
+  goTo: (to: Destination, beforePaint?: boolean) => void;
 }
 
 interface Options {
   startFolded: boolean;
-  openAt: string | undefined;
-  onReached: (id: string) => void;
+  /** Reached before the first paint. */
+  openAt: Destination | undefined;
+  /** Gets a place as it now stands in the text, or null if it is gone. */
+  onReached: (found: Destination | null, beforePaint: boolean) => void;
 }
 
 /** Draws the first screen at once and the rest in short steps, so that a long article never blocks a tap. */
 export function useDrawnBlocks(body: string, { startFolded, openAt, onReached }: Options): DrawnBlocks {
-  const [goal, setGoal] = useState(openAt ? { id: openAt } : null);
+  const [goal, setGoal] = useState(openAt ? { to: openAt, beforePaint: true } : null);
   const [askedFor, setAskedFor] = useState(openAt);
   if (openAt !== askedFor) {
     setAskedFor(openAt);
-    if (openAt) setGoal({ id: openAt });
+    if (openAt) setGoal({ to: openAt, beforePaint: true });
   }
   const [keptFolded, setKeptFolded] = useState(startFolded);
   const [pastOpening, setPastOpening] = useState(false);
   const parsedWhole = pastOpening || goal !== null || !hasSeparateOpening(body);
   const blocks = useMemo(() => (parsedWhole ? splitIntoBlocks(body) : openingBlocks(body)), [body, parsedWhole]);
-  const goalIndex = useMemo(() => (goal ? findBlockWithId(blocks, goal.id) : -1), [blocks, goal]);
+  const found = useMemo(
+    () => goal && (typeof goal.to === "string" ? goal.to : findPlace(blocks, goal.to)),
+    [blocks, goal],
+  );
+  const goalIndex = useMemo(
+    () => (typeof found === "string" ? findBlockWithId(blocks, found) : (found?.block ?? -1)),
+    [blocks, found],
+  );
 
   const [stepped, setStepped] = useState(() => showMoreBlocks(blocks, 0, FIRST_SCREEN_WEIGHT));
   // The goal can stand at the top of the screen only if there is text under it.
@@ -62,8 +78,23 @@ export function useDrawnBlocks(body: string, { startFolded, openAt, onReached }:
     );
   }, [blocks, shown, parsedWhole, allShown, folded]);
 
-  useEffect(() => (goal ? afterPaint(() => onReached(goal.id)) : undefined), [goal, onReached]);
+  const [painted, setPainted] = useState(false);
+  const isLongAndShown = allShown && body.length > OPENING_LENGTH;
+  useEffect(() => (isLongAndShown ? afterPaint(() => setPainted(true)) : undefined), [isLongAndShown]);
 
-  const goTo = useCallback((id: string) => setGoal({ id }), []);
-  return { blocks, shown, allShown, folded, unfold: () => setKeptFolded(false), goTo };
+  const reach = useEffectEvent((beforePaint: boolean) => onReached(found, beforePaint));
+  useLayoutEffect(() => {
+    if (goal) return goal.beforePaint ? reach(true) : afterPaint(() => reach(false));
+  }, [goal]);
+
+  const goTo = useCallback((to: Destination, beforePaint = false) => setGoal({ to, beforePaint }), []);
+  return {
+    blocks,
+    shown,
+    allShown,
+    skippable: isLongAndShown && painted,
+    folded,
+    unfold: () => setKeptFolded(false),
+    goTo,
+  };
 }

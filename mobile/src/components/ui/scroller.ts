@@ -7,6 +7,11 @@ export interface Scroller {
   show: (view: View, above?: number) => void;
   /** How far a mounted view's top is below the top of the screen. Negative once it has scrolled past. */
   distanceTo: (view: View) => number;
+  height: () => number;
+  /** Paints nothing until `move` has taken effect. Call it from a layout effect. */
+  moveUnseen?: (move: () => void) => void;
+  /** Gives the function that stops listening. */
+  onScroll?: (listener: () => void) => () => void;
 }
 
 /** Null outside such a list, as in the editor's preview. */

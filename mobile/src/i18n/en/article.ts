@@ -17,6 +17,8 @@ export const article = {
   nextUnread: "Next unread from this author",
   noMoreUnread: "Nothing else by this author is unread",
   unfold: "Show the whole article",
+  resumed: "Opened where you left off",
+  toTop: "To the top",
   picture: "Picture",
   openPicture: "Open in full: {{name}}",
   inColour: "Tap for colour",

@@ -4,7 +4,6 @@ import {
   useDeferredValue,
   useEffect,
   useImperativeHandle,
-  useMemo,
   useRef,
   useState,
   type ReactElement,
@@ -13,18 +12,22 @@ import {
 } from "react";
 import { View, type ScrollViewProps } from "react-native";
 
+import { observable } from "@/utils/observable";
+
 import { Scroll } from "../native";
-import { ScrollerContext, type Scroller } from "../scroller";
+import { ScrollerContext } from "../scroller";
 import { ListCell, type Cells } from "./list-cell";
 import { showPlace, usePlacing, type ListPlace } from "./list-place";
 import { rowAt, rowsInView } from "./row-range";
 import { useDrawnRows } from "./use-drawn-rows";
+import { useHeaderScroller } from "./use-header-scroller";
 import { useScrollAnchor } from "./use-scroll-anchor";
 
 const ROWS_NEAR_END = 10;
 
 export interface AnchoredListHandle<Item> {
   itemsInView: () => Item[];
+  showTop: () => void;
 }
 
 interface AnchoredListProps<Item> extends Pick<ScrollViewProps, "refreshControl"> {
@@ -50,11 +53,12 @@ interface AnchoredListProps<Item> extends Pick<ScrollViewProps, "refreshControl"
 export function AnchoredList<Item extends { id: string }>({ ref, ...props }: AnchoredListProps<Item>): ReactElement {
   const { items, renderRow, guessHeight, place, expectsRows } = props;
   const [cells] = useState((): Cells => ({ views: new Map(), heights: new Map() }));
+  const [offsets] = useState(() => observable(0));
+  const header = useRef<View>(null);
   const footer = useRef<View>(null);
   const [placed, setPlaced] = useState<ListPlace | null>(null);
   const [rowsShow, setRowsShow] = useState(true);
   const placing = place === placed ? null : place;
-  const hidden = props.hidden || placing !== null;
   // The first paint of a place has only the rows that fill the screen.
   const painted = useDeferredValue(placed) === placed && placing === null;
 
@@ -62,6 +66,8 @@ export function AnchoredList<Item extends { id: string }>({ ref, ...props }: Anc
   const heights = items.map((item) => cells.heights.get(item.id) ?? guessHeight(item));
   const { isDrawn, lastDrawn, moveTo } = useDrawnRows(ids, heights, placing, painted);
   const { anchor, scrollProps } = useScrollAnchor(expectsRows && rowsShow ? 1 : 0, followScroll);
+  const [scroller, moving] = useHeaderScroller(anchor, offsets);
+  const hidden = props.hidden || placing !== null || moving;
 
   function viewAt(index: number): View | null {
     return cells.views.get(ids[index] ?? "") ?? footer.current;
@@ -73,6 +79,7 @@ export function AnchoredList<Item extends { id: string }>({ ref, ...props }: Anc
   }
 
   function followScroll(): void {
+    offsets.set(anchor.offset());
     const id = ids[rowAt(ids.length, topAt, anchor.offset())];
     if (hidden || id === undefined) return;
     moveTo(id);
@@ -98,12 +105,9 @@ export function AnchoredList<Item extends { id: string }>({ ref, ...props }: Anc
       hidden
         ? []
         : rowsInView(ids.length, topAt, anchor.offset(), anchor.height()).flatMap((index) => items[index] ?? []),
+    showTop: () => header.current && anchor.show(header.current),
   }));
 
-  const scroller = useMemo(
-    (): Scroller => ({ show: anchor.show, distanceTo: (view) => anchor.topOf(view) - anchor.offset() }),
-    [anchor],
-  );
   return (
     <Scroll
       {...scrollProps}
@@ -111,7 +115,7 @@ export function AnchoredList<Item extends { id: string }>({ ref, ...props }: Anc
       refreshControl={props.refreshControl}
       content={{ opacity: hidden ? 0 : 1 }}
     >
-      <View collapsable={false}>
+      <View ref={header} collapsable={false}>
         <ScrollerContext value={scroller}>{props.header}</ScrollerContext>
       </View>
       {items.map((item, index) => (

@@ -18,12 +18,12 @@ export function showPlace(anchor: ScrollAnchor, row: View, { above, part }: List
   else anchor.show(row, above);
 }
 
-/** Calls `move` once the rows of a new place are mounted, and `reveal` once that has taken effect. */
-export function usePlacing(
+/** Calls `move` once the views of a new place are mounted, and `reveal` once that has taken effect. */
+export function usePlacing<Place>(
   anchor: ScrollAnchor,
-  place: ListPlace | null,
-  move: (place: ListPlace) => void,
-  reveal: (place: ListPlace) => void,
+  place: Place | null,
+  move: (place: Place) => void,
+  reveal: (place: Place) => void,
 ): void {
   const moveNow = useEffectEvent(move);
   useLayoutEffect(() => {

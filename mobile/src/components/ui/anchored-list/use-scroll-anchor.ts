@@ -1,5 +1,5 @@
 // A phone's scroll view anchors by itself: it corrects its offset in the transaction that moves a direct child.
-import { useMemo, useRef, type RefObject } from "react";
+import { useCallback, useMemo, useRef, type RefObject } from "react";
 import { Dimensions, type ScrollView, type View } from "react-native";
 
 import type { AnchoredScroll, ScrollAnchor } from "./scroll-anchor";
@@ -14,6 +14,8 @@ function afterMount(work: () => void): () => void {
 export function useScrollAnchor(firstAnchor: number, onScroll: () => void): AnchoredScroll {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
+  // Never cleared: React detaches it before the children, which still measure themselves as they leave.
+  const keepContent = useCallback((view: View | null) => void (content.current = view ?? content.current), []);
   const viewport = useRef({ offset: 0, height: Dimensions.get("window").height });
 
   const anchor = useMemo((): ScrollAnchor => {
@@ -36,7 +38,7 @@ export function useScrollAnchor(firstAnchor: number, onScroll: () => void): Anch
     anchor,
     scrollProps: {
       ref: scroll,
-      innerViewRef: content as RefObject<View>,
+      innerViewRef: keepContent as unknown as RefObject<View>,
       maintainVisibleContentPosition: { minIndexForVisible: firstAnchor },
       onLayout({ nativeEvent }) {
         viewport.current.height = nativeEvent.layout.height;
