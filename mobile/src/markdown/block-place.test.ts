@@ -1,5 +1,5 @@
 import { splitIntoBlocks } from "@tenvotes/contract/markdown";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { findPlace, placeIn } from "./block-place";
 
