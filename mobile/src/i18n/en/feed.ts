@@ -15,6 +15,7 @@ export const feed = {
   tagEmptyTitle: "No articles with this tag",
   tagEmpty: "Write the first one, or browse the sections.",
   toSections: "Browse sections",
+  opened: "Opened before",
   tally: "Pluses: {{plus}}, minuses: {{minus}}, comments: {{comments}}",
   favoritesEmptyTitle: "No favorites yet",
   favoritesEmpty: "Tap the bookmark on an article to keep it here.",

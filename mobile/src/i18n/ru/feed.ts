@@ -15,6 +15,7 @@ export const feed = {
   tagEmptyTitle: "Статей с этим тегом нет",
   tagEmpty: "Напишите первую или загляните в разделы.",
   toSections: "Открыть разделы",
+  opened: "Уже открывали",
   tally: "Плюсов: {{plus}}, минусов: {{minus}}, комментариев: {{comments}}",
   favoritesEmptyTitle: "В избранном пока пусто",
   favoritesEmpty: "Нажмите на закладку в статье, и она появится здесь.",
