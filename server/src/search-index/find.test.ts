@@ -3,7 +3,7 @@ import { join } from "node:path";
 
 import fc from "fast-check";
 import { sql } from "kysely";
-import { expect, test, vi } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 
 import { parseBody } from "../articles/parse-body";
 import { insertArticle } from "../articles/publish";
@@ -14,6 +14,7 @@ import { scratchFolder } from "../testing/storage";
 import { DAY } from "../time";
 import { transact } from "../writes/transaction";
 import { periodTermsOf } from "./periods";
+import * as shortcut from "./shortcut";
 import { stretchesOf } from "./stretches";
 
 const ages = fc.oneof(
@@ -53,8 +54,17 @@ test("articles that arrive in any order of dates are found in the order of the f
     await transact(context, (write) => insertArticle({ ...write, user }, article));
   }
   const feed = (await guest.readAll("/articles")).filter(({ title }) => title === "Old");
-  expect(idsOf(await guest.readAll("/search?q=tea+old"))).toEqual(idsOf(feed));
-  expect(idsOf(await guest.readAll("/search?q=old"))).toEqual(idsOf(feed));
+  const shortcuts = vi.spyOn(shortcut, "canMatchAtOnce");
+  onTestFinished(() => shortcuts.mockRestore());
+  for (const [isAtOnce, query] of [
+    [true, "tea"],
+    [true, "old"],
+    [false, "tea+old"],
+    [false, "OLD"],
+  ] as const) {
+    shortcuts.mockResolvedValue(isAtOnce);
+    expect(idsOf(await guest.readAll(`/search?q=${query}`)), query).toEqual(idsOf(feed));
+  }
 });
 
 test("no term of a deleted or edited text stays in SQLite's file", async () => {

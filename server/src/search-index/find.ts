@@ -2,11 +2,11 @@ import { setImmediate } from "node:timers/promises";
 
 import { PAGE_SIZE } from "@tenvotes/contract";
 
-import { engineNameOf } from "../db/engine-name";
 import type { Db } from "../db/tables";
 import { inHeading } from "./entries";
 import { matchEntries, type Clauses, type Match } from "./match";
 import { PAST_EVERY_POSITION } from "./periods";
+import { canMatchAtOnce } from "./shortcut";
 import { readSpread, stretchesOf } from "./stretches";
 
 export type Place = [group: number, position: number];
@@ -24,14 +24,15 @@ function groupsOf(terms: string[]): Clauses[] {
 /** The matches that follow a place: a page, and more if there are more. Nothing is scored. */
 export async function findMatches(db: Db, terms: string[], after?: Place): Promise<GroupedMatch[]> {
   const [firstGroup, firstBefore] = after ?? [0, PAST_EVERY_POSITION];
-  // FTS5 walks one term newest first and stops at the limit, so it needs no stretches for that.
-  const spread = terms.length === 1 && engineNameOf(db) === "sqlite" ? [] : await readSpread(db);
   const found: GroupedMatch[] = [];
   for (const [group, clauses] of groupsOf(terms).entries()) {
     if (group < firstGroup) continue;
     const before = group === firstGroup ? firstBefore : PAST_EVERY_POSITION;
-    for (const periods of stretchesOf(spread, before)) {
-      const matches = await matchEntries(db, periods.length > 0 ? [periods, ...clauses] : clauses, before);
+    const stretches = (await canMatchAtOnce(db, clauses))
+      ? [null]
+      : stretchesOf(await readSpread(db), before, terms.length);
+    for (const periods of stretches) {
+      const matches = await matchEntries(db, periods ? [periods, ...clauses] : clauses, before);
       found.push(...matches.map((match) => ({ ...match, group })));
       if (found.length > PAGE_SIZE) return found;
       // SQLite answers on the main thread.

@@ -18,6 +18,11 @@ const SYNTAX = {
   postgres: { quote: "'", and: " & ", or: " | " },
 };
 
+export function queryOf(db: Db, clauses: Clauses): string {
+  const { quote, and, or } = SYNTAX[engineNameOf(db)];
+  return clauses.map((terms) => `(${terms.map((term) => quote + term + quote).join(or)})`).join(and);
+}
+
 const selectMatches = prepared((db, param: Params<{ query: string; before: number }>) => {
   const entries = db.selectFrom("search_entries").select(["position", "article_id"]).limit(PAGE_LIMIT);
   if (engineNameOf(db) === "sqlite") {
@@ -40,7 +45,5 @@ const selectMatches = prepared((db, param: Params<{ query: string; before: numbe
 
 /** The newest entries below a position, a page and one more at most. */
 export function matchEntries(db: Db, clauses: Clauses, before: number): Promise<Match[]> {
-  const { quote, and, or } = SYNTAX[engineNameOf(db)];
-  const query = clauses.map((terms) => `(${terms.map((term) => quote + term + quote).join(or)})`).join(and);
-  return selectMatches.all(db, { query, before });
+  return selectMatches.all(db, { query: queryOf(db, clauses), before });
 }
