@@ -1,19 +1,24 @@
 import type { Page } from "@playwright/test";
 
 import { crash } from "./support/editor";
-import { button, expect, expectAccessible, shown, signIn, test } from "./support/fixtures";
+import { button, expect, expectAccessible, signIn, test } from "./support/fixtures";
 import { words } from "./support/threads";
 
 const LENGTHS = [60, 900, 240, 30, 1400, 410];
 const PARAGRAPHS = Array.from({ length: 80 }, (_, index) => `No. ${index}. ${words(LENGTHS[index % LENGTHS.length])}`);
 const BODY = [...PARAGRAPHS.slice(0, 10), "## Midway", ...PARAGRAPHS.slice(10)].join("\n\n");
 
+/** The server's page has the same texts until the app takes over. */
+function inApp(page: Page, text: RegExp) {
+  return page.locator("#root").getByText(text).filter({ visible: true });
+}
+
 function paragraph(page: Page, number: number) {
-  return shown(page, new RegExp(`^No\\. ${number}\\. `));
+  return inApp(page, new RegExp(`^No\\. ${number}\\. `));
 }
 
 async function restAt(page: Page, number: number) {
-  await expect(shown(page, /^Comments · /)).toBeAttached();
+  await expect(inApp(page, /^Comments · /)).toBeAttached();
   await paragraph(page, number).evaluate((text) => text.scrollIntoView());
   await page.mouse.move(150, 300);
   await page.mouse.wheel(0, 30);
@@ -42,7 +47,7 @@ async function framesAt(page: Page, address: string): Promise<string[]> {
     });
   });
   await page.goto(address);
-  await expect(shown(page, /^Comments · /)).toBeAttached();
+  await expect(inApp(page, /^Comments · /)).toBeAttached();
   await page.waitForTimeout(700);
   return page.evaluate(() => [...window.frames_]);
 }
@@ -83,16 +88,22 @@ test("Back keeps the place; an edit moves it, a heading's link wins, and finishi
   page,
   community,
 }) => {
+  test.slow();
   const boris = await community.join("boris");
   const article = await boris.publish({ title: "On tea", body: BODY });
   const address = `/article/${article.id}`;
   const card = page.getByRole("link", { name: "On tea" });
   await signIn(page, await community.join("anna"));
   await page.goto("/sections");
+  const readMark = page.getByRole("img", { name: "Opened before" });
+  await expect(page.getByRole("tab", { name: "Sections" })).toBeVisible();
+  await expect(readMark).toBeHidden();
   await card.click();
   await restAt(page, 22);
   await paragraph(page, 40).evaluate((text) => text.scrollIntoView());
   await button(page, "Back").click();
+  await expect(readMark).toBeVisible();
+  await expectAccessible(page);
   await card.click();
   await expect(paragraph(page, 40)).toBeInViewport();
 
@@ -105,7 +116,7 @@ test("Back keeps the place; an edit moves it, a heading's link wins, and finishi
   expect(await framesAt(page, `${address}#midway`)).toEqual(["10"]);
   await expect(button(page, "To the top")).toBeHidden();
 
-  await shown(page, /^Comments · /).scrollIntoViewIfNeeded();
+  await inApp(page, /^Comments · /).scrollIntoViewIfNeeded();
   await page.waitForTimeout(700);
   expect(await framesAt(await crash(page), address)).toEqual(["0"]);
 });

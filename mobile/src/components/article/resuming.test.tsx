@@ -122,6 +122,19 @@ test("an edit moves the place with its paragraph, and one that cuts it off opens
   await seeNo(RESUMED);
 });
 
+test("a card looks read to the account that opened it, after a restart too", async () => {
+  await open(anna);
+  for (const [member, marks] of [
+    [anna, 1],
+    [boris, 0],
+  ]) {
+    closeApp();
+    await openApp("/sections", member);
+    await see(article.title);
+    expect(screen.queryAllByLabelText("Opened before")).toHaveLength(marks);
+  }
+});
+
 test("the places go with a deleted account", async () => {
   await open(anna);
   await restAt(HALFWAY);

@@ -12,6 +12,7 @@ import { directionProps } from "@/components/ui/text-direction";
 import { Touchable } from "@/components/ui/touchable";
 import { ageText } from "@/i18n/time";
 import { usePrefetchArticle } from "@/queries/articles";
+import { useWasOpened } from "@/storage/reading-log";
 import { articleRoute } from "@/utils/routes";
 
 import { TagChips } from "./tag-chips";
@@ -28,6 +29,7 @@ export function ArticleCard({ card, markedExcerpt, action }: ArticleCardProps): 
   const { t } = useTranslation();
   const prefetchArticle = usePrefetchArticle();
   const { id, excerpt, minutes, plus, minus, commentCount } = card;
+  const wasOpened = useWasOpened(id);
 
   function open(): void {
     prefetchArticle(id);
@@ -43,16 +45,27 @@ export function ArticleCard({ card, markedExcerpt, action }: ArticleCardProps): 
       paddingHorizontal={16}
       paddingTop={4}
       borderRadius="$cardCorner"
-      backgroundColor="$card"
+      backgroundColor={wasOpened ? "$row" : "$card"}
       pressStyle={{ backgroundColor: "$border" }}
       onPress={open}
     >
       <Row justifyContent="space-between" gap={8}>
         <Byline author={card.author} detail={t("feed.ageAndMinutes", { age: ageText(card.createdAt), minutes })} />
+        {wasOpened && (
+          <NativeView accessible role="img" aria-label={t("feed.opened")} marginLeft="auto">
+            <Icon name="checkmark" size={18} />
+          </NativeView>
+        )}
         {action}
       </Row>
       <Touchable role="link" onPress={open}>
-        <AppText kind="name" fontSize={19} lineHeight={24} {...directionProps(card.title)}>
+        <AppText
+          kind="name"
+          fontSize={19}
+          lineHeight={24}
+          color={wasOpened ? "$secondary" : "$heading"}
+          {...directionProps(card.title)}
+        >
           {card.title}
         </AppText>
       </Touchable>
