@@ -34,7 +34,7 @@ const SERVER_LAYERS = [
 ];
 
 const APP_LAYERS = [
-  ...["testing", "components", "session", "drafts", "queries"],
+  ...["testing", "components", "session", "takeover", "drafts", "queries"],
   ...["mentions", "markdown", "editing", "monster"],
   ...["services", "pictures", "api", "i18n", "storage", "theme", "config", "utils"],
 ];

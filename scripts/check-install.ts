@@ -7,8 +7,11 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { pathToFileURL } from "node:url";
 
+import { articleRoute, atomRoute, profileRoute, tagRoute, type Card } from "@tenvotes/contract";
+
 import { startServing } from "./serving";
 
+const APPLE_APP_ID = "ABCDE12345.org.example.blog";
 const TOOLCHAIN = /(^|\/)node_modules\/(@expo|expo[\w-]*|metro[\w-]*|react[\w-]*|typescript|esbuild)$/;
 
 const scratch = mkdtempSync(path.join(tmpdir(), "tenvotes-install-"));
@@ -62,6 +65,22 @@ async function crawl(origin: string, file: string, seen = new Set<string>()): Pr
   return seen;
 }
 
+/** Each page, feed and file that is drawn from the data, with a piece of what it must hold. */
+async function checkPages(origin: string, { id, author, tags: [tag = ""] }: Card): Promise<void> {
+  const lists = ["", profileRoute(author?.username ?? ""), tagRoute(tag)];
+  const expected = [
+    ...[articleRoute(id), "/sitemap.xml", ...lists.slice(1), ...lists.map(atomRoute)].map((route) => [route, id]),
+    ["/sections", "data-row"],
+    ["/robots.txt", "Sitemap:"],
+    [`${lists[1]}/monster.png`, "PNG"],
+    ["/.well-known/apple-app-site-association", APPLE_APP_ID],
+  ];
+  for (const [route, piece = ""] of expected) {
+    const answer = await fetch(origin + route);
+    assert.ok(answer.ok && (await answer.text()).includes(piece), route);
+  }
+}
+
 async function check(way: string, install: (folder: string) => string): Promise<void> {
   // A hidden folder, as version managers use.
   const folder = path.join(scratch, `.${way}`);
@@ -73,13 +92,19 @@ async function check(way: string, install: (folder: string) => string): Promise<
 
   // The sample content takes SQLite, password hashing and picture conversion, which are the three native modules.
   run(folder, program, "demo");
-  const { origin, stop } = await startServing(program, path.join(folder, "data"));
+  const { origin, stop } = await startServing(program, path.join(folder, "data"), { APPLE_APP_ID });
   try {
     const { items } = await (await fetch(`${origin}/api/articles`)).json();
     assert.ok(items.length > 0, "The API lists the sample articles");
+    await checkPages(
+      origin,
+      items.find(({ tags }: Card) => tags.length > 0),
+    );
     const files = [...(await crawl(origin, "/"))];
     for (const kind of [".js", ".woff2", "node_modules/"]) assert.ok(files.join().includes(kind), kind);
-    console.log(`${way} on Node ${process.version}: the API and ${files.length} files of the web app are served`);
+    console.log(
+      `${way} on Node ${process.version}: the API, the pages and ${files.length} files of the web app are served`,
+    );
   } finally {
     await stop();
   }

@@ -7,7 +7,7 @@ import { importHighlighter } from "./import-highlighter";
 /** Null until some article has had code to colour. */
 export const highlighterModule = observable<typeof Highlight | null>(null);
 
-export function loadHighlighter(): void {
+export async function loadHighlighter(): Promise<void> {
   // Without a connection the code stays plain, and the next block that is drawn tries again.
-  if (!highlighterModule.get()) importHighlighter().then(highlighterModule.set, () => {});
+  if (!highlighterModule.get()) await importHighlighter().then(highlighterModule.set, () => {});
 }

@@ -48,7 +48,7 @@ async function readArticle(client: QueryClient, id: string): Promise<Article> {
   }
 }
 
-function articleQuery(id: string): { queryKey: QueryKey; queryFn: QueryFunction<Article> } {
+export function articleQuery(id: string): { queryKey: QueryKey; queryFn: QueryFunction<Article> } {
   return { queryKey: articleKeys.one(id), queryFn: ({ client }) => readArticle(client, id) };
 }
 

@@ -26,8 +26,16 @@ export function useCardList<Item extends Card>(
   return usePages([...cardListsKey, ...key], loadAndShare, idOf, options);
 }
 
+function feedName(filter: FeedFilter): QueryKey {
+  return ["feed", filter];
+}
+
+export function feedKey(filter: FeedFilter): QueryKey {
+  return [...cardListsKey, ...feedName(filter)];
+}
+
 export function useFeed(filter: FeedFilter, hidden?: boolean): Pages<Card> {
-  return useCardList(["feed", filter], (cursor) => articleCalls.feed(filter, cursor), { hidden });
+  return useCardList(feedName(filter), (cursor) => articleCalls.feed(filter, cursor), { hidden });
 }
 
 /** What a list already knew of an article, to show while the rest loads. */

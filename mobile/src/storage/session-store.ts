@@ -1,3 +1,5 @@
+import { SESSION_KEY } from "@tenvotes/contract";
+
 import { observable, useObservable } from "@/utils/observable";
 
 import { secretStore } from "./secret-store";
@@ -8,8 +10,6 @@ export interface Session {
   userId: string;
 }
 
-const KEY = "tenvotes.session";
-
 export const currentSession = observable<Session | null>(null);
 
 /** Null for a guest. Known offline too. */
@@ -18,14 +18,14 @@ export function useSession(): Session | null {
 }
 
 export async function readStoredSession(): Promise<Session | null> {
-  const stored = await secretStore.read(KEY);
+  const stored = await secretStore.read(SESSION_KEY);
   return stored === null ? null : (JSON.parse(stored) as Session);
 }
 
 export function storeSession(session: Session | null): Promise<void> {
-  return session ? secretStore.write(KEY, JSON.stringify(session)) : secretStore.erase(KEY);
+  return session ? secretStore.write(SESSION_KEY, JSON.stringify(session)) : secretStore.erase(SESSION_KEY);
 }
 
 export function watchStoredSession(onChange: () => void): () => void {
-  return secretStore.watch(KEY, onChange);
+  return secretStore.watch(SESSION_KEY, onChange);
 }

@@ -9,7 +9,9 @@ const FILES: Record<string, string> = {
 
 /** Only declares the faces: a browser fetches each when a screen first uses it, where expo-font would fetch all. */
 export async function loadFonts(): Promise<void> {
-  for (const [family, url] of Object.entries(FILES)) {
+  // A server's page has declared its own, and a second face would leave the text without its font for a moment.
+  const declared = [...document.fonts].map(({ family }) => family);
+  for (const [family, url] of Object.entries(FILES).filter(([name]) => !declared.includes(name))) {
     document.fonts.add(new FontFace(family, `url("${url}")`, { display: family === "Ionicons" ? "block" : "swap" }));
   }
 }

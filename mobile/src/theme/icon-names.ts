@@ -29,6 +29,7 @@ export const ICON_NAMES = [
   "home-outline",
   "link",
   "list",
+  "logo-rss",
   "mail-outline",
   "newspaper",
   "newspaper-outline",

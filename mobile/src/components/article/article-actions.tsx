@@ -4,12 +4,11 @@ import { useTranslation } from "react-i18next";
 
 import { whenSignedIn } from "@/components/navigation/sign-in-route";
 import { IconButton } from "@/components/ui/button";
+import { shareLink } from "@/components/ui/share-link";
 import { serverUrl } from "@/config/server-address";
 import { toastError } from "@/queries/actions";
 import { useSetFavorite } from "@/queries/favorites";
 import { articleRoute } from "@/utils/routes";
-
-import { shareLink } from "./share-link";
 
 interface ArticleActionsProps {
   article: Article;

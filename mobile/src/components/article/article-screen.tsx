@@ -18,6 +18,7 @@ import { useMarkCommentsSeen } from "@/queries/commented-articles";
 import { useListedCard } from "@/queries/feeds";
 import { useMarkRead } from "@/queries/follows";
 import { useSession } from "@/storage/session-store";
+import { useScrolledServedPage } from "@/takeover/served-page";
 import { observable } from "@/utils/observable";
 
 import { ArticleActions } from "./article-actions";
@@ -97,5 +98,8 @@ function OpenArticle({ id, comment, from, "#": fragment }: ArticleParams): React
 
 export function ArticleScreen(): ReactElement {
   const params = useLocalSearchParams<ArticleParams>();
-  return <OpenArticle key={params.id} {...params} />;
+  const scrolled = useScrolledServedPage(`${params.comment}#${params["#"]}`);
+  return (
+    <OpenArticle key={`${params.id} ${scrolled}`} {...(scrolled ? { id: params.id, from: params.from } : params)} />
+  );
 }

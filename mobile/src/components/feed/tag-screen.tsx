@@ -5,14 +5,16 @@ import { useTranslation } from "react-i18next";
 
 import { Screen } from "@/components/navigation/screen";
 import { EmptyState } from "@/components/ui/states";
+import { tagRoute } from "@/utils/routes";
 
+import { AtomButton } from "./atom-button";
 import { BrowseSectionsButton, FeedList } from "./feed-list";
 
 export function TagScreen(): ReactElement {
   const { t } = useTranslation();
   const tag = normalizeTag(useLocalSearchParams<{ tag: string }>().tag);
   return (
-    <Screen title={`#${tag}`}>
+    <Screen title={`#${tag}`} actions={<AtomButton route={tagRoute(tag)} title={`#${tag}`} />}>
       <FeedList
         filter={{ tag }}
         empty={

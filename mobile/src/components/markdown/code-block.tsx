@@ -24,7 +24,7 @@ export function CodeBlock({ code, fenceInfo }: { code: string; fenceInfo: string
   const highlight = useContext(HighlighterContext);
   const language = codeLanguageOf(fenceInfo);
   const spans = useMemo(() => language && highlight?.(code, language), [highlight, code, language]);
-  useEffect(() => language && loadHighlighter(), [language]);
+  useEffect(() => language && void loadHighlighter(), [language]);
   return (
     <Sideways>
       <Text selectable style={styles.code} {...{ dir: "ltr" }}>

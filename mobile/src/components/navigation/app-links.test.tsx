@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import * as ExpoLinking from "expo-linking";
-import { Linking } from "react-native";
+import { Linking, Share } from "react-native";
 
 import { lastMailedPath, linkFor } from "@/testing/accounts";
 import { community, fill, openApp, press, see } from "@/testing/app";
@@ -66,6 +66,24 @@ test("a second link replaces the password offer of the first", async () => {
   await see("Your address is confirmed");
   await receive(`tenvotes:/${await linkFor(boris)}`);
   await see(/all other sessions of boris/);
+});
+
+test("the community's https links open a mention, a tag, a feed's owner and a sign-in", async () => {
+  const [anna, boris] = [await community.join("anna"), await community.join("boris")];
+  const article = await boris.publish({ title: "On tea", tags: ["c++"] });
+  const comment = await boris.comment(article, "Look at this, @anna");
+  await launchBy(`https://blog.example.org/article/${article.id}?comment=${comment.id}`, anna);
+  await see(/Look at this/);
+  await receive("https://blog.example.org/tag/c%2B%2B");
+  await screen.findByRole("heading", { name: "#c++" });
+  await receive(`https://blog.example.org${await linkFor(boris)}`);
+  await see("Sign in by link");
+
+  await receive("https://blog.example.org/u/boris/feed.xml");
+  const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+  await see("joined");
+  await press("Atom feed");
+  expect(Object.values(share.mock.calls[0][0])).toContainEqual(expect.stringMatching(/^http.*\/u\/boris\/feed\.xml$/));
 });
 
 test("a link to nothing says so", async () => {

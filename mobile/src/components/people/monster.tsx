@@ -1,4 +1,5 @@
 import type { Author } from "@tenvotes/contract";
+import { drawMonster } from "@tenvotes/contract/monster";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -6,7 +7,6 @@ import { Icon } from "@/components/ui/icon";
 import { Box } from "@/components/ui/layout";
 import { NativeView } from "@/components/ui/native";
 import { SvgPicture } from "@/components/ui/svg-picture";
-import { drawMonster } from "@/monster/draw-monster";
 
 /** A deleted user has no seed, and gets a blank. */
 export const Monster = memo(function Monster({ seed, size = 40 }: { seed?: string; size?: number }): ReactElement {

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { blockedText } from "@/api/call-failure";
+import { AtomButton } from "@/components/feed/atom-button";
 import { ModerationSheet } from "@/components/moderation/moderation-sheet";
 import { ReportButton } from "@/components/moderation/report-button";
 import { FollowButton } from "@/components/people/follow-button";
@@ -68,6 +69,7 @@ export function ProfileHeader({ profile, own }: { profile: Profile; own: boolean
           <Button pill icon="shield-outline" label={t("moderation.moderate")} onPress={() => setModerating(true)} />
         )}
         {!own && <ReportButton targetType="user" targetId={profile.id} here={here} />}
+        <AtomButton route={here} title={profile.username} />
       </Row>
       <Heading>{t("profile.articles")}</Heading>
       {moderating && <ModerationSheet person={profile} onClose={() => setModerating(false)} />}

@@ -13,6 +13,7 @@ import { ToastHost } from "@/components/ui/toast-host";
 import { useMentionWatch } from "@/queries/unread-mentions";
 import { AccountScope } from "@/session/account-scope";
 import { subscribeToEvents, restoreApp } from "@/session/start-app";
+import { beginTakeover } from "@/takeover/take-over";
 import { tamagui } from "@/theme/tamagui";
 import { colors } from "@/theme/tokens";
 
@@ -34,11 +35,13 @@ export function AppRoot(): ReactElement | null {
   const [restored, setRestored] = useState(false);
 
   useEffect(() => {
-    void restoreApp().then(() => {
-      setRestored(true);
-      SplashScreen.hide();
-      prepareOfflineStart();
-    });
+    void restoreApp()
+      .then(beginTakeover)
+      .then(() => {
+        setRestored(true);
+        SplashScreen.hide();
+        prepareOfflineStart();
+      });
     return subscribeToEvents();
   }, []);
 

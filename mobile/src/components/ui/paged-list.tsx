@@ -50,11 +50,11 @@ export function PagedList<Item>({
 
   const renderItem = useCallback(
     ({ item }: { item: Item }) => (
-      <Column paddingHorizontal="$gutter" paddingBottom={12}>
+      <Column paddingHorizontal="$gutter" paddingBottom={12} data-row={keyOf(item)}>
         {renderRow(item)}
       </Column>
     ),
-    [renderRow],
+    [renderRow, keyOf],
   );
 
   function pull(): void {

@@ -14,6 +14,7 @@ export const feed = {
   ageAndMinutes: "{{age}} · {{minutes}} min read",
   tagEmptyTitle: "No articles with this tag",
   tagEmpty: "Write the first one, or browse the sections.",
+  atom: "Atom feed",
   toSections: "Browse sections",
   opened: "Opened before",
   tally: "Pluses: {{plus}}, minuses: {{minus}}, comments: {{comments}}",

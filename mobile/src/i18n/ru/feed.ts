@@ -14,6 +14,7 @@ export const feed = {
   ageAndMinutes: "{{age}} · {{minutes}} мин чтения",
   tagEmptyTitle: "Статей с этим тегом нет",
   tagEmpty: "Напишите первую или загляните в разделы.",
+  atom: "Лента Atom",
   toSections: "Открыть разделы",
   opened: "Уже открывали",
   tally: "Плюсов: {{plus}}, минусов: {{minus}}, комментариев: {{comments}}",

@@ -6,7 +6,7 @@ import { shownSize } from "../text/picture";
 import { TEXTS } from "../texts";
 import type { Preview } from "./head";
 import type { PageParts } from "./layout";
-import { backBar, byline, tagChips } from "./parts";
+import { backBar, byline, followLink, tagChips } from "./parts";
 
 function previewOf(article: Article, { language, description, picture }: DrawnText): Preview {
   const { author } = article;
@@ -35,7 +35,8 @@ export function articlePage(article: Article, text: DrawnText): PageParts {
     data: { article },
     bar: backBar(texts.article, language),
     main: markup`<article class="article">
-<div class="heading"><h1 dir="${directionOf(article.title)}">${article.title}</h1>${byline(article, language, article.editedAt && ` · ${texts.edited}`)}</div>
+<div class="heading"><h1 dir="${directionOf(article.title)}">${article.title}</h1>
+<div>${byline(article, language, article.editedAt && ` · ${texts.edited}`)}${article.author && followLink(articleRoute(article.id), language)}</div></div>
 <div class="text" data-text>${text.html}</div>
 ${tagChips(article.tags)}
 <div class="score" role="img" aria-label="${texts.tally(article)}"><b>+${article.plus}</b> <b>−${article.minus}</b></div>

@@ -1,10 +1,10 @@
 import { SECTIONS, type Language, type Profile, type Section } from "@tenvotes/contract";
 
-import { namesOf, type List } from "../lists";
-import { markup, type Markup } from "../markup";
+import { namesOf, type List, type ListNames } from "../lists";
+import { markup, type Content, type Markup } from "../markup";
 import { dateText, TEXTS } from "../texts";
 import type { PageParts } from "./layout";
-import { backBar, cardHtml, icon, iconLink, monster, wordmarkBar } from "./parts";
+import { backBar, cardHtml, followLink, icon, iconLink, monster, wordmarkBar } from "./parts";
 
 function routeWith(route: string, section: Section | undefined, cursor?: string): string {
   const query = new URLSearchParams({ ...(section && section !== "mid" && { section }), ...(cursor && { cursor }) });
@@ -20,26 +20,35 @@ function sectionTabs(chosen: Section, language: Language): Markup {
   return markup`<h1 class="unseen">${sections}</h1><nav class="segments" aria-label="${sections}"><div>${tabs}</div></nav>`;
 }
 
-function profileHeader(profile: Profile, language: Language): Markup {
+function profileHeader(profile: Profile, { language, route, feedRoute }: ListNames): Markup {
   const texts = TEXTS[language];
   const followers = texts.followers[new Intl.PluralRules(language).select(profile.followerCount)];
   return markup`<div class="profile">
 <div class="portrait">${monster(profile, 104)}</div>
 <h1>${profile.username}</h1>
 <div class="statistics"><p><b>${profile.followerCount}</b> ${followers}</p><p><b>${dateText(profile.createdAt, language)}</b> ${texts.joined}</p></div>
+${followLink(route, language)}
+${iconLink("feed", texts.feed, feedRoute)}
 <h2 class="section">${texts.articles}</h2>
 </div>`;
+}
+
+function barOf({ profile, tag }: List, { language, title, feedRoute }: ListNames): Content {
+  const texts = TEXTS[language];
+  if (tag) return [backBar(markup`<h1>${title}</h1>`, language), iconLink("feed", texts.feed, feedRoute)];
+  return profile ? backBar(texts.profile, language) : wordmarkBar(language);
 }
 
 /** `isHome` for `/`, which is the sections only for a guest. */
 export function listPage(list: List, isHome: boolean): PageParts {
   const { profile, filter, cursor, page } = list;
   const { section } = filter;
-  const { language, title, description, route, feedRoute } = namesOf(list, page.items);
+  const names = namesOf(list, page.items);
+  const { language, title, description, route, feedRoute } = names;
   const texts = TEXTS[language];
   const isEmpty = page.items.length === 0;
   const next = page.nextCursor && routeWith(route, section, page.nextCursor);
-  const cards = markup`${profile && profileHeader(profile, language)}${section && sectionTabs(section, language)}
+  const cards = markup`${profile && profileHeader(profile, names)}${section && sectionTabs(section, language)}
 <div class="cards">
 ${isEmpty ? markup`<p class="empty section">${texts.empty}</p>` : page.items.map((card) => cardHtml(card, language))}
 ${next && markup`<a class="button" rel="next" href="${next}">${section && section !== "mid" ? texts.more : texts.older}</a>`}
@@ -59,9 +68,7 @@ ${next && markup`<a class="button" rel="next" href="${next}">${section && sectio
     },
     // The app's lists begin at the newest, so it would lose the place of one who reads older pages.
     data: cursor ? undefined : { profile, list: { filter, page } },
-    bar: section
-      ? wordmarkBar(language)
-      : [backBar(profile ? title : markup`<h1>${title}</h1>`, language), iconLink("feed", texts.feed, feedRoute)],
+    bar: barOf(list, names),
     main: isHome && !cursor ? markup`<div class="guests">${cards}</div>${forMembers}` : cards,
   };
 }

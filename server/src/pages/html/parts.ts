@@ -51,6 +51,11 @@ export function byline({ author, createdAt }: Card, language: Language, note?: C
     : markup`<div class="byline">${inside}</div>`;
 }
 
+/** Following is done in the app, after signing in. */
+export function followLink(here: string, language: Language): Markup {
+  return markup`<a class="button" href="/sign-in?next=${encodeURIComponent(here)}" rel="nofollow">${TEXTS[language].follow}</a>`;
+}
+
 export function tagChips(tags: string[]): Content {
   return (
     tags.length > 0 &&

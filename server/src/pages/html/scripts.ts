@@ -9,7 +9,7 @@ export const HIDE_GUESTS_LIST = `try{if(localStorage.getItem("${SESSION_KEY}"))d
  * Runs before the app. An id is also a global name, so a heading such as "Expo" or "Process" would break the app's
  * libraries. A named anchor takes the same links, and is no global.
  */
-export const IDS_TO_ANCHORS = `for(const e of document.querySelectorAll(".served [id]")){const a=document.createElement("a");a.name=e.id;e.prepend(a);e.removeAttribute("id")}new MutationObserver(()=>{document.querySelector(".served")?.remove()}).observe(document.querySelector("#root"),{childList:true})`;
+export const IDS_TO_ANCHORS = `for(const e of document.querySelectorAll(".served [id]")){const a=document.createElement("a");a.name=e.id;e.prepend(a);e.removeAttribute("id")}`;
 
 /** For the content security policy, which allows no other inline script. */
 export const SCRIPT_SOURCES = [HIDE_GUESTS_LIST, IDS_TO_ANCHORS].map(

@@ -17,7 +17,7 @@ body>#root{display:flex;overflow:hidden}
 .served>header{position:sticky;top:0;z-index:2;padding-top:env(safe-area-inset-top);background:${colors.topBar};border-bottom:1px solid ${colors.topBarRule}}
 .column{max-width:${sizes.column}px;margin:0 auto}
 header>.column{display:flex;align-items:center;gap:4px;min-height:${sizes.topBar}px;padding:0 8px}
-main.column{padding:0 ${sizes.gutter}px ${sizes.tabBar * 2}px}
+main.column{padding:0 ${sizes.gutter}px ${sizes.gutter}px}
 .bar-title,.wordmark{${font("ExtraBold", 20, 26)};color:${colors.wordmark};white-space:nowrap}
 .bar-title,.bar-title h1{flex:1;overflow:hidden;text-overflow:ellipsis}
 .wordmark{font-size:22px;letter-spacing:2px;padding:9px 0}
@@ -25,6 +25,8 @@ main.column{padding:0 ${sizes.gutter}px ${sizes.tabBar * 2}px}
 .icon,.quiet,.button{display:flex;align-items:center;justify-content:center;min-width:${sizes.touch}px;min-height:${sizes.touch}px;${font("Bold", 14, 20)};color:${colors.violet}}
 .quiet{padding:0 7px;white-space:nowrap}
 .button{padding:0 16px;align-self:center;border-radius:${radii.pill}px;background:${colors.action};color:${colors.onAction}}
+.profile>.button{align-self:stretch;min-height:${sizes.button}px;border-radius:${radii.button}px;font-size:16px}
+.profile>.icon{align-self:center}
 .section{${font("ExtraBold", 20, 26)};color:${colors.heading}}
 .meta{${font("Regular", 13, 18)};color:${colors.secondary}}
 .empty{display:flex;flex-direction:column;align-items:center;gap:12px;padding:48px 0;text-align:center}
@@ -65,6 +67,8 @@ const LISTS = `
 
 const ARTICLE = `
 .article{display:flex;flex-direction:column;gap:16px;padding-top:${sizes.gutter}px}
+.heading>div{display:flex;flex-wrap:wrap;align-items:center;justify-content:space-between;gap:8px}
+.heading .button{padding:0 17px;background:${colors.brand};color:${colors.heading}}
 .heading h1{margin-bottom:12px;${font("ExtraBold", 28, 34)};color:${colors.heading}}
 .score{display:flex;gap:12px;padding:16px;border:1px solid ${colors.border};border-radius:${radii.panel}px;background:${colors.panel}}
 .score b{flex:1;${font("Bold", 16, sizes.button)};border-radius:${radii.button}px;background:${colors.violetTint};color:${colors.violet};text-align:center}

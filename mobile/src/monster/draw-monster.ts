@@ -1,1 +1,0 @@
-export { drawMonster } from "@tenvotes/contract/monster";

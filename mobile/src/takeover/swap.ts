@@ -1,0 +1,88 @@
+import { currentSession } from "@/storage/session-store";
+
+import { servedPage } from "./served-page";
+import { align, twinsInView } from "./twins";
+
+/** A fling cannot be handed from one scroller to another, so the app waits until the page has been still this long. */
+const REST_MS = 150;
+/** An app that has drawn nothing new for this long will not match the page: the article may have changed. */
+const GIVE_UP_MS = 1000;
+/** Lists move their rows after measuring them. */
+const ALIGNED_FRAMES = 3;
+
+function nextFrame(): Promise<unknown> {
+  return new Promise(requestAnimationFrame);
+}
+
+/** Gives the function that says whether the reader has let go of the page. */
+function watchReader(signal: AbortSignal): () => boolean {
+  let scrolledAt = scrollY > 0 ? performance.now() : -Infinity;
+  let isHolding = false;
+  const listeners: Record<string, (event: Partial<TouchEvent>) => void> = {
+    scroll() {
+      scrolledAt = performance.now();
+      if (scrollY > 0) servedPage.set("scrolled");
+    },
+  };
+  for (const type of ["touchstart", "touchmove", "touchend", "touchcancel"]) {
+    listeners[type] = ({ touches }) => (isHolding = Boolean(touches?.length));
+  }
+  for (const [type, listener] of Object.entries(listeners)) addEventListener(type, listener, { signal, passive: true });
+  return () => !isHolding && performance.now() - scrolledAt > REST_MS;
+}
+
+/** A guest's `/` is on its way to the sections. */
+function hasScreen(app: Element): boolean {
+  return app.querySelector("[role=main]") !== null && (location.pathname !== "/" || currentSession.get() !== null);
+}
+
+/** A thread is transparent until it stands at its linked comment. */
+function isPainted(element: Element | undefined): boolean {
+  return element !== undefined && element.checkVisibility?.({ opacityProperty: true }) !== false;
+}
+
+/**
+ * Shows the app in the very task that drew it. A scroll that began during that task is only reported with the next
+ * frame, before its paint, so until then the page can come back.
+ */
+async function swapUnlessScrolled(page: HTMLElement, app: HTMLElement): Promise<boolean> {
+  document.body.style.minHeight = `${page.offsetHeight}px`;
+  page.remove();
+  await nextFrame();
+  const hasScrolled = scrollY > 0;
+  if (hasScrolled) app.before(page);
+  document.body.style.minHeight = "";
+  return !hasScrolled;
+}
+
+/** Removes the page, which shows the app, once the reader would see nothing move. */
+export async function swapWhenAligned(page: HTMLElement, app: HTMLElement): Promise<void> {
+  const watching = new AbortController();
+  const isAtRest = watchReader(watching.signal);
+  let changedAt = performance.now();
+  let onChange: (value?: unknown) => void;
+  const changes = new MutationObserver(() => {
+    changedAt = performance.now();
+    if (servedPage.get() === "shown") onChange();
+  });
+  changes.observe(app, { childList: true, subtree: true });
+
+  for (let alignedFrames = 0; alignedFrames < ALIGNED_FRAMES;) {
+    await Promise.race([nextFrame(), new Promise((resolve) => (onChange = resolve))]);
+    if (!isAtRest() || !hasScreen(app)) {
+      alignedFrames = 0;
+      continue;
+    }
+    const twins = twinsInView(page, app);
+    const isDrawn = twins.every(({ drawn }) => isPainted(drawn));
+    const isStuck = performance.now() - changedAt > GIVE_UP_MS && !app.querySelector("[role=progressbar]");
+    if (servedPage.get() === "scrolled")
+      alignedFrames = (align(twins, app) && isDrawn) || isStuck ? alignedFrames + 1 : 0;
+    else if ((isDrawn || isStuck) && (await swapUnlessScrolled(page, app))) break;
+  }
+
+  page.remove();
+  changes.disconnect();
+  watching.abort();
+  servedPage.set("gone");
+}
