@@ -23,7 +23,7 @@ function samples(picture: string) {
 
 /** The words of the text that is shown, each run with the roles around it, its look and where it leads. */
 function outline(page) {
-  return page.locator("[data-text]").evaluate((text, parts) => {
+  return page.locator("[data-text]").evaluateAll((holders, parts) => {
     const ROLES = {
       UL: "list",
       OL: "list",
@@ -59,7 +59,7 @@ function outline(page) {
         }
       }
     }
-    walk(text, "");
+    for (const holder of holders) walk(holder, "");
     return lines;
   }, SERVED_PAGE.textParts);
 }
@@ -118,7 +118,7 @@ test.describe("with script off", () => {
     await page.goto("/");
     await page.getByRole("link", { name: "Older articles" }).click();
     await page.getByRole("link", { name: "The oldest" }).click();
-    await page.getByRole("doc-noteref").click();
+    await page.getByLabel("Footnote 1").click();
     await expect(page.getByText("Its source.")).toBeInViewport();
     await page.getByRole("img", { name: "lines" }).click();
     await expect(page).toHaveURL(picture.originalUrl);

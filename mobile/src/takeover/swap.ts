@@ -15,20 +15,14 @@ function nextFrame(): Promise<unknown> {
 }
 
 /** Gives the function that says whether the reader has let go of the page. */
-function watchReader(signal: AbortSignal): () => boolean {
+function watchReader(page: Element, signal: AbortSignal): () => boolean {
   let scrolledAt = scrollY > 0 ? performance.now() : -Infinity;
-  let isHolding = false;
-  const listeners: Record<string, (event: Partial<TouchEvent>) => void> = {
-    scroll() {
-      scrolledAt = performance.now();
-      if (scrollY > 0) servedPage.set("scrolled");
-    },
-  };
-  for (const type of ["touchstart", "touchmove", "touchend", "touchcancel"]) {
-    listeners[type] = ({ touches }) => (isHolding = Boolean(touches?.length));
+  function onScroll(): void {
+    scrolledAt = performance.now();
+    if (scrollY > 0) servedPage.set("scrolled");
   }
-  for (const [type, listener] of Object.entries(listeners)) addEventListener(type, listener, { signal, passive: true });
-  return () => !isHolding && performance.now() - scrolledAt > REST_MS;
+  addEventListener("scroll", onScroll, { signal });
+  return () => !page.hasAttribute("data-held") && performance.now() - scrolledAt > REST_MS;
 }
 
 /** A guest's `/` is on its way to the sections. */
@@ -58,7 +52,7 @@ async function swapUnlessScrolled(page: HTMLElement, app: HTMLElement): Promise<
 /** Removes the page, which shows the app, once the reader would see nothing move. */
 export async function swapWhenAligned(page: HTMLElement, app: HTMLElement): Promise<void> {
   const watching = new AbortController();
-  const isAtRest = watchReader(watching.signal);
+  const isAtRest = watchReader(page, watching.signal);
   let changedAt = performance.now();
   let onChange: (value?: unknown) => void;
   const changes = new MutationObserver(() => {

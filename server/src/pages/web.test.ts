@@ -43,7 +43,7 @@ test("pages take the build's links and fonts, and an unknown address starts the 
   ]) {
     const page = await openPage(guest, path);
     expect(page.status).toBe(status);
-    expect(page.values("script", "src")).toContain(APP_SCRIPT);
+    expect(page.values("script", "data-app")).toContain(APP_SCRIPT);
     expect(page.values("link", "rel")).toContain("manifest");
     expect(page.body).toContain("font-family:InterBold;src:url(/assets/fonts/Inter-Bold.1a2b.woff2)");
   }

@@ -3,7 +3,7 @@ import { colors } from "@tenvotes/contract/tokens";
 
 import { markup, raw, type Content } from "../markup";
 import { previewTags, type Preview } from "./head";
-import { HIDE_GUESTS_LIST, IDS_TO_ANCHORS } from "./scripts";
+import { HIDE_GUESTS_LIST, START_APP } from "./scripts";
 import { styleSheet } from "./styles";
 import type { WebBuild } from "./web-build";
 
@@ -21,7 +21,7 @@ function embeddedJson(data: PageData): Content {
 }
 
 export function pageBytes({ preview, bar, main, data }: PageParts, web: WebBuild, publicUrl: string): Buffer {
-  const hasApp = data !== undefined && web.scripts !== "";
+  const hasApp = data !== undefined && web.scripts.length > 0;
   const page = markup`<!doctype html>
 <html lang="${preview.language}">
 <head>
@@ -37,7 +37,7 @@ ${hasApp && markup`<script>${raw(HIDE_GUESTS_LIST)}</script>`}
 <body>
 <div class="served"><header><div class="column">${bar}</div></header><main class="column">${main}</main></div>
 <div id="root"></div>
-${hasApp && [embeddedJson(data), markup`<script>${raw(IDS_TO_ANCHORS)}</script>`, raw(web.scripts)]}
+${hasApp && [embeddedJson(data), markup`<script data-app="${web.scripts.join(" ")}">${raw(START_APP)}</script>`]}
 </body>
 </html>
 `;

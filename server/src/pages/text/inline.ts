@@ -27,8 +27,8 @@ function linkHtml({ token, children }: TextNode, context: TextContext): Content 
   if (!target) return words;
   if (!role) return markup`<a ${target}>${words.some(Boolean) ? words : href}</a>`;
   const texts = TEXTS[context.language];
-  const label =
-    role === "doc-backlink" ? texts.backToText : `${texts.footnote} ${children[0]?.token.content.slice(1, -1)}`;
+  const number = children[0]?.token.content.replace(/\D/g, "");
+  const label = `${role === "doc-backlink" ? texts.backToText : texts.footnote} ${number}`.trim();
   return markup`<a ${target}${attributes({ id: token.attrGet("id"), role, "aria-label": label })}>${WORD_JOINER}${words}</a>`;
 }
 
