@@ -35,7 +35,7 @@ const SERVER_LAYERS = [
 
 const APP_LAYERS = [
   ...["testing", "components", "session", "takeover", "drafts", "queries"],
-  ...["mentions", "markdown", "editing", "monster"],
+  ...["mentions", "markdown", "editing"],
   ...["services", "pictures", "api", "i18n", "storage", "theme", "config", "utils"],
 ];
 

@@ -22,7 +22,7 @@ export const PRIVATE_SCREENS = [
 ];
 
 /** The screens that only the app draws. The server has a page for each of the others. */
-export const APP_ONLY_SCREENS = [...PRIVATE_SCREENS, "/rules", "/search", "/earlier"];
+export const APP_ONLY_SCREENS = [...PRIVATE_SCREENS, "/rules", "/search"];
 
 /** The `https` links that open the installed app. A `*` at the end stands for any rest. */
 export const APP_LINK_PATHS = ["/article/*", "/u/*", "/tag/*", "/sections", "/notifications", "/link", "/verify"];

@@ -18,8 +18,16 @@ import { listArticles } from "../articles/feed";
 import type { Context } from "../context";
 import type { Cacheable } from "../http/cache";
 import { readProfile } from "../people/profile";
-import { orNotFound, RequestError } from "../request-error";
+import { orNotFound } from "../request-error";
 import { languageOfText, TEXTS } from "./texts";
+
+/** The community's articles of any age, newest first. */
+export const EARLIER_ROUTE = "/earlier";
+
+/** An id or a cursor from an address. Anything else names nothing. */
+export function readKey(given: unknown): string {
+  return orNotFound(typeof given === "string" && /^[\w-]+$/.test(given) ? given : undefined);
+}
 
 /** Whose articles a page or feed lists: a person's, a tag's or the whole community's. */
 export interface Subject {
@@ -41,18 +49,19 @@ export async function findSubject(context: Context, { params }: FastifyRequest):
 }
 
 export async function readList(context: Context, subject: Subject, query: FeedQuery = {}): Promise<Cacheable<List>> {
-  const filter = { section: query.section, tag: subject.tag, authorId: subject.profile?.id };
+  const filter = { section: query.section, before: query.before, tag: subject.tag, authorId: subject.profile?.id };
   const { answer, changesAt } = await listArticles(context, { ...filter, cursor: query.cursor });
   return { answer: { ...subject, filter, cursor: query.cursor, page: answer }, changesAt };
 }
 
 /** The list of a page's address. As in the app, an unknown section is mid. */
 export async function readListAt(context: Context, request: FastifyRequest): Promise<Cacheable<List>> {
-  const { section, cursor } = request.query as Record<string, unknown>;
-  if (cursor !== undefined && typeof cursor !== "string") throw new RequestError("not_found");
+  const query = request.query as Record<string, unknown>;
+  const [before, cursor] = [query.before, query.cursor].map((key) => (key ? readKey(key) : undefined));
   const subject = await findSubject(context, request);
-  const chosen = subject.profile || subject.tag ? undefined : (SECTIONS.find((known) => known === section) ?? "mid");
-  return readList(context, subject, { section: chosen, cursor: cursor || undefined });
+  if (subject.profile || subject.tag) return readList(context, subject, { cursor });
+  if (request.routeOptions.url?.startsWith(EARLIER_ROUTE)) return readList(context, subject, { before, cursor });
+  return readList(context, subject, { section: SECTIONS.find((known) => known === query.section) ?? "mid", cursor });
 }
 
 export interface ListNames {

@@ -1,3 +1,4 @@
+import { line } from "@tenvotes/contract/monster";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -5,7 +6,6 @@ import { Box } from "@/components/ui/layout";
 import { SvgPicture } from "@/components/ui/svg-picture";
 import { Touchable } from "@/components/ui/touchable";
 import type { Tool } from "@/editing/tools";
-import { line } from "@/monster/shapes";
 import { colors } from "@/theme/tokens";
 
 /** Strokes on a grid of 24. Ionicons has no bold, italic, heading or quote, and a set should match. */

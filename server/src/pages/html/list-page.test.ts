@@ -5,12 +5,14 @@ import { openWithArticle } from "../../testing/community";
 import { fakeWebBuild, HOSTILE, openPage, PUBLIC_URL } from "../../testing/pages";
 import { HOUR } from "../../time";
 
-test.each(["/", "/sections", "/u/ANNA", "/tag/Tea"])(
+test.each(["/", "/earlier", "/u/ANNA", "/tag/Tea"])(
   "%s leads through all its cards, with no web build",
   async (start) => {
-    const { guest, anna, article } = await openWithArticle();
+    const { guest, anna, article, clock } = await openWithArticle();
     await anna.delete(`/articles/${article.id}`);
     for (let count = 0; count < 41; count++) await anna.publish({ title: HOSTILE, tags: ["tea"] });
+    // The oldest few have left mid.
+    clock.advance(42 * HOUR);
     const seen = [];
     for (let path = start; path;) {
       const page = await openPage(guest, path);

@@ -17,6 +17,7 @@ const ICONS = {
   back: "M20 12H5m6.5-7-7 7 7 7",
   comment: "M4 20l1.2-4.3A8.5 8.5 0 1 1 8.3 18.8z",
   feed: "M5 5a14 14 0 0 1 14 14M5 11.5a7.5 7.5 0 0 1 7.5 7.5M5.5 18.5h.01",
+  search: "M16 16l4.5 4.5M18 11a7 7 0 1 1-14 0 7 7 0 0 1 14 0",
   mid: "M4.5 7.5h15m-15 4.5h15m-15 4.5h15",
   top: "M5 15.5l7-7 7 7",
   btm: "M5 8.5l7 7 7-7",
@@ -65,9 +66,10 @@ export function tagChips(tags: string[]): Content {
 
 export function cardHtml(card: Card, language: Language): Markup {
   return markup`<article class="card" data-row="${card.id}">
-${byline(card, language)}
+${byline(card, language, ` · ${card.minutes} ${TEXTS[language].minutes}`)}
 <h2 dir="${directionOf(card.title)}"><a href="${articleRoute(card.id)}">${card.title}</a></h2>
-${tagChips(card.tags)}
+${card.excerpt && markup`<p dir="${directionOf(card.excerpt)}">${card.excerpt}</p>`}
+<div class="chips">${tagChips(card.tags)}</div>
 <div class="tally" role="img" aria-label="${TEXTS[language].tally(card)}"><b>+${card.plus}</b> <b>−${card.minus}</b> <b>${icon("comment", 17)}${card.commentCount}</b></div>
 </article>`;
 }

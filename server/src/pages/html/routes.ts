@@ -4,9 +4,9 @@ import { readArticleAsGuest } from "../../articles/read";
 import type { Context } from "../../context";
 import type { Cacheable } from "../../http/cache";
 import { answerError, answerNotFound } from "../../http/errors";
-import { orNotFound, RequestError } from "../../request-error";
+import { RequestError } from "../../request-error";
 import type { SendDocument } from "../documents";
-import { readListAt } from "../lists";
+import { EARLIER_ROUTE, readKey, readListAt } from "../lists";
 import type { Step } from "../steps";
 import { drawText } from "../text/draw-text";
 import { articlePage } from "./article-page";
@@ -16,7 +16,6 @@ import { notFoundPage } from "./not-found-page";
 import type { WebBuild } from "./web-build";
 
 const HTML = "text/html; charset=utf-8";
-const ID = /^[\w-]+$/;
 /** Under these, programs ask and not people. */
 const NEVER_A_PAGE = /^\/(?:api|media|assets|_expo|\.well-known)(?:[/?]|$)/;
 
@@ -50,12 +49,12 @@ export function htmlRoutes(app: FastifyInstance, context: Context, send: SendDoc
   addPage(
     "/article/:id",
     async ({ params }) => {
-      const id = orNotFound(ID.exec((params as { id: string }).id)?.[0]);
+      const id = readKey((params as { id: string }).id);
       return { answer: await readArticleAsGuest(context.db, id) };
     },
     async (article, step) => articlePage(article, await drawText(article, context.settings.publicUrl, "page", step)),
   );
-  for (const path of ["/", "/sections", "/u/:username", "/tag/:tag"]) {
+  for (const path of ["/", "/sections", EARLIER_ROUTE, "/u/:username", "/tag/:tag"]) {
     addPage(
       path,
       (request) => readListAt(context, request),

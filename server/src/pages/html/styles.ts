@@ -49,19 +49,21 @@ a.byline{min-height:${sizes.touch}px}
 .statistics b{display:block;${font("Bold", 17, 24)};color:${colors.violet}}`;
 
 const LISTS = `
-.segments{position:sticky;top:${sizes.topBar + 1}px;z-index:2;padding:12px 0 2px;background:${colors.page}}
-.segments div{display:flex;padding:3px;border:1px solid ${colors.violetBorder};border-radius:${radii.button}px;background:${colors.row}}
-.segments a{flex:1;display:flex;align-items:center;justify-content:center;gap:6px;min-height:${sizes.touch}px;border-radius:${radii.button - 4}px;${font("Bold", 16, 20)};color:${colors.secondary}}
-.segments [aria-current=true]{background:${colors.brand};color:${colors.heading}}
+.segments{display:flex;align-items:center;gap:8px;position:sticky;top:${sizes.topBar + 1}px;z-index:2;padding:12px 0 2px;background:${colors.page}}
+.segments div{flex:1;display:flex;padding:3px;border:1px solid ${colors.violetBorder};border-radius:${radii.button}px;background:${colors.row}}
+.segments div a{flex:1;display:flex;align-items:center;justify-content:center;gap:6px;min-height:${sizes.touch}px;border-radius:${radii.button - 4}px;${font("Bold", 16, 20)};color:${colors.secondary}}
+.segments div [aria-current=true]{background:${colors.brand};color:${colors.heading}}
 .cards{display:flex;flex-direction:column;gap:12px;padding-top:12px}
-.card{position:relative;padding:10px 16px 0;border-radius:${radii.card}px;background:${colors.card}}
-.card h2 a{display:flex;align-items:center;min-height:${sizes.touch}px;padding-top:4px;${font("Bold", 19, 25)};color:${colors.heading}}
+.card{position:relative;padding:4px 16px 0;border-radius:${radii.card}px;background:${colors.card}}
+.card h2 a{display:flex;align-items:center;min-height:${sizes.touch}px;${font("Bold", 19, 24)};color:${colors.heading}}
 .card h2 a::after{content:"";position:absolute;inset:0}
+.card p{display:-webkit-box;-webkit-box-orient:vertical;-webkit-line-clamp:2;overflow:hidden;font-size:14px;line-height:20px;color:${colors.secondary}}
+.chips{margin:-4px 0;min-height:16px}
 .card .byline,.card .tags a{position:relative;z-index:1}
 .tags{display:flex;flex-wrap:wrap;column-gap:6px}
 .tags a{display:flex;align-items:center;min-width:${sizes.touch}px;min-height:${sizes.touch}px}
 .tags span,.picture[data-hint]::after{padding:4px 10px;border-radius:${radii.pill}px;background:${colors.violetTint};${font("Bold", 12, 18)};color:${colors.violet};white-space:nowrap;overflow:hidden;text-overflow:ellipsis}
-.tally{display:flex;gap:16px;padding:9px 0;border-top:1px solid ${colors.cardRule};${font("Bold", 14, 20)};color:${colors.violet}}
+.tally{display:flex;gap:16px;padding:4px 0;border-top:1px solid ${colors.cardRule};${font("Bold", 14, 20)};color:${colors.violet}}
 .tally b:nth-child(2){flex:1;color:${colors.danger}}
 .tally b:nth-child(3){display:flex;align-items:center;gap:6px;color:${colors.secondary}}`;
 
