@@ -67,11 +67,12 @@ export async function swapWhenAligned(page: HTMLElement, app: HTMLElement): Prom
       alignedFrames = 0;
       continue;
     }
-    const twins = twinsInView(page, app);
+    const isScrolled = servedPage.get() === "scrolled";
+    // At the top, the first part tells: a text that opens at a comment is folded after it.
+    const twins = twinsInView(page, app).slice(0, isScrolled ? undefined : 1);
     const isDrawn = twins.every(({ drawn }) => isPainted(drawn));
     const isStuck = performance.now() - changedAt > GIVE_UP_MS && !app.querySelector("[role=progressbar]");
-    if (servedPage.get() === "scrolled")
-      alignedFrames = (align(twins, app) && isDrawn) || isStuck ? alignedFrames + 1 : 0;
+    if (isScrolled) alignedFrames = (align(twins, app) && isDrawn) || isStuck ? alignedFrames + 1 : 0;
     else if ((isDrawn || isStuck) && (await swapUnlessScrolled(page, app))) break;
   }
 

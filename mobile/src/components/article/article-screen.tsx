@@ -30,11 +30,14 @@ import { useReading, useSavedPlace } from "./use-reading-place";
 
 type ArticleParams = { id: string; comment?: string; from?: string; "#"?: string };
 
-function OpenArticle({ id, comment, from, "#": fragment }: ArticleParams): ReactElement {
+function OpenArticle({ id, comment, from, "#": fragment, served }: ArticleParams & { served: boolean }): ReactElement {
   const { t } = useTranslation();
   const query = useArticle(id);
   const saved = useSavedPlace(id);
-  const opening = useMemo(() => openingOf({ commentId: comment, fragment, saved }), [comment, fragment, saved]);
+  const opening = useMemo(
+    () => openingOf({ served, commentId: comment, fragment, saved }),
+    [served, comment, fragment, saved],
+  );
   const thread = useThread(id, opening.commentId);
   const list = useRef<AnchoredListHandle<Comment>>(null);
   const session = useSession();
@@ -98,8 +101,7 @@ function OpenArticle({ id, comment, from, "#": fragment }: ArticleParams): React
 
 export function ArticleScreen(): ReactElement {
   const params = useLocalSearchParams<ArticleParams>();
-  const scrolled = useScrolledServedPage(`${params.comment}#${params["#"]}`);
-  return (
-    <OpenArticle key={`${params.id} ${scrolled}`} {...(scrolled ? { id: params.id, from: params.from } : params)} />
-  );
+  const served = useScrolledServedPage(`${params.comment}#${params["#"]}`);
+  // The reader may start to scroll while the screen, still unseen, is on its way to a link.
+  return <OpenArticle key={`${params.id} ${served}`} {...params} served={served} />;
 }

@@ -11,6 +11,9 @@ import { ArticlePicture } from "./article-picture";
 import { articleStyles as styles } from "./article-styles";
 import type { BlockViews } from "./block-positions";
 
+/** `data-text` in a browser, by which the app finds the paragraphs of a server's page in itself. */
+const TEXT_MARK = { dataSet: { text: "" } };
+
 function AsTyped({ block, pictures }: { block: TypedBlock; pictures: readonly Picture[] }): ReactElement {
   const { t } = useTranslation();
   const named = pictures.filter(({ displayUrl }) => block.picturePaths.includes(displayUrl));
@@ -43,7 +46,11 @@ export const BlockView = memo(function BlockView({
   pictures,
 }: BlockViewProps): ReactElement {
   return (
-    <View ref={(view) => void (view ? views.set(index, view) : views.delete(index))} style={styles.block}>
+    <View
+      ref={(view) => void (view ? views.set(index, view) : views.delete(index))}
+      style={styles.block}
+      {...TEXT_MARK}
+    >
       {block.footnote === 1 && <View role="separator" style={styles.rule} />}
       {"source" in block ? (
         <AsTyped block={block} pictures={pictures} />

@@ -4,9 +4,12 @@ import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useMemo, useSt
 import { findPlace } from "@/markdown/block-place";
 import { hasSeparateOpening, OPENING_LENGTH, openingBlocks, showMoreBlocks } from "@/markdown/steps";
 import type { ReadingPlace } from "@/storage/reading-log";
+import { servedPage } from "@/takeover/served-page";
 
 const FIRST_SCREEN_WEIGHT = 12;
 const STEP_WEIGHT = 50;
+/** A server's page already fills the window, of whatever height, and none of it may blink. */
+const SERVED_SCREEN_WEIGHT = 100;
 
 /** Gives the function that calls it off. */
 function afterPaint(work: () => void): () => void {
@@ -51,7 +54,8 @@ export function useDrawnBlocks(body: string, { startFolded, openAt, onReached }:
     if (openAt) setGoal({ to: openAt, beforePaint: true });
   }
   const [keptFolded, setKeptFolded] = useState(startFolded);
-  const [pastOpening, setPastOpening] = useState(false);
+  const replacesPage = servedPage.get() !== "gone" && !startFolded;
+  const [pastOpening, setPastOpening] = useState(replacesPage);
   const parsedWhole = pastOpening || goal !== null || !hasSeparateOpening(body);
   const blocks = useMemo(() => (parsedWhole ? splitIntoBlocks(body) : openingBlocks(body)), [body, parsedWhole]);
   const found = useMemo(
@@ -63,7 +67,9 @@ export function useDrawnBlocks(body: string, { startFolded, openAt, onReached }:
     [blocks, found],
   );
 
-  const [stepped, setStepped] = useState(() => showMoreBlocks(blocks, 0, FIRST_SCREEN_WEIGHT));
+  const [stepped, setStepped] = useState(() =>
+    showMoreBlocks(blocks, 0, replacesPage ? SERVED_SCREEN_WEIGHT : FIRST_SCREEN_WEIGHT),
+  );
   // The goal can stand at the top of the screen only if there is text under it.
   const shown = goalIndex < 0 ? stepped : Math.max(stepped, showMoreBlocks(blocks, goalIndex + 1, STEP_WEIGHT));
   if (goalIndex >= 0 && keptFolded) setKeptFolded(false);
