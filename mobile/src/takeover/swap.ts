@@ -40,12 +40,12 @@ function isPainted(element: Element | undefined): boolean {
  * frame, before its paint, so until then the page can come back.
  */
 async function swapUnlessScrolled(page: HTMLElement, app: HTMLElement): Promise<boolean> {
-  document.body.style.minHeight = `${page.offsetHeight}px`;
+  document.body.style.paddingBottom = `${page.offsetHeight}px`;
   page.remove();
   await nextFrame();
   const hasScrolled = scrollY > 0;
   if (hasScrolled) app.before(page);
-  document.body.style.minHeight = "";
+  document.body.style.paddingBottom = "";
   return !hasScrolled;
 }
 
