@@ -45,7 +45,9 @@ test("a proxy's error page is not taken for being offline", async ({ page }) => 
   await page.route("**/api/articles*", (route) =>
     route.fulfill({ status: 502, contentType: "text/html", body: "<h1>Bad Gateway</h1>" }),
   );
-  await page.goto("/sections");
+  // The first section comes with the page.
+  await page.goto("/sections?section=top");
+  await page.getByRole("tab", { name: "mid" }).tap();
   await expect(shown(page, /The server is unavailable/)).toBeVisible();
   await expect(shown(page, /offline/)).toHaveCount(0);
   await page.unrouteAll();

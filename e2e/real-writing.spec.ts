@@ -1,5 +1,6 @@
 import { button, expect, expectAccessible, shown, signIn, test } from "./support/fixtures";
 import { longArticle, uploadDrawing } from "./support/samples";
+import { appHasTakenOver } from "./support/served";
 
 const LINKED = `[To the end](#итоги) A claim.[^a]\n\n${longArticle(40_000)}\n\n## Итоги\n\n${"Last words.\n\n".repeat(30)}[^a]: Its source.`;
 
@@ -61,6 +62,7 @@ test("the highlighter is fetched only for code, and moves nothing when it comes"
 
   await page.goto(`/article/${code.id}`);
   await expect.poll(() => held.length).toBe(1);
+  await appHasTakenOver(page);
   await page.evaluate(() => document.fonts.ready);
   const boxOf = async (text) => Object.values(await shown(page, text).last().boundingBox()).map(Math.round);
   const boxes = () => Promise.all([/^const tea/, "After."].map(boxOf));
@@ -105,8 +107,10 @@ test("a very tall picture is cut and opens whole, and one that failed is tried a
   const { displayUrl } = await uploadDrawing(community, anna, 300);
   const { id } = await anna.publish({ body: `![Tower](${displayUrl})` });
   await page.setViewportSize({ width: 390, height: 360 });
-  await page.route("**/media/**", (route) => route.abort(), { times: 1 });
+  await page.route("**/media/**", (route) => route.abort());
   await page.goto(`/article/${id}`);
+  await expect(button(page, "Retry")).toBeVisible();
+  await page.unrouteAll();
   await button(page, "Retry").click();
   const picture = page.getByAltText("Tower");
   await expect.poll(() => picture.evaluate((image) => image.naturalHeight)).toBe(600);

@@ -31,13 +31,14 @@ async function compress(bytes: Buffer): Promise<Drawn> {
   return { bytes, gzipped, etag: `"${hash("sha256", gzipped, "base64url").slice(0, 22)}"` };
 }
 
-function send(reply: FastifyReply, type: string, { bytes, gzipped, etag }: Drawn): FastifyReply {
+function bodyFor(reply: FastifyReply, type: string, { bytes, gzipped, etag }: Drawn): Buffer | FastifyReply {
   const { headers } = reply.request;
   reply.headers({ etag: `W/${etag}`, "cache-control": "no-cache", vary: "Accept-Encoding" });
-  if (reply.statusCode === 200 && headers["if-none-match"]?.includes(etag)) return reply.code(304).send();
+  if (headers["if-none-match"]?.includes(etag)) return reply.code(304).send();
   reply.header("content-type", type);
-  if (type === "image/png" || !negotiate(headers["accept-encoding"] ?? "", ["gzip"])) return reply.send(bytes);
-  return reply.header("content-encoding", "gzip").send(gzipped);
+  if (type === "image/png" || !negotiate(headers["accept-encoding"] ?? "", ["gzip"])) return bytes;
+  reply.header("content-encoding", "gzip");
+  return gzipped;
 }
 
 /**
@@ -61,6 +62,6 @@ export function createDocumentSender(): SendDocument {
     digests.set(data, digest);
     let drawn = held.get(digest);
     if (!drawn) held.set(digest, (drawn = await compress(await draw(data, step))));
-    return send(reply, type, drawn);
+    return bodyFor(reply, type, drawn);
   };
 }

@@ -73,7 +73,8 @@ export interface ListNames {
 }
 
 export function namesOf({ profile, tag }: Subject, cards: Card[]): ListNames {
-  const language = languageOfText([tag, ...cards.map(({ title }) => title)].join(" "));
+  const inRussian = cards.filter(({ title, excerpt }) => languageOfText(`${title} ${excerpt}`) === "ru");
+  const language = cards.length === 0 ? languageOfText(tag ?? "") : inRussian.length * 2 > cards.length ? "ru" : "en";
   const texts = TEXTS[language];
   const [title, description, route] = profile
     ? [profile.username, texts.aboutPerson(profile.username), profileRoute(profile.username)]
