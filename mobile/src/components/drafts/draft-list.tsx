@@ -18,7 +18,8 @@ import { sweepWaitingPictures } from "@/drafts/sweep-pictures";
 import { useSavedDrafts } from "@/drafts/use-saved-drafts";
 import { sizes } from "@/theme/tokens";
 
-import { DeletedRow, DraftRow, UnreadableRow } from "./draft-row";
+import { DeletedRow } from "./deleted-row";
+import { DraftRow, UnreadableRow } from "./draft-row";
 import { useDraftDeletion } from "./use-draft-deletion";
 
 const DELETED_HEADING = { id: "deleted-heading" };

@@ -1,56 +1,22 @@
 import { countCodePoints } from "@tenvotes/contract";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/app-text";
 import { Badge } from "@/components/ui/badge";
-import { Button, IconButton } from "@/components/ui/button";
+import { Button } from "@/components/ui/button";
 import { Box, Row } from "@/components/ui/layout";
 import { directionProps } from "@/components/ui/text-direction";
 import { Touchable } from "@/components/ui/touchable";
-import type { DeletedDraft } from "@/drafts/deleted-drafts";
 import { hasText, unansweredKeyOf, type Draft } from "@/drafts/draft";
 import { unfinishedUploads } from "@/drafts/draft-checks";
-import { decodeDraft } from "@/drafts/draft-format";
 import { firstWordsOf, nameOf } from "@/drafts/draft-name";
 import type { UnreadableDraft } from "@/drafts/saved-drafts";
 import { ageText } from "@/i18n/time";
 import { useSentArticle } from "@/queries/sent-articles";
 
 import { copyText } from "./copy-text";
-
-const LABEL_CHARACTERS = 60;
-const SUMMARY = { flex: 1, paddingVertical: 14, paddingLeft: 16 };
-
-interface RowFrameProps {
-  name: string;
-  deleteLabel?: "drafts.delete" | "drafts.eraseNamed";
-  onDelete: () => void;
-  children: ReactNode;
-}
-
-function RowFrame({ name, deleteLabel = "drafts.delete", onDelete, children }: RowFrameProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Row
-      alignItems="flex-start"
-      marginBottom={12}
-      borderWidth={1}
-      borderRadius="$rowCorner"
-      borderColor="$border"
-      backgroundColor="$row"
-    >
-      {children}
-      <IconButton
-        icon="trash-outline"
-        iconColor="hint"
-        label={t(deleteLabel, { name: name.slice(0, LABEL_CHARACTERS) })}
-        onPress={onDelete}
-        margin={4}
-      />
-    </Row>
-  );
-}
+import { RowFrame, SUMMARY } from "./row-frame";
 
 interface DraftRowProps {
   draft: Draft;
@@ -110,31 +76,6 @@ export function UnreadableRow({ record, onDelete }: { record: UnreadableDraft; o
         {record.rawText !== "" && (
           <Button pill label={t("drafts.copy")} onPress={() => void copyText(record.rawText)} />
         )}
-      </Box>
-    </RowFrame>
-  );
-}
-
-interface DeletedRowProps {
-  deleted: DeletedDraft;
-  onRestore: () => void;
-  onErase: () => void;
-}
-
-export function DeletedRow({ deleted, onRestore, onErase }: DeletedRowProps): ReactElement {
-  const { t } = useTranslation();
-  const draft = decodeDraft(deleted.record)?.draft;
-  const name = draft ? nameOf(draft) || t("drafts.untitled") : t("drafts.unreadable");
-  return (
-    <RowFrame name={name} deleteLabel="drafts.eraseNamed" onDelete={onErase}>
-      <Box role="group" aria-label={name.slice(0, LABEL_CHARACTERS)} {...SUMMARY} gap={4}>
-        <AppText kind="name" color="$secondary" numberOfLines={2} {...directionProps(name)}>
-          {name}
-        </AppText>
-        <AppText kind="meta" color="$hint">
-          {t("drafts.deletedAt", { age: ageText(deleted.deletedAt) })}
-        </AppText>
-        <Button pill label={t("editor.restore")} onPress={onRestore} alignSelf="flex-start" marginTop={4} />
       </Box>
     </RowFrame>
   );
