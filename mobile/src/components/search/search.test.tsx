@@ -12,7 +12,7 @@ beforeEach(async () => {
 test("results stay until the next ones come, and a late answer never replaces a newer one", async () => {
   await openApp("/search?q=teas");
   await see("Morning");
-  const late = community.network.holdAnswer("GET /api/search");
+  const late = community.network.holdAnswer("GET /api/search?q=nothing");
   await fill("Search", "nothing");
   await late.ready;
   await see("Morning");
