@@ -95,7 +95,7 @@ for (const width of [320, 1280]) {
       `/tag/${article.tags[0]}`,
       "/none",
     ]) {
-      await page.goto(address);
+      await page.goto(address, { waitUntil: "load" });
       await test.step(address, () => expectAccessible(page));
       expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBeLessThanOrEqual(width);
     }
@@ -115,7 +115,7 @@ test.describe("with script off", () => {
     await anna.publish({ title: "The oldest", body });
     for (let count = 0; count < 20; count++) await anna.publish();
 
-    await page.goto("/");
+    await page.goto("/", { waitUntil: "load" });
     await page.getByRole("link", { name: "Older articles" }).click();
     await page.getByRole("link", { name: "The oldest" }).click();
     await page.getByLabel("Footnote 1").click();

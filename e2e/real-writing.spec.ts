@@ -1,6 +1,5 @@
 import { button, expect, expectAccessible, shown, signIn, test } from "./support/fixtures";
 import { longArticle, uploadDrawing } from "./support/samples";
-import { appHasTakenOver } from "./support/served";
 
 const LINKED = `[To the end](#итоги) A claim.[^a]\n\n${longArticle(40_000)}\n\n## Итоги\n\n${"Last words.\n\n".repeat(30)}[^a]: Its source.`;
 
@@ -62,7 +61,6 @@ test("the highlighter is fetched only for code, and moves nothing when it comes"
 
   await page.goto(`/article/${code.id}`);
   await expect.poll(() => held.length).toBe(1);
-  await appHasTakenOver(page);
   await page.evaluate(() => document.fonts.ready);
   const boxOf = async (text) => Object.values(await shown(page, text).last().boundingBox()).map(Math.round);
   const boxes = () => Promise.all([/^const tea/, "After."].map(boxOf));

@@ -1,6 +1,6 @@
 import { button, expect, signIn, tab, test } from "./support/fixtures";
 import { longArticle } from "./support/samples";
-import { appHasTakenOver, expectStill, filmText, holdScript, openServed } from "./support/served";
+import { expectStill, filmText, holdScript, openServed } from "./support/served";
 
 const BODY = [
   "The opening words.",
@@ -65,7 +65,6 @@ test("a link to a heading or comment wins, unless the reader has scrolled", asyn
     [toComment, "A linked comment."],
   ]) {
     await page.goto(address);
-    await appHasTakenOver(page);
     await expect(page.getByText(text)).toBeInViewport();
   }
 });
@@ -135,10 +134,8 @@ test("a member never sees the guests' list at /, and gets their own state with a
   await expect(tab(page, "Home")).toHaveAttribute("aria-selected", "true");
 
   await page.goto(`/article/${article.id}`);
-  await appHasTakenOver(page);
   expect(await button(page, "Remove from favorites").isVisible()).toBe(true);
   await page.goto("/u/boris");
-  await appHasTakenOver(page);
   expect(await button(page, "Unfollow").isVisible()).toBe(true);
   await expect(page.getByRole("link", { name: "Atom feed" })).toHaveAttribute("href", /\/u\/boris\/feed\.xml$/);
 });

@@ -6,6 +6,7 @@ import axe from "axe-core";
 import { withMembers } from "../../server/src/testing/members";
 import { startStandIn } from "../../server/src/stand-in";
 import { PHONE } from "./browser";
+import { waitForAppAfterLoads } from "./served";
 
 export { expect };
 
@@ -27,6 +28,7 @@ export const test = base.extend({
   watch: async ({ community }, provide) => {
     const faults: string[] = [];
     await provide((context) => {
+      context.on("page", waitForAppAfterLoads);
       context.on("weberror", (error) => faults.push(String(error.error().stack)));
       context.on("console", (line) => /Content Security Policy/i.test(line.text()) && faults.push(line.text()));
       context.on("request", (request) => {

@@ -19,6 +19,18 @@ export function appHasTakenOver(page: Page) {
   return expect(page.locator(".served")).toHaveCount(0, { timeout: 60_000 });
 }
 
+/** Makes `goto` and `reload` end once the app has taken over. A test of the server's own page gives `waitUntil`. */
+export function waitForAppAfterLoads(page: Page) {
+  for (const name of ["goto", "reload"]) {
+    const load = page[name].bind(page);
+    page[name] = async (...given) => {
+      const response = await load(...given);
+      if (!given.at(-1)?.waitUntil) await appHasTakenOver(page);
+      return response;
+    };
+  }
+}
+
 /** Notes the top of this text in each frame that is painted, or null. Gives the function that ends the film. */
 export async function filmText(page: Page, text: string): Promise<() => Promise<(number | null)[]>> {
   await page.evaluate((wanted) => {

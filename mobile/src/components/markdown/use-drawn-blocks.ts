@@ -10,6 +10,8 @@ const FIRST_SCREEN_WEIGHT = 12;
 const STEP_WEIGHT = 50;
 /** A server's page already fills the window, of whatever height, and none of it may blink. */
 const SERVED_SCREEN_WEIGHT = 100;
+/** Behind that page, the app has no taps to answer, and must reach the paragraph being read. */
+const UNSEEN_STEP_WEIGHT = 600;
 
 /** Gives the function that calls it off. */
 function afterPaint(work: () => void): () => void {
@@ -79,9 +81,8 @@ export function useDrawnBlocks(body: string, { startFolded, openAt, onReached }:
 
   useEffect(() => {
     if (folded || allShown) return;
-    return afterPaint(() =>
-      parsedWhole ? setStepped(showMoreBlocks(blocks, shown, STEP_WEIGHT)) : setPastOpening(true),
-    );
+    const weight = servedPage.get() === "gone" ? STEP_WEIGHT : UNSEEN_STEP_WEIGHT;
+    return afterPaint(() => (parsedWhole ? setStepped(showMoreBlocks(blocks, shown, weight)) : setPastOpening(true)));
   }, [blocks, shown, parsedWhole, allShown, folded]);
 
   const [painted, setPainted] = useState(false);
