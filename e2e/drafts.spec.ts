@@ -199,7 +199,7 @@ test("two taps on a bin delete one draft, which is restored after a restart", as
   await page.clock.install();
   const bin = await button(page, "Delete “The second”").boundingBox();
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
-  for (const _ of ["first", "second"]) {
+  for (let taps = 0; taps < 2; taps++) {
     await page.touchscreen.tap(bin.x + bin.width / 2, bin.y + bin.height / 2);
     await page.clock.runFor(250);
     await expect(shown(page, "The second")).toHaveCount(0);

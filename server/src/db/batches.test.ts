@@ -5,6 +5,7 @@ import { newUserRow } from "../accounts/users";
 import { prune } from "../app/prune";
 import { outcome } from "../testing/client";
 import { openWithArticle } from "../testing/community";
+import { COMMIT_TOPIC } from "../writes/transaction";
 import { BATCH_ROWS } from "./batches";
 
 const CROWD = 2 * BATCH_ROWS + 50;
@@ -29,9 +30,12 @@ async function openWithCrowd() {
   ]) {
     await sql`insert into ${statement} from users where username like 'fan%'`.execute(db);
   }
+  // Counts what actions commit, and not the upkeep of the search index.
+  const transactions = vi.fn();
+  community.context.signals.listen(COMMIT_TOPIC, transactions);
   return {
     ...community,
-    transactions: vi.spyOn(community.context, "atomically"),
+    transactions,
     count: async (table) => (await db.selectFrom(table).selectAll().execute()).length,
   };
 }

@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 
-import { prepared, type Params } from "../db/prepared";
+import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
 import { stretchBefore } from "./periods";
 
@@ -10,7 +10,7 @@ export const IS_SAMPLE = sql<boolean>`substr(article_id, 19) = '00'`;
 const STRETCH_SIZES = { first: 1, growth: 4, largest: 64 };
 
 /** Newest first: the newest entry, a sample of the others, and the oldest. They show how entries are spread in time. */
-const selectSpread = prepared((db, _param: Params<object>) => {
+const selectSpread = prepared((db) => {
   const entries = db.selectFrom("search_entries");
   return entries
     .select("position")

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { launchImageLibraryAsync } from "expo-image-picker";
-import { BackHandler, Platform, StyleSheet } from "react-native";
+import { BackHandler, Platform } from "react-native";
 
 import { CallFailure } from "@/api/call-failure";
 import { eraseDraftsOf } from "@/drafts";
@@ -167,7 +167,7 @@ test("Preview keeps the body's native view, which has the caret and the undo his
   await press("Preview");
   expect(screen.queryByLabelText("Body")).toBeNull();
   for (let node = input; node; node = node.parent)
-    expect(StyleSheet.flatten(node.props.style)?.display).not.toBe("none");
+    if (typeof node.type === "string") expect(node).not.toHaveStyle({ display: "none" });
   await press("Write");
   expect(screen.getByLabelText("Body")).toBe(input);
 });
