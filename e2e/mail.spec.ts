@@ -26,7 +26,7 @@ async function scannedLink({ letters }, count, path, scanner) {
   await expect.poll(() => letters.length).toBe(count);
   const link = new RegExp(`http\\S+${path}\\S+`).exec(letters.at(-1).text)[0];
   await scanner.goto(link);
-  await expect(scanner.getByRole("heading", { level: 1 })).toBeVisible();
+  await expect(scanner.getByRole("heading", { level: 1 }).first()).toBeVisible();
   return link;
 }
 

@@ -18,7 +18,11 @@ for (const [name, { at, ask, answer }] of Object.entries(QUESTIONS)) {
     await signIn(page, anna);
     await page.goto(at(article));
     const writes = [];
-    page.on("request", (request) => request.method() !== "GET" && writes.push(request.url()));
+    // Seeing a comment under one's own article is a write too, but answers nothing.
+    page.on(
+      "request",
+      (request) => request.method() !== "GET" && !request.url().endsWith("/seen") && writes.push(request.url()),
+    );
 
     // The page's timers stand still, so that the second tap is as quick on a busy machine as on an idle one.
     await button(page, ask).focus();
