@@ -1,7 +1,11 @@
 import { button, expect, expectAccessible, shown, signIn, test } from "./support/fixtures";
 import { longArticle, uploadDrawing } from "./support/samples";
 
-const LINKED = `[To the end](#итоги) A claim.[^a]\n\n${longArticle(40_000)}\n\n## Итоги\n\n${"Last words.\n\n".repeat(30)}[^a]: Its source.`;
+function linkedArticle(length) {
+  return `[To the end](#итоги) A claim.[^a]\n\n${longArticle(length)}\n\n## Итоги\n\n${"Last words.\n\n".repeat(30)}[^a]: Its source.`;
+}
+
+const LINKED = linkedArticle(40_000);
 
 function link(page, name) {
   return page.getByRole("link", { name, exact: true });
@@ -29,7 +33,8 @@ test("footnotes and links to headings move an article, also from its address", a
 test("they move Preview too", async ({ page, community }) => {
   await signIn(page, await community.join("anna"));
   await page.goto("/editor");
-  await page.getByRole("textbox", { name: "Body" }).fill(LINKED);
+  // Shorter, because Chromium lays the field out anew for each line that is filled in.
+  await page.getByRole("textbox", { name: "Body" }).fill(linkedArticle(8000));
   await shown(page, "Preview").click();
   await followLinks(page);
 });
