@@ -30,7 +30,7 @@ const SERVER_LAYERS = [
   ],
   // The base, which knows no feature
   ...["mail", "http", "writes", "viewer", "context", "db"],
-  ...["data-dir", "settings", "request-error", "operator-error", "secrets", "time"],
+  ...["data-dir", "settings", "request-error", "operator-error", "secrets", "give-way", "time"],
 ];
 
 const APP_LAYERS = [

@@ -1,9 +1,8 @@
-import { setImmediate } from "node:timers/promises";
-
 import { sql } from "kysely";
 
 import type { Context } from "../context";
 import type { Db } from "../db/tables";
+import { giveWay } from "../give-way";
 import { addToIndex } from "../search-index/entries";
 import { transact } from "../writes/transaction";
 import { lockArticle } from "./lookup";
@@ -41,7 +40,7 @@ export async function backfillStep(context: Context): Promise<boolean> {
   let characters = 0;
   for (const { id, body } of articles) {
     bodies.set(id, await parseBody(body));
-    await setImmediate();
+    await giveWay();
     if ((characters += body.length) > LARGEST_STEP.characters) break;
   }
 

@@ -1,8 +1,7 @@
-import { setImmediate } from "node:timers/promises";
-
 import { plainText, splitIntoBlocks } from "@tenvotes/contract/markdown";
 
 import type { ArticleRow } from "../db/tables";
+import { giveWay } from "../give-way";
 import { pictureNamesIn } from "../images/names";
 import { analyseText, type SearchText } from "../search-index/text";
 import { excerptOf, minutesOf } from "./excerpt";
@@ -19,7 +18,7 @@ export interface ParsedBody {
 /** All that is stored about a body beside itself. Call it before a transaction, never inside one. */
 export async function parseBody(body: string): Promise<ParsedBody> {
   const blocks = splitIntoBlocks(body);
-  if (body.length > LONG_BODY) await setImmediate();
+  if (body.length > LONG_BODY) await giveWay();
   const { wordCount, ...searchText } = await analyseText(plainText(blocks));
   return {
     pictureNames: pictureNamesIn(blocks),

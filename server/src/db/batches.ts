@@ -1,7 +1,6 @@
-import { setImmediate } from "node:timers/promises";
-
 import { sql, type Expression, type Kysely, type SelectQueryBuilder, type SqlBool } from "kysely";
 
+import { giveWay } from "../give-way";
 import { PRIMARY_KEYS } from "./copy";
 import type { Db, Tables } from "./tables";
 
@@ -41,5 +40,5 @@ export async function deleteRows(db: Db, table: keyof Tables, where: Condition):
 
 /** Repeats a step until it says that nothing is left. */
 export async function inSteps(step: () => Promise<boolean>): Promise<void> {
-  while (!(await step())) await setImmediate();
+  while (!(await step())) await giveWay();
 }

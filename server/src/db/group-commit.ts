@@ -1,7 +1,6 @@
-import { setImmediate } from "node:timers";
-
 import { CompiledQuery } from "kysely";
 
+import { giveWay } from "../give-way";
 import type { Atomically } from "./engine";
 import { keptPrepared } from "./prepared";
 import type { Db } from "./tables";
@@ -58,12 +57,12 @@ export function groupCommits(database: Db): Atomically {
       for (const { reject } of group) reject(error);
     }
     waiting.splice(0, group.length);
-    if (waiting.length > 0) setImmediate(commitGroup);
+    if (waiting.length > 0) void giveWay().then(commitGroup);
   }
 
   return (work) =>
     new Promise((resolve, reject) => {
       // After the event loop has read every request that is already here.
-      if (waiting.push({ work, resolve, reject }) === 1) setImmediate(commitGroup);
+      if (waiting.push({ work, resolve, reject }) === 1) void giveWay().then(commitGroup);
     });
 }

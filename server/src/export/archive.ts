@@ -1,11 +1,11 @@
 import { Readable } from "node:stream";
 import type { ReadableStream } from "node:stream/web";
-import { setImmediate } from "node:timers/promises";
 
 import { makeZip } from "client-zip";
 
 import type { Context } from "../context";
 import type { UserRow } from "../db/tables";
+import { giveWay } from "../give-way";
 import { articleFiles, type ZipEntry } from "./article-files";
 import { personalFiles } from "./personal-files";
 
@@ -21,7 +21,7 @@ async function* inPackets(pieces: AsyncIterable<Uint8Array>): AsyncGenerator<Buf
     if (bytes < PACKET_BYTES) continue;
     yield Buffer.concat(packet.splice(0));
     bytes = 0;
-    await setImmediate();
+    await giveWay();
   }
   yield Buffer.concat(packet);
 }

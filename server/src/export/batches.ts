@@ -1,9 +1,8 @@
-import { setImmediate } from "node:timers/promises";
-
 import type { SelectQueryBuilder } from "kysely";
 import { sql } from "kysely";
 
 import type { Tables } from "../db/tables";
+import { giveWay } from "../give-way";
 
 const BATCH_ROWS = 100;
 
@@ -17,7 +16,7 @@ export async function* inBatches<From extends keyof Tables, Row>(
 ): AsyncGenerator<Row> {
   const column = sql.ref<string>(key);
   const ordered = query.select(column.as("batch_key")).orderBy(column).limit(BATCH_ROWS);
-  for (let after = ""; ; await setImmediate()) {
+  for (let after = ""; ; await giveWay()) {
     const rows = (await ordered.where(column, ">", after).execute()) as (Row & { batch_key: string })[];
     yield* rows as Row[];
     if (rows.length < BATCH_ROWS) return;

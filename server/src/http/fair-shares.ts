@@ -6,6 +6,7 @@ import type {
   HookHandlerDoneFunction,
 } from "fastify";
 
+import { noteConnection } from "../give-way";
 import { RequestError } from "../request-error";
 import { networkOf } from "./network";
 import { Turns, type Ticket } from "./turns";
@@ -56,7 +57,7 @@ function hasLargeBody({ headers }: FastifyRequest): boolean {
 export function shareFairly(app: FastifyInstance): void {
   const turns = new Turns();
   // Node accepts one connection a pass, so a newcomer would wait a whole round for each of a flood's connections.
-  app.server.on("connection", () => turns.holdRound());
+  app.server.on("connection", () => turns.holdRound()).on("connection", noteConnection);
 
   function wait(
     request: FastifyRequest,

@@ -1,11 +1,10 @@
 import { setImmediate, setTimeout } from "node:timers";
 
+import { LONGEST_HOLD } from "../give-way";
 import { RequestError } from "../request-error";
 
 /** Milliseconds of one round of the event loop, past which a caller who has had a turn in it waits for the next. */
 const ROUND_TIME = 10;
-/** Milliseconds by which a round can be kept open. */
-const LONGEST_HOLD = 50;
 /** A line rests after a call that took this many milliseconds. */
 const COSTLY_CALL = 20;
 const MOST_WAITING = { inLine: 1000, ofCaller: 5000 };

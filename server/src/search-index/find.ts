@@ -1,8 +1,7 @@
-import { setImmediate } from "node:timers/promises";
-
 import { PAGE_SIZE } from "@tenvotes/contract";
 
 import type { Db } from "../db/tables";
+import { giveWay } from "../give-way";
 import { inHeading } from "./entries";
 import { matchEntries, type Clauses, type Match } from "./match";
 import { PAST_EVERY_POSITION } from "./periods";
@@ -36,7 +35,7 @@ export async function findMatches(db: Db, terms: string[], after?: Place): Promi
       found.push(...matches.map((match) => ({ ...match, group })));
       if (found.length > PAGE_SIZE) return found;
       // SQLite answers on the main thread.
-      await setImmediate();
+      await giveWay();
     }
   }
   return found;

@@ -1,7 +1,6 @@
-import { setImmediate } from "node:timers/promises";
-
 import { findUrls } from "@tenvotes/contract";
 
+import { giveWay } from "../give-way";
 import { termsOfWord } from "./terms";
 import { wordsIn } from "./words";
 
@@ -33,7 +32,10 @@ export async function analyseText(text: string): Promise<SearchText & { wordCoun
   let wordCount = 0;
   let turnStart = 0;
   for (const { word, start } of wordsIn(withoutAddresses(text))) {
-    if (start - turnStart > CHARACTERS_A_TURN) turnStart = await setImmediate(start);
+    if (start - turnStart > CHARACTERS_A_TURN) {
+      turnStart = start;
+      await giveWay();
+    }
     wordCount++;
     if (seen.has(word)) continue;
     seen.add(word);

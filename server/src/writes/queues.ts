@@ -1,7 +1,6 @@
-import { setImmediate } from "node:timers/promises";
-
 import pLimit, { type LimitFunction } from "p-limit";
 
+import { giveWay } from "../give-way";
 import { RequestError } from "../request-error";
 
 type Queue = <Result>(key: string, work: () => Promise<Result>) => Promise<Result>;
@@ -16,7 +15,7 @@ export function queueForEachKey(places: number, longest = Infinity): Queue {
     queue.jobs++;
     try {
       // A run of refusals never waits for anything, so it must give way to other callers.
-      return await queue.limit(() => setImmediate().then(work));
+      return await queue.limit(() => giveWay().then(work));
     } finally {
       if (--queue.jobs === 0) queues.delete(key);
     }

@@ -1,8 +1,7 @@
-import { setImmediate } from "node:timers/promises";
-
 import type { Context } from "../context";
 import { prepared, type Params } from "../db/prepared";
 import type { Db } from "../db/tables";
+import { giveWay } from "../give-way";
 import { rateLimited } from "../request-error";
 import { digest } from "../secrets";
 import { SECOND } from "../time";
@@ -85,6 +84,6 @@ export async function pullBackThrottles(db: Db, now: number): Promise<void> {
     if (lead <= 0) continue;
     const pulledBack = JSON.stringify(times.map((time) => Math.min(time, now)));
     await saveThrottle.run(db, { key: row.key, times: pulledBack, expiresAt: row.expires_at - lead });
-    await setImmediate();
+    await giveWay();
   }
 }
