@@ -7,6 +7,9 @@ import { termsOfText, type SearchText } from "./text";
 
 export const REMOVAL_TOPIC = "removed from index";
 
+/** Indexing takes time by the term. 50,000 characters hold this many only if no word of three letters or more repeats. */
+const MOST_TERMS = 12_500;
+
 type Indexed = Pick<ArticleRow, "id" | "title" | "tags" | "created_at">;
 
 const insertEntry = preparedInsertIfNew("search_entries");
@@ -30,7 +33,9 @@ export function inHeading(term: string): string {
 
 export function entryOf(article: Indexed, text: SearchText, position = positionOf(article)): Tables["search_entries"] {
   const heading = termsOfLine([article.title, ...(JSON.parse(article.tags) as string[])].join(" "));
-  const onlyInText = termsOfText(text).filter((term) => !heading.has(term));
+  const onlyInText = termsOfText(text)
+    .filter((term) => !heading.has(term))
+    .slice(0, MOST_TERMS);
   const terms = [...periodTermsOf(position), ...Array.from(heading, inHeading), ...onlyInText];
   return { position, article_id: article.id, terms: terms.join(" ") };
 }
