@@ -15,8 +15,8 @@ const AT_ONCE = {
   reads: 4,
   // An account's writes lock its row, so more would only hold the database's connections.
   accountWrites: 2,
-  // Those of guests and moderators are short, and gain from sharing a commit.
-  otherWrites: 32,
+  // Those of guests are short and gain from sharing a commit, but must not take all of PostgreSQL's connections.
+  guestWrites: 8,
   largeBodies: 8,
 };
 const LARGE_BODY = 16 * 1024;
@@ -43,7 +43,7 @@ function clientOf({ ip }: FastifyRequest): string {
 function callsAtOnce({ method, viewer }: FastifyRequest, config: FastifyContextConfig): number {
   if (config.atOnce) return config.atOnce;
   if (method === "GET" || method === "HEAD") return AT_ONCE.reads;
-  return viewer && config.access !== "moderator" ? AT_ONCE.accountWrites : AT_ONCE.otherWrites;
+  return viewer ? AT_ONCE.accountWrites : AT_ONCE.guestWrites;
 }
 
 function hasLargeBody({ headers }: FastifyRequest): boolean {
