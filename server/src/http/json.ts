@@ -1,11 +1,10 @@
-import { hash } from "node:crypto";
-import { promisify } from "node:util";
-import { gzip, gzipSync } from "node:zlib";
+import { gzipSync } from "node:zlib";
 
-import { negotiate } from "@fastify/accept-negotiator";
 import type { FastifyReply, FastifyRequest } from "fastify";
 
 import type { Api } from "./api";
+import { etagOf, revalidate } from "./etag";
+import { acceptsGzip, gzipAside } from "./gzip";
 
 /** A shorter answer fits one packet anyway. */
 const COMPRESSED_FROM = 1024;
@@ -37,24 +36,20 @@ export function keepJson(answer: object): number {
  * The tag is a digest of the very bytes that this caller would get, and is compared only after their access was
  * checked, so a 304 cannot leave one account with another's answer.
  */
-function isUnchanged(request: FastifyRequest, reply: FastifyReply, json: Json): boolean {
-  json.etag ??= `"${hash("sha256", json.bytes, "base64url").slice(0, 22)}"`;
-  // Weak, because the compressed form has the same tag.
-  reply.headers({ etag: `W/${json.etag}`, "cache-control": "private, no-cache" });
-  return request.headers["if-none-match"]?.includes(json.etag) ?? false;
+function isUnchanged(reply: FastifyReply, json: Json): boolean {
+  json.etag ??= etagOf(json.bytes);
+  return revalidate(reply, json.etag, "private, no-cache");
 }
 
 function bytesFor(request: FastifyRequest, reply: FastifyReply, json: Json): Buffer | Promise<Buffer> | null {
   reply.header("vary", "Authorization, Accept-Encoding");
-  if (request.method === "GET" && reply.statusCode === 200 && isUnchanged(request, reply, json)) {
+  if (request.method === "GET" && reply.statusCode === 200 && isUnchanged(reply, json)) {
     reply.code(304).removeHeader("content-type");
     return null;
   }
-  if (json.bytes.length < COMPRESSED_FROM || !negotiate(request.headers["accept-encoding"] ?? "", ["gzip"])) {
-    return json.bytes;
-  }
+  if (json.bytes.length < COMPRESSED_FROM || !acceptsGzip(request)) return json.bytes;
   reply.header("content-encoding", "gzip");
-  const compress = json.bytes.length < COMPRESSED_ASIDE_FROM ? gzipSync : promisify(gzip);
+  const compress = json.bytes.length < COMPRESSED_ASIDE_FROM ? gzipSync : gzipAside;
   return (json.gzipped ??= compress(json.bytes, GZIP));
 }
 

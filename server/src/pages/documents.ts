@@ -1,12 +1,11 @@
 import { hash } from "node:crypto";
-import { promisify } from "node:util";
-import { gzip } from "node:zlib";
 
-import { negotiate } from "@fastify/accept-negotiator";
 import type { FastifyReply } from "fastify";
 import { LRUCache } from "lru-cache";
 
 import type { Cacheable } from "../http/cache";
+import { etagOf, revalidate } from "../http/etag";
+import { acceptsGzip, gzipAside } from "../http/gzip";
 import { stepsOf, type Step } from "./steps";
 
 const MOST_BYTES = 32 * 1024 * 1024;
@@ -27,16 +26,15 @@ interface Drawn {
 }
 
 async function compress(bytes: Buffer): Promise<Drawn> {
-  const gzipped = await promisify(gzip)(bytes);
-  return { bytes, gzipped, etag: `"${hash("sha256", gzipped, "base64url").slice(0, 22)}"` };
+  const gzipped = await gzipAside(bytes);
+  return { bytes, gzipped, etag: etagOf(gzipped) };
 }
 
 function bodyFor(reply: FastifyReply, type: string, { bytes, gzipped, etag }: Drawn): Buffer | FastifyReply {
-  const { headers } = reply.request;
-  reply.headers({ etag: `W/${etag}`, "cache-control": "no-cache", vary: "Accept-Encoding" });
-  if (headers["if-none-match"]?.includes(etag)) return reply.code(304).send();
+  reply.header("vary", "Accept-Encoding");
+  if (revalidate(reply, etag, "no-cache")) return reply.code(304).send();
   reply.header("content-type", type);
-  if (type === "image/png" || !negotiate(headers["accept-encoding"] ?? "", ["gzip"])) return bytes;
+  if (type === "image/png" || !acceptsGzip(reply.request)) return bytes;
   reply.header("content-encoding", "gzip");
   return gzipped;
 }
